@@ -1,0 +1,11 @@
+export interface Connection {
+  online: boolean;
+  /** Mobile data, as far as the platform tells. */
+  metered: boolean;
+}
+
+export interface Network {
+  current(): Connection;
+  /** Calls back on each change, until the returned function is called. */
+  subscribe(listener: (connection: Connection) => void): () => void;
+}

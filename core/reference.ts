@@ -1,0 +1,96 @@
+// Ayah references and ranges. Everything is one-based.
+import { getSurah, SURAHS, TOTAL_AYAHS } from './surahs';
+
+export interface AyahRef {
+  surah: number;
+  ayah: number;
+}
+
+/** Inclusive at both ends; may cross surahs. */
+export interface AyahRange {
+  from: AyahRef;
+  to: AyahRef;
+}
+
+export const NO_SUCH_AYAH = 'No such ayah';
+
+const AYAHS_BEFORE: number[] = [];
+SURAHS.reduce((total, { ayahCount }) => (AYAHS_BEFORE.push(total), total + ayahCount), 0);
+
+export const isValidRef = ({ surah, ayah }: AyahRef) =>
+  Number.isInteger(ayah) && ayah >= 1 && ayah <= (SURAHS[surah - 1]?.ayahCount ?? 0);
+
+export const formatRef = ({ surah, ayah }: AyahRef) => `${surah}:${ayah}`;
+
+/** "Al-Baqarah 2:255" */
+export const nameRef = (ref: AyahRef) => `${getSurah(ref.surah).nameTranslit} ${formatRef(ref)}`;
+
+/** "2:255", "36:1–5" or "113:1–114:6" */
+export function formatRange({ from, to }: AyahRange): string {
+  if (sameRef(from, to)) return formatRef(from);
+  return `${formatRef(from)}–${from.surah === to.surah ? to.ayah : formatRef(to)}`;
+}
+
+export const sameRef = (a: AyahRef, b: AyahRef) => a.surah === b.surah && a.ayah === b.ayah;
+
+export const compareRefs = (a: AyahRef, b: AyahRef) => a.surah - b.surah || a.ayah - b.ayah;
+
+export const inRange = (ref: AyahRef, { from, to }: AyahRange) =>
+  compareRefs(from, ref) <= 0 && compareRefs(ref, to) <= 0;
+
+/** The ayah's number in the whole Quran, 1 to 6,236. */
+export const ayahNumber = ({ surah, ayah }: AyahRef) => (AYAHS_BEFORE[surah - 1] ?? NaN) + ayah;
+
+export function refOfNumber(number: number): AyahRef {
+  if (!(number >= 1 && number <= TOTAL_AYAHS)) throw new RangeError(`${NO_SUCH_AYAH}: ${number}`);
+  const surah = AYAHS_BEFORE.filter((before) => before < number).length;
+  return { surah, ayah: number - AYAHS_BEFORE[surah - 1]! };
+}
+
+export function nextRef({ surah, ayah }: AyahRef): AyahRef | null {
+  if (ayah < getSurah(surah).ayahCount) return { surah, ayah: ayah + 1 };
+  return surah < SURAHS.length ? { surah: surah + 1, ayah: 1 } : null;
+}
+
+export function previousRef({ surah, ayah }: AyahRef): AyahRef | null {
+  if (ayah > 1) return { surah, ayah: ayah - 1 };
+  return surah > 1 ? { surah: surah - 1, ayah: getSurah(surah - 1).ayahCount } : null;
+}
+
+export function refsInRange({ from, to }: AyahRange): AyahRef[] {
+  const refs: AyahRef[] = [];
+  for (let ref: AyahRef | null = from; ref && compareRefs(ref, to) <= 0; ref = nextRef(ref)) {
+    refs.push(ref);
+  }
+  return refs;
+}
+
+const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const EASTERN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const TYPED = /^(\d+)(?:(?:\s*[:.,\u060c\u066b]\s*|\s+)(\d+)(?:\s*[-–—]\s*\d+)?)?$/;
+
+/** Reads a reference as people type it: "2:255", "2 255", "٢:٢٥٥", "36:1-5" or just "4". */
+export function parseRef(typed: string): AyahRef | null {
+  const plain = typed
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .replace(EASTERN_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .trim();
+  const match = TYPED.exec(plain);
+  if (!match) return null;
+  const ref = { surah: Number(match[1]), ayah: Number(match[2] ?? 1) };
+  return isValidRef(ref) ? ref : null;
+}
+
+/** Reads the two fields of a range form. A refusal names the field and the cause. */
+export function parseRange(
+  typedFrom: string,
+  typedTo: string,
+): { range: AyahRange } | { field: 'from' | 'to'; error: string } {
+  const from = parseRef(typedFrom);
+  if (!from) return { field: 'from', error: NO_SUCH_AYAH };
+  const to = parseRef(typedTo);
+  if (!to) return { field: 'to', error: NO_SUCH_AYAH };
+  if (compareRefs(from, to) > 0) return { field: 'to', error: 'The range ends before it starts' };
+  return { range: { from, to } };
+}
