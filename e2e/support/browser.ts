@@ -4,7 +4,9 @@ import { delimiter, join } from 'node:path';
 
 const onPath = (process.env.PATH ?? '')
   .split(delimiter)
-  .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((n) => join(folder, n)))
+  .flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((n) => join(folder, n)),
+  )
   .find((path) => existsSync(path));
 
 export const chromiumPath = process.env.CHROMIUM ?? onPath;
