@@ -1,6 +1,7 @@
 // Generates the app's bundled text and the server's data files.
 import { mkdirSync, rmSync } from 'node:fs';
 import { readSourceAyahs } from './source';
+import { writeStarterEditions } from './starterEditions';
 import { writeSurahAssets } from './surahAssets';
 
 const APP_ASSETS = 'app/assets/generated';
@@ -13,4 +14,5 @@ export function buildText(): void {
   }
   const ayahs = readSourceAyahs();
   writeSurahAssets(ayahs, APP_ASSETS);
+  writeStarterEditions(SERVER_DATA);
 }

@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { createServer, isIPv6, type AddressInfo } from 'node:net';
+import { parseArgs } from 'node:util';
+import { buildApp } from '../app';
+import { isSystemError, Refusal } from '../Refusal';
+import type { Settings } from '../settings';
+import type { Command } from './Command';
+
+const CLOSE_GRACE_MS = 1000;
+
+/** Fails now on an address that cannot be used, rather than after a long first import. */
+async function checkAddress({ port, host }: Settings): Promise<void> {
+  const probe = createServer((socket) => socket.destroy());
+  try {
+    await once(probe.listen(port, host), 'listening');
+  } catch (error) {
+    if (!isSystemError(error)) throw error;
+    if (error.code === 'EADDRINUSE') {
+      throw new Refusal(`Port ${port} is in use. Stop what is using it, or set PORT to another.`);
+    }
+    if (error.code === 'EACCES') {
+      throw new Refusal(`This user may not listen on port ${port}. Set PORT to 1024 or above.`);
+    }
+    throw new Refusal(`HOST must be an address of this machine, not "${host}" (${error.code}).`);
+  }
+  await once(probe.close(), 'close');
+}
+
+function urlOf({ address, port }: AddressInfo): string {
+  const host = address === '0.0.0.0' || address === '::' ? '127.0.0.1' : address;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
+
+export const serveCommand: Command = {
+  usage: '',
+  summary: 'Serves the API, the media and the web app. This is the default.',
+  async run(args, settings) {
+    parseArgs({ args });
+    await checkAddress(settings);
+    const app = await buildApp(settings);
+    await app.listen({ port: settings.port, host: settings.host });
+    for (const signal of ['SIGINT', 'SIGTERM']) {
+      process.once(signal, () => {
+        // A paused player holds its stream open for as long as it likes.
+        setTimeout(() => app.server.closeAllConnections(), CLOSE_GRACE_MS);
+        void app.close().then(() => process.exit());
+      });
+    }
+    console.log(`Data is kept in ${settings.dataDir}`);
+    console.log(`Quran Audio is running at ${urlOf(app.server.address() as AddressInfo)}`);
+  },
+};

@@ -1,0 +1,51 @@
+// The `quran-audio` command. Bare, it serves.
+import { accessSync, constants, mkdirSync } from 'node:fs';
+import type { Command } from './cli/Command';
+import { serveCommand } from './cli/serve';
+import { isSystemError, Refusal } from './Refusal';
+import { readSettings } from './settings';
+
+const commands: Record<string, Command> = {
+  serve: serveCommand,
+};
+
+function help(): string {
+  const lines = Object.entries(commands).map(
+    ([name, { usage, summary }]) => `  ${`quran-audio ${name} ${usage}`.trim()}\n      ${summary}`,
+  );
+  return ['Commands:', ...lines, 'Settings: PORT, HOST, DATA_DIR, MEDIA_LIBRARY'].join('\n');
+}
+
+function prepareDataDir(dataDir: string): void {
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    accessSync(dataDir, constants.W_OK);
+  } catch (error) {
+    if (!isSystemError(error)) throw error;
+    throw new Refusal(`DATA_DIR must be a writable folder, and ${dataDir} is not (${error.code}).`);
+  }
+}
+
+async function main([name = 'serve', ...args]: string[]): Promise<void> {
+  if (name === 'help' || [name, ...args].some((arg) => arg === '--help' || arg === '-h')) {
+    return console.log(help());
+  }
+  const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
+  if (!command) {
+    throw new Refusal(`No such command: ${name}. Try ${Object.keys(commands).join(', ')} or help.`);
+  }
+  const settings = readSettings();
+  prepareDataDir(settings.dataDir);
+  await command.run(args, settings);
+}
+
+const isBadArgument = (error: unknown): error is Error =>
+  error instanceof Error && 'code' in error && String(error.code).startsWith('ERR_PARSE_ARGS');
+
+try {
+  await main(process.argv.slice(2));
+} catch (error) {
+  const expected = error instanceof Refusal || isSystemError(error) || isBadArgument(error);
+  console.error(expected ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,51 @@
+// The operator's settings, read once from the environment.
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import envPaths from 'env-paths';
+import { packagePath } from './paths';
+import { Refusal } from './Refusal';
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  /** The library file to import when the server starts with no recordings. */
+  mediaLibrary?: string;
+  /** The folder in which the command was typed; relative paths start here. */
+  typedIn: string;
+  /** How this operator runs a command, for use in hints. */
+  command: string;
+}
+
+const NAME = 'quran-audio';
+
+function readPort(typed = '3000'): number {
+  if (/^\d+$/.test(typed) && Number(typed) <= 65535) return Number(typed);
+  throw new Refusal(`PORT must be a whole number from 0 to 65535, not "${typed}".`);
+}
+
+export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
+  const setting = (name: string) => env[name]?.trim() || undefined;
+  const inClone = existsSync(packagePath('server/main.ts'));
+  // npm runs our scripts from the clone's root, wherever they were typed.
+  const script = env.npm_package_name === NAME ? env.npm_lifecycle_event : undefined;
+  const typedIn = ((script === 'start' || script === 'cli') && env.INIT_CWD) || process.cwd();
+  const pathSetting = (name: string) => {
+    const typed = setting(name);
+    return typed && resolve(typedIn, typed);
+  };
+  const besideClone = packagePath('../shared/data/library.json');
+  return {
+    port: readPort(setting('PORT')),
+    host: setting('HOST') ?? '127.0.0.1',
+    // An installed package's own folder is replaced by every upgrade.
+    dataDir:
+      pathSetting('DATA_DIR') ??
+      (inClone ? packagePath('data') : envPaths(NAME, { suffix: '' }).data),
+    mediaLibrary:
+      pathSetting('MEDIA_LIBRARY') ??
+      (inClone && script === 'start' && existsSync(besideClone) ? besideClone : undefined),
+    typedIn,
+    command: inClone ? 'npm run cli --' : NAME,
+  };
+}
