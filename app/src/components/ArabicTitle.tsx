@@ -1,0 +1,15 @@
+import { Text } from 'react-native';
+import { useFontFamily } from '@/theme/fonts';
+import { usePalette } from '@/theme/usePalette';
+import { inLanguage } from './inLanguage';
+
+/** A name in calligraphy. Its height is fixed, so nothing moves when the font arrives. */
+export function ArabicTitle({ children, size }: { children: string; size: number }) {
+  const fontFamily = useFontFamily('ArefRuqaa');
+  const color = usePalette().onColor;
+  return (
+    <Text {...inLanguage('ar', 'rtl')} maxFontSizeMultiplier={1.2} style={{ fontFamily, color, fontSize: size, lineHeight: size * 1.8 }}>
+      {children}
+    </Text>
+  );
+}

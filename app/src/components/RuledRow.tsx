@@ -1,0 +1,43 @@
+// A row of a list on a sheet, with a rule beneath.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+import { AppText } from './AppText';
+import { Tappable, type TappableProps } from './Tappable';
+
+interface Props extends TappableProps {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Controls of their own, beside the tappable part. */
+  actions?: ReactNode;
+  chosen?: boolean;
+}
+
+export function RuledRow({ title, detail, leading, trailing, actions, chosen, ...press }: Props) {
+  const palette = usePalette();
+  const Main = press.onPress ? Tappable : View;
+  return (
+    <View style={chosen && { backgroundColor: palette.deep }}>
+      <View style={[styles.row, { borderColor: palette.base }]}>
+        <Main {...(press as object)} style={styles.main}>
+          {leading}
+          <View style={styles.texts}>
+            <AppText variant="label">{title}</AppText>
+            {detail ? <AppText variant="caption">{detail}</AppText> : null}
+          </View>
+          {trailing}
+        </Main>
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: space.m, borderBottomWidth: 2, flexDirection: 'row', alignItems: 'center' },
+  main: { flex: 1, minHeight: 69, paddingVertical: space.xs, flexDirection: 'row', gap: space.s, alignItems: 'center' },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,84 @@
+// The community slider, with the focus, arrow keys and spoken value that it lacks.
+import Slider from '@react-native-community/slider';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+
+interface Props {
+  label: string;
+  value: number;
+  /** The value as it is spoken: "1.5 times". */
+  valueText?: string;
+  min: number;
+  max: number;
+  step?: number;
+  /** On the player's pale panel rather than a coloured sheet. */
+  onPanel?: boolean;
+  /** While the thumb is held; null when it is let go. */
+  onDrag?(value: number | null): void;
+  onChange(value: number): void;
+}
+
+const KEY_STEPS: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  End: Infinity,
+  Home: -Infinity,
+};
+
+export function ValueSlider({ label, value, valueText, min, max, step = 1, onPanel, onDrag, onChange }: Props) {
+  const palette = usePalette();
+  const filled = onPanel ? palette.control : palette.onColor;
+  const held = useRef(false);
+  const snap = (raw: number) => Number((Math.round(Math.min(max, Math.max(min, raw)) / step) * step).toFixed(2));
+  const nudge = (steps: number) => onChange(snap(value + steps * step));
+  const keyboard = {
+    tabIndex: 0 as const,
+    onKeyDown(event: KeyboardEvent) {
+      const steps = KEY_STEPS[event.key];
+      if (!steps) return;
+      event.preventDefault();
+      nudge(steps);
+    },
+  };
+  return (
+    <View
+      {...(keyboard as object)}
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText ?? String(value)}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName === 'increment' ? 1 : -1)}
+    >
+      <View aria-hidden>
+        <Slider
+          style={styles.slider}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          tapToSeek
+          thumbTintColor={filled}
+          minimumTrackTintColor={filled}
+          maximumTrackTintColor={palette.star}
+          onSlidingStart={() => (held.current = true)}
+          onValueChange={(raw) => held.current && onDrag?.(snap(raw))}
+          onSlidingComplete={(raw) => {
+            held.current = false;
+            onChange(snap(raw));
+            onDrag?.(null);
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: TOUCH } });

@@ -1,0 +1,7 @@
+import { Asset } from 'expo-asset';
+
+export async function readTextAsset(module: number): Promise<string> {
+  const response = await fetch(Asset.fromModule(module).uri);
+  if (!response.ok) throw new Error(`The text could not be loaded (${response.status}).`);
+  return response.text();
+}

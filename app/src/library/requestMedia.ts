@@ -1,0 +1,25 @@
+// One request for the catalogue or a media file. These carry no token.
+import { SERVER_URL, onServer } from '@/device/serverUrl';
+
+/** The server answered, and the answer was not the file. */
+export class BadAnswer extends Error {}
+
+export type RequestMedia = (
+  url: string,
+  options?: { range?: { startByte: number; endByte: number }; timeoutMs?: number },
+) => Promise<Response>;
+
+/** Any error other than BadAnswer means that the server could not be reached. */
+export const requestMedia: RequestMedia = async (url, { range, timeoutMs = 10_000 } = {}) => {
+  if (!SERVER_URL) throw new Error('This build has no server address.');
+  const timeout = new AbortController();
+  // Left running, so that it bounds the reading of the body too.
+  setTimeout(() => timeout.abort(), timeoutMs);
+  const response = await fetch(onServer(url), {
+    signal: timeout.signal,
+    headers: range && { Range: `bytes=${range.startByte}-${range.endByte - 1}` },
+  });
+  if (response.ok) return response;
+  const passing = response.status >= 500 || response.status === 429;
+  throw new (passing ? Error : BadAnswer)(`The server answered ${response.status}.`);
+};

@@ -1,0 +1,43 @@
+// The last place heard, or the last place read if nothing has been heard.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { nameRef } from '@core/reference';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { selectReciter } from '@/store/catalog';
+import { useAppSelector } from '@/store/hooks';
+import { radius, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+
+export function ContinueCard() {
+  const navigation = useNavigation();
+  const surah = useAppSelector(({ place }) => (place.heard ?? place.read)?.surah);
+  const ayah = useAppSelector(({ place }) => (place.heard ?? place.read)?.ayah);
+  const reciter = useAppSelector((state) => selectReciter(state)?.name);
+  const ref = { surah: surah ?? 1, ayah: ayah ?? 1 };
+  return (
+    <Tappable testID="continue" onPress={() => navigation.navigate('Reader', ref)} style={[styles.card, { backgroundColor: usePalette().lifted }]}>
+      <Icon name="headset-outline" size={26} tone="control" />
+      <View style={styles.texts}>
+        <AppText variant="caption" tone="accent" numberOfLines={1}>
+          {[surah ? 'Continue' : 'Begin', reciter].filter(Boolean).join(' · ')}
+        </AppText>
+        <AppText variant="label" tone="ink">{nameRef(ref)}</AppText>
+      </View>
+      <Icon name="chevron-forward" tone="control" />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.card,
+    flexDirection: 'row',
+    gap: space.m,
+    alignItems: 'center',
+  },
+  texts: { flex: 1 },
+});

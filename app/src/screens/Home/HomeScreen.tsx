@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ArabicTitle } from '@/components/ArabicTitle';
+import { FolderTabs } from '@/components/FolderTabs';
+import { Sheet } from '@/components/Sheet';
+import { column, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+import { ContinueCard } from './ContinueCard';
+import { JuzList } from './JuzList';
+import { QuickJump } from './QuickJump';
+import { SurahList } from './SurahList';
+
+const LISTS = {
+  Surahs: SurahList,
+  Juz: JuzList,
+};
+
+type ListName = keyof typeof LISTS;
+
+export function HomeScreen() {
+  const [shown, setShown] = useState<ListName>('Surahs');
+  const { top } = useSafeAreaInsets();
+  const List = LISTS[shown];
+  return (
+    <View style={[styles.screen, { backgroundColor: usePalette().base, paddingTop: top }]}>
+      <View role="heading" aria-label="The Noble Quran" style={styles.title}>
+        <ArabicTitle size={44}>القرآن الكريم</ArabicTitle>
+      </View>
+      <View style={styles.shortcuts}>
+        <ContinueCard />
+        <QuickJump />
+      </View>
+      <FolderTabs tabs={Object.keys(LISTS) as ListName[]} active={shown} onChange={setShown} />
+      <Sheet>
+        <List />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  title: { alignItems: 'center', paddingBottom: space.s },
+  shortcuts: { ...column, paddingHorizontal: space.l, gap: space.s },
+});

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
+import { nameRef } from '@core/reference';
+import { JUZS } from '@core/surahs';
+import { Icon } from '@/components/Icon';
+import { RuledRow } from '@/components/RuledRow';
+import { StarNumber } from '@/components/StarNumber';
+import { space } from '@/theme/metrics';
+
+export function JuzList() {
+  const navigation = useNavigation();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingTop: space.s }}>
+      {JUZS.map(({ number, startSurah: surah, startAyah: ayah }) => (
+        <RuledRow
+          key={number}
+          testID={`juz-${number}`}
+          title={`Juz ${number}`}
+          detail={nameRef({ surah, ayah })}
+          leading={<StarNumber number={number} />}
+          trailing={<Icon name="chevron-forward" />}
+          onPress={() => navigation.navigate('Reader', { surah, ayah })}
+        />
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,31 @@
+// Where Continue leads.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AyahRef } from '@core/reference';
+import type { Place } from '@/playback/options';
+import { isRef } from './listening';
+import { isBetween, isShape, orNull, persisted } from './persisted';
+
+interface Places {
+  heard: Place | null;
+  read: AyahRef | null;
+}
+
+const slice = createSlice({
+  name: 'place',
+  initialState: { heard: null, read: null } as Places,
+  reducers: {
+    placeHeard(state, { payload }: PayloadAction<Place>) {
+      state.heard = payload;
+    },
+    placeRead(state, { payload }: PayloadAction<AyahRef>) {
+      state.read = payload;
+    },
+  },
+});
+
+export const { placeHeard, placeRead } = slice.actions;
+
+export const placeReducer = persisted('place', slice.reducer, {
+  heard: orNull((value) => isRef(value) && isShape({ positionMs: isBetween(0, Infinity) })(value)),
+  read: orNull(isRef),
+});

@@ -1,0 +1,32 @@
+// The bundled Arabic fonts, each loaded when it is first shown.
+import { isLoaded, loadAsync } from 'expo-font';
+import { useEffect, useReducer } from 'react';
+
+const FONT_FILES = {
+  AmiriQuran: require('@expo-google-fonts/amiri-quran/400Regular/AmiriQuran_400Regular.ttf'),
+  ScheherazadeNew: require('@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf'),
+  ArefRuqaa: require('@expo-google-fonts/aref-ruqaa/400Regular/ArefRuqaa_400Regular.ttf'),
+};
+
+export type FontName = keyof typeof FONT_FILES;
+
+const ready = new Set<FontName>();
+
+/** Settles even if the font cannot be had, since the system's Arabic font still reads. */
+export async function loadFont(name: FontName): Promise<void> {
+  if (ready.has(name)) return;
+  await loadAsync(name, FONT_FILES[name]).catch(() => {});
+  // On the web the face is declared at once, and arrives later.
+  if (typeof document !== 'undefined') await document.fonts.load(`1em ${name}`).catch(() => {});
+  if (isLoaded(name)) ready.add(name);
+}
+
+/** The family to draw with: undefined until the font has loaded. */
+export function useFontFamily(name: FontName): string | undefined {
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const family = ready.has(name) ? name : undefined;
+  useEffect(() => {
+    if (!family) void loadFont(name).then(redraw);
+  }, [name, family]);
+  return family;
+}
