@@ -8,7 +8,11 @@ export function ArabicTitle({ children, size }: { children: string; size: number
   const fontFamily = useFontFamily('ArefRuqaa');
   const color = usePalette().onColor;
   return (
-    <Text {...inLanguage('ar', 'rtl')} maxFontSizeMultiplier={1.2} style={{ fontFamily, color, fontSize: size, lineHeight: size * 1.8 }}>
+    <Text
+      {...inLanguage('ar', 'rtl')}
+      maxFontSizeMultiplier={1.2}
+      style={{ fontFamily, color, fontSize: size, lineHeight: size * 1.8 }}
+    >
       {children}
     </Text>
   );

@@ -18,7 +18,9 @@ export function AyahBar({ number, aside, children }: Props) {
   return (
     <LinearGradient colors={[card, soft]} locations={[0.45, 1]} style={styles.bar}>
       <View style={[styles.disc, { backgroundColor: onColor }]}>
-        <Text maxFontSizeMultiplier={1.4} style={[styles.number, { color: deep }]}>{number}</Text>
+        <Text maxFontSizeMultiplier={1.4} style={[styles.number, { color: deep }]}>
+          {number}
+        </Text>
       </View>
       <View style={styles.aside}>{aside}</View>
       {children}
@@ -27,8 +29,27 @@ export function AyahBar({ number, aside, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: TOUCH, paddingLeft: space.s, borderRadius: radius.chip, flexDirection: 'row', alignItems: 'center' },
-  disc: { minWidth: 28, minHeight: 28, paddingHorizontal: 6, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
+  bar: {
+    minHeight: TOUCH,
+    paddingLeft: space.s,
+    borderRadius: radius.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  disc: {
+    minWidth: 28,
+    minHeight: 28,
+    paddingHorizontal: 6,
+    borderRadius: 14,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   number: { fontSize: 13, fontWeight: '700' },
-  aside: { flex: 1, paddingHorizontal: space.s, flexDirection: 'row', gap: space.xs, alignItems: 'center' },
+  aside: {
+    flex: 1,
+    paddingHorizontal: space.s,
+    flexDirection: 'row',
+    gap: space.xs,
+    alignItems: 'center',
+  },
 });

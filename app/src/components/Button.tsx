@@ -19,9 +19,20 @@ export function Button({ label, kind = 'plain', icon, busy, disabled, style, ...
   const backgroundColor = kind === 'primary' ? palette.lifted : palette.deep;
   const borderColor = kind === 'primary' && palette.dark ? palette.control : backgroundColor;
   return (
-    <Tappable {...rest} aria-busy={busy} disabled={disabled || busy} style={[styles.pill, { backgroundColor, borderColor }, style]}>
-      {busy ? <ActivityIndicator aria-hidden color={palette[tone]} /> : icon && <Icon name={icon} size={18} tone={tone} />}
-      <AppText variant="label" tone={tone} style={styles.label}>{label}</AppText>
+    <Tappable
+      {...rest}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.pill, { backgroundColor, borderColor }, style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[tone]} />
+      ) : (
+        icon && <Icon name={icon} size={18} tone={tone} />
+      )}
+      <AppText variant="label" tone={tone} style={styles.label}>
+        {label}
+      </AppText>
     </Tappable>
   );
 }

@@ -25,9 +25,17 @@ export function ChoiceChips<Value>({ label, choices, value, onChange }: Props<Va
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(choice.value)}
-            style={[styles.chip, { backgroundColor, borderColor: chosen && palette.dark ? palette.control : backgroundColor }]}
+            style={[
+              styles.chip,
+              {
+                backgroundColor,
+                borderColor: chosen && palette.dark ? palette.control : backgroundColor,
+              },
+            ]}
           >
-            <AppText variant="label" tone={chosen ? 'accent' : 'onColor'} style={styles.label}>{choice.label}</AppText>
+            <AppText variant="label" tone={chosen ? 'accent' : 'onColor'} style={styles.label}>
+              {choice.label}
+            </AppText>
           </Tappable>
         );
       })}

@@ -13,7 +13,12 @@ interface Props {
 /** Asks before something that cannot be undone. */
 export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onCancel }: Props) {
   return (
-    <Dialog title={title} closeLabel="Cancel" onClose={onCancel} actions={<Button kind="primary" label={confirmLabel} onPress={onConfirm} />}>
+    <Dialog
+      title={title}
+      closeLabel="Cancel"
+      onClose={onCancel}
+      actions={<Button kind="primary" label={confirmLabel} onPress={onConfirm} />}
+    >
       <AppText style={{ textAlign: 'center' }}>{message}</AppText>
     </Dialog>
   );

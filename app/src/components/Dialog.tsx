@@ -36,7 +36,9 @@ export function Dialog({ title, closeLabel = 'Close', actions, onClose, children
       style={{ marginTop: top + space.l, marginBottom: bottom + space.l }}
     >
       <View style={[styles.title, { backgroundColor: palette.card }]}>
-        <AppText role="heading" variant="label" style={styles.titleText}>{title}</AppText>
+        <AppText role="heading" variant="label" style={styles.titleText}>
+          {title}
+        </AppText>
       </View>
       <View style={[styles.card, { backgroundColor: palette.sheet }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -62,7 +64,20 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
   },
   titleText: { textAlign: 'center' },
-  card: { flexShrink: 1, width: '100%', maxWidth: 480, alignSelf: 'center', paddingTop: space.xl, borderRadius: radius.card },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    paddingTop: space.xl,
+    borderRadius: radius.card,
+  },
   content: { paddingHorizontal: space.l, paddingVertical: space.xs, gap: space.s },
-  buttons: { padding: space.m, flexDirection: 'row', flexWrap: 'wrap', gap: space.s, justifyContent: 'center' },
+  buttons: {
+    padding: space.m,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.s,
+    justifyContent: 'center',
+  },
 });

@@ -8,12 +8,24 @@ export function ErrorNote({ message }: { message?: string | null }) {
   const backgroundColor = usePalette().dangerGround;
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="caption" tone="danger" style={[styles.note, { backgroundColor }]}>
+    <AppText
+      role="alert"
+      aria-live="polite"
+      variant="caption"
+      tone="danger"
+      style={[styles.note, { backgroundColor }]}
+    >
       {message}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: space.s, paddingVertical: space.xs, borderRadius: radius.chip, overflow: 'hidden', fontSize: 14 },
+  note: {
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.chip,
+    overflow: 'hidden',
+    fontSize: 14,
+  },
 });

@@ -8,7 +8,7 @@ import { Tappable } from './Tappable';
 interface Props<Tab extends string> {
   tabs: readonly Tab[];
   active: Tab;
-  onChange(tab: Tab): void;
+  onChange(tab: NoInfer<Tab>): void;
 }
 
 export function FolderTabs<Tab extends string>({ tabs, active, onChange }: Props<Tab>) {
@@ -16,9 +16,23 @@ export function FolderTabs<Tab extends string>({ tabs, active, onChange }: Props
   return (
     <View role="tablist" style={styles.row}>
       {tabs.map((tab) => (
-        <Tappable key={tab} role="tab" aria-selected={tab === active} onPress={() => onChange(tab)} style={styles.target}>
-          <View style={[styles.tab, { backgroundColor: tab === active ? palette.sheet : palette.note }]}>
-            <AppText variant="label" tone={tab === active ? 'onColor' : 'accent'} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+        <Tappable
+          key={tab}
+          role="tab"
+          aria-selected={tab === active}
+          onPress={() => onChange(tab)}
+          style={styles.target}
+        >
+          <View
+            style={[styles.tab, { backgroundColor: tab === active ? palette.sheet : palette.note }]}
+          >
+            <AppText
+              variant="label"
+              tone={tab === active ? 'onColor' : 'accent'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.label}
+            >
               {tab}
             </AppText>
           </View>
@@ -29,7 +43,12 @@ export function FolderTabs<Tab extends string>({ tabs, active, onChange }: Props
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: space.xs, marginHorizontal: space.xl },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.xs,
+    marginHorizontal: space.xl,
+  },
   target: { flex: 1, maxWidth: 110, minHeight: TOUCH, justifyContent: 'flex-end' },
   tab: {
     minHeight: 34,

@@ -24,10 +24,14 @@ export function Header({ title, titleAside, back = true, actions }: HeaderProps)
     <View style={{ backgroundColor: usePalette().base, paddingTop: top }}>
       <View style={styles.bar}>
         <View style={styles.side}>
-          {back && <IconButton icon="arrow-back" size={26} label="Back" onPress={navigation.goBack} />}
+          {back && (
+            <IconButton icon="arrow-back" size={26} label="Back" onPress={navigation.goBack} />
+          )}
         </View>
         <View style={styles.title}>
-          <AppText role="heading" variant="title" numberOfLines={1} style={styles.text}>{title}</AppText>
+          <AppText role="heading" variant="title" numberOfLines={1} style={styles.text}>
+            {title}
+          </AppText>
           {titleAside}
         </View>
         <View style={styles.side}>{actions}</View>
@@ -37,8 +41,20 @@ export function Header({ title, titleAside, back = true, actions }: HeaderProps)
 }
 
 const styles = StyleSheet.create({
-  bar: { ...column, minHeight: 65, paddingHorizontal: space.xs, flexDirection: 'row', alignItems: 'center' },
+  bar: {
+    ...column,
+    minHeight: 65,
+    paddingHorizontal: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   side: { minWidth: TOUCH, flexDirection: 'row' },
-  title: { flex: 1, flexDirection: 'row', gap: space.s, alignItems: 'center', justifyContent: 'center' },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   text: { flexShrink: 1 },
 });

@@ -24,7 +24,9 @@ export function LabelCard({ icon, label, value, control, onPress, children }: Pr
     <View style={styles.group}>
       <Card onPress={onPress} style={[styles.card, { backgroundColor: usePalette().card }]}>
         <Icon name={icon} />
-        <AppText variant="label" style={styles.label}>{label}</AppText>
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
         {value ? <AppText style={styles.value}>{value}</AppText> : null}
         {control}
         {onPress && <Icon name="chevron-forward" size={18} />}

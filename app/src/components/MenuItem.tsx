@@ -21,6 +21,12 @@ export function MenuItem({ icon, label, ...rest }: Props) {
 }
 
 const styles = StyleSheet.create({
-  item: { minHeight: 46, borderBottomWidth: 1, flexDirection: 'row', gap: space.m, alignItems: 'center' },
+  item: {
+    minHeight: 46,
+    borderBottomWidth: 1,
+    flexDirection: 'row',
+    gap: space.m,
+    alignItems: 'center',
+  },
   label: { flex: 1 },
 });

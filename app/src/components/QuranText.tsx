@@ -25,7 +25,13 @@ export function QuranText({ tone = 'ink', scale = 1, style, ...rest }: Props) {
       style={[
         styles.arabic,
         // The padding gives the highest and lowest marks room beyond the line box.
-        { fontSize, fontFamily, color, lineHeight: Math.round(fontSize * LINE_HEIGHT), padding: Math.round(fontSize / 5) },
+        {
+          fontSize,
+          fontFamily,
+          color,
+          lineHeight: Math.round(fontSize * LINE_HEIGHT),
+          padding: Math.round(fontSize / 5),
+        },
         style,
       ]}
     />

@@ -37,7 +37,19 @@ export function RuledRow({ title, detail, leading, trailing, actions, chosen, ..
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: space.m, borderBottomWidth: 2, flexDirection: 'row', alignItems: 'center' },
-  main: { flex: 1, minHeight: 69, paddingVertical: space.xs, flexDirection: 'row', gap: space.s, alignItems: 'center' },
+  row: {
+    marginHorizontal: space.m,
+    borderBottomWidth: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  main: {
+    flex: 1,
+    minHeight: 69,
+    paddingVertical: space.xs,
+    flexDirection: 'row',
+    gap: space.s,
+    alignItems: 'center',
+  },
   texts: { flex: 1, gap: 2 },
 });

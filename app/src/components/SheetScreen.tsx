@@ -19,7 +19,10 @@ export function SheetScreen({ above, scroll, children, ...header }: Props) {
   const { bottom } = useSafeAreaInsets();
   const overTabBar = header.back === false;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: usePalette().base }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: usePalette().base }]}
+    >
       <Header {...header} />
       {above}
       <Sheet>

@@ -19,7 +19,9 @@ export function StarNumber({ number }: { number: number }) {
       <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
         <Polygon points={POINTS} fill="none" stroke={usePalette().star} strokeWidth={1.5} />
       </Svg>
-      <AppText variant="caption" maxFontSizeMultiplier={1.3}>{number}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+        {number}
+      </AppText>
     </View>
   );
 }

@@ -20,7 +20,9 @@ export function StatusView({ icon, message, action, tone = 'onColor' }: Props) {
     <View style={styles.center}>
       {icon && <Icon name={icon} size={44} tone={tone} />}
       {message ? (
-        <AppText aria-live="polite" tone={tone} style={styles.message}>{message}</AppText>
+        <AppText aria-live="polite" tone={tone} style={styles.message}>
+          {message}
+        </AppText>
       ) : (
         <ActivityIndicator aria-label="Loading" size="large" color={color} />
       )}
@@ -30,6 +32,12 @@ export function StatusView({ icon, message, action, tone = 'onColor' }: Props) {
 }
 
 const styles = StyleSheet.create({
-  center: { flexGrow: 1, padding: space.xl, gap: space.m, alignItems: 'center', justifyContent: 'center' },
+  center: {
+    flexGrow: 1,
+    padding: space.xl,
+    gap: space.m,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   message: { textAlign: 'center' },
 });

@@ -1,6 +1,13 @@
 // A labelled field with its error beneath, for coloured grounds.
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import { radius, space, TOUCH } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
@@ -40,6 +47,13 @@ export function TextField({ label, hideLabel, error, trailing, style, ...input }
 const styles = StyleSheet.create({
   group: { gap: space.xs },
   box: { borderRadius: radius.card, flexDirection: 'row', alignItems: 'center' },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH, paddingHorizontal: space.m, borderRadius: radius.card, fontSize: 16 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    paddingHorizontal: space.m,
+    borderRadius: radius.card,
+    fontSize: 16,
+  },
   tall: { minHeight: 130, paddingVertical: space.m, textAlignVertical: 'top' },
 });

@@ -14,7 +14,11 @@ function ToastPill({ message }: { message?: string }) {
   const { deep, star } = usePalette();
   if (!message) return null;
   return (
-    <AppText role="status" aria-live="polite" style={[styles.pill, { backgroundColor: deep, borderColor: star }]}>
+    <AppText
+      role="status"
+      aria-live="polite"
+      style={[styles.pill, { backgroundColor: deep, borderColor: star }]}
+    >
       {message}
     </AppText>
   );
@@ -23,7 +27,6 @@ function ToastPill({ message }: { message?: string }) {
 const config: ToastConfig = {
   pill: ({ text1, isVisible }) => <ToastPill message={isVisible ? text1 : undefined} />,
 };
-
 
 export function Toasts() {
   const { bottom } = useSafeAreaInsets();

@@ -29,11 +29,22 @@ const KEY_STEPS: Record<string, number> = {
   Home: -Infinity,
 };
 
-export function ValueSlider({ label, value, valueText, min, max, step = 1, onPanel, onDrag, onChange }: Props) {
+export function ValueSlider({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step = 1,
+  onPanel,
+  onDrag,
+  onChange,
+}: Props) {
   const palette = usePalette();
   const filled = onPanel ? palette.control : palette.onColor;
   const held = useRef(false);
-  const snap = (raw: number) => Number((Math.round(Math.min(max, Math.max(min, raw)) / step) * step).toFixed(2));
+  const snap = (raw: number) =>
+    Number((Math.round(Math.min(max, Math.max(min, raw)) / step) * step).toFixed(2));
   const nudge = (steps: number) => onChange(snap(value + steps * step));
   const keyboard = {
     tabIndex: 0 as const,
@@ -55,7 +66,9 @@ export function ValueSlider({ label, value, valueText, min, max, step = 1, onPan
       aria-valuenow={value}
       aria-valuetext={valueText ?? String(value)}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName === 'increment' ? 1 : -1)}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nudge(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
     >
       <View aria-hidden>
         <Slider

@@ -12,7 +12,9 @@ export function Navigation() {
   return (
     <NavigationContainer linking={linking} documentTitle={{ formatter: () => 'Quran Audio' }}>
       {/* Without flex: 1 a card grows with its list, which then mounts every row. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1, backgroundColor } }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1, backgroundColor } }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>

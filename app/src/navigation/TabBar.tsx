@@ -23,11 +23,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const active = index === state.index;
           const icon = ICONS[name as keyof typeof ICONS];
           return (
-            <Tappable key={key} role="tab" aria-selected={active} onPress={() => navigation.navigate(name)} style={styles.tab}>
+            <Tappable
+              key={key}
+              role="tab"
+              aria-selected={active}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
               <View style={[styles.icon, active && { backgroundColor: palette.deep }]}>
                 <Icon name={active ? icon : `${icon}-outline`} />
               </View>
-              <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.label}>{name}</AppText>
+              <AppText
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
+                {name}
+              </AppText>
             </Tappable>
           );
         })}
@@ -39,6 +52,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { ...column, height: 70, flexDirection: 'row' },
   tab: { flex: 1, gap: 2, alignItems: 'center', justifyContent: 'center' },
-  icon: { width: 52, height: 32, borderRadius: radius.card, alignItems: 'center', justifyContent: 'center' },
+  icon: {
+    width: 52,
+    height: 32,
+    borderRadius: radius.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   label: { fontSize: 12 },
 });

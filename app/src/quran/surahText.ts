@@ -21,7 +21,14 @@ export async function readSurah(surah: number): Promise<Ayah[]> {
   const text = await readTextAsset(SURAH_ASSETS[surah - 1]!);
   return text.split('\n').map((line, index) => {
     const [juz, page, textArabic = '', textEnglish = ''] = line.split('\t');
-    return { surah, ayah: index + 1, juz: Number(juz), page: Number(page), textArabic, textEnglish };
+    return {
+      surah,
+      ayah: index + 1,
+      juz: Number(juz),
+      page: Number(page),
+      textArabic,
+      textEnglish,
+    };
   });
 }
 

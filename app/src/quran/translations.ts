@@ -26,9 +26,17 @@ export const BUNDLED_EDITION: InstalledEdition = {
   version: 1,
 };
 
-export async function loadTranslations(editions: InstalledEdition[], surah: number): Promise<SurahTranslation[]> {
+export async function loadTranslations(
+  editions: InstalledEdition[],
+  surah: number,
+): Promise<SurahTranslation[]> {
   const texts = (await loadSurah(surah)).map(({ textEnglish }) => textEnglish);
-  return editions.map(({ id, language, direction }) => ({ editionId: id, language, direction, texts }));
+  return editions.map(({ id, language, direction }) => ({
+    editionId: id,
+    language,
+    direction,
+    texts,
+  }));
 }
 
 /** All 6,236 texts, in Quran order. */

@@ -30,7 +30,11 @@ const slice = createSlice({
   reducers: {},
   extraReducers: (on) =>
     on
-      .addCase(refreshCatalog.fulfilled, (state, { payload }) => ({ ...state, seen: payload, status: 'fresh' }))
+      .addCase(refreshCatalog.fulfilled, (state, { payload }) => ({
+        ...state,
+        seen: payload,
+        status: 'fresh',
+      }))
       .addCase(refreshCatalog.rejected, (state) => ({ ...state, status: 'unreachable' })),
 });
 
@@ -44,5 +48,9 @@ export const selectCatalog = (state: RootState): Catalog => state.catalog.seen ?
 export function selectReciter(state: RootState): Reciter | undefined {
   const { reciters } = selectCatalog(state);
   const held = (id: string | null) => reciters.find((one) => one.available && one.id === id);
-  return held(state.listening.reciterId) ?? held(PREFERRED_RECITER) ?? reciters.find(({ available }) => available);
+  return (
+    held(state.listening.reciterId) ??
+    held(PREFERRED_RECITER) ??
+    reciters.find(({ available }) => available)
+  );
 }

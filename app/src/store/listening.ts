@@ -21,7 +21,10 @@ const slice = createSlice({
   name: 'listening',
   initialState: { ...DEFAULT_OPTIONS, reciterId: null } as Listening,
   reducers: {
-    listeningChanged: (state, { payload }: PayloadAction<Partial<Listening>>) => ({ ...state, ...payload }),
+    listeningChanged: (state, { payload }: PayloadAction<Partial<Listening>>) => ({
+      ...state,
+      ...payload,
+    }),
   },
 });
 

@@ -1,7 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isBetween, isBoolean, isOneOf, persisted } from './persisted';
 
-export const THEME_COLORS = ['#009193', '#036670', '#3D52A0', '#2E9CCA', '#124E66', '#08895F'] as const;
+export const THEME_COLORS = [
+  '#009193',
+  '#036670',
+  '#3D52A0',
+  '#2E9CCA',
+  '#124E66',
+  '#08895F',
+] as const;
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const ARABIC_FONTS = ['AmiriQuran', 'ScheherazadeNew'] as const;
 export const FONT_SIZE = { min: 18, max: 44 };
@@ -30,7 +37,10 @@ const slice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    settingsChanged: (state, { payload }: PayloadAction<Partial<Settings>>) => ({ ...state, ...payload }),
+    settingsChanged: (state, { payload }: PayloadAction<Partial<Settings>>) => ({
+      ...state,
+      ...payload,
+    }),
   },
 });
 

@@ -53,7 +53,13 @@ export function createPalette(color: string, dark: boolean): Palette {
   const { h, s, l } = colord(color).toHsl();
   const tint = (saturation: number, lightness: number) =>
     colord({ h, s: Math.min(s, saturation), l: lightness }).toHex();
-  const shared = { dark, onColor: WHITE, placeholder: tint(30, 89), danger: '#8c1d18', dangerGround: '#fde7e5' };
+  const shared = {
+    dark,
+    onColor: WHITE,
+    placeholder: tint(30, 89),
+    danger: '#8c1d18',
+    dangerGround: '#fde7e5',
+  };
 
   if (dark) {
     return {

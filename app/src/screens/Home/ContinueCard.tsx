@@ -17,13 +17,19 @@ export function ContinueCard() {
   const reciter = useAppSelector((state) => selectReciter(state)?.name);
   const ref = { surah: surah ?? 1, ayah: ayah ?? 1 };
   return (
-    <Tappable testID="continue" onPress={() => navigation.navigate('Reader', ref)} style={[styles.card, { backgroundColor: usePalette().lifted }]}>
+    <Tappable
+      testID="continue"
+      onPress={() => navigation.navigate('Reader', ref)}
+      style={[styles.card, { backgroundColor: usePalette().lifted }]}
+    >
       <Icon name="headset-outline" size={26} tone="control" />
       <View style={styles.texts}>
         <AppText variant="caption" tone="accent" numberOfLines={1}>
           {[surah ? 'Continue' : 'Begin', reciter].filter(Boolean).join(' · ')}
         </AppText>
-        <AppText variant="label" tone="ink">{nameRef(ref)}</AppText>
+        <AppText variant="label" tone="ink">
+          {nameRef(ref)}
+        </AppText>
       </View>
       <Icon name="chevron-forward" tone="control" />
     </Tappable>

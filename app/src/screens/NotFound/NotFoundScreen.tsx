@@ -9,7 +9,11 @@ export function NotFoundScreen() {
   const goHome = () => navigation.dispatch(StackActions.popTo('Tabs'));
   return (
     <SheetScreen title="Quran Audio">
-      <StatusView icon="help-circle-outline" message={NO_SUCH_AYAH} action={{ label: 'See all surahs', onPress: goHome }} />
+      <StatusView
+        icon="help-circle-outline"
+        message={NO_SUCH_AYAH}
+        action={{ label: 'See all surahs', onPress: goHome }}
+      />
     </SheetScreen>
   );
 }
