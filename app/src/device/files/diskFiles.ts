@@ -1,6 +1,6 @@
 // One area of the phone's file system.
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import type { FileArea, Files } from './Files';
+import type { FileArea, Files, StoredFile } from './Files';
 import { splitPath } from './splitPath';
 
 export interface DiskFiles extends Files {
@@ -9,6 +9,9 @@ export interface DiskFiles extends Files {
   /** Renames a finished draft into place. */
   publish(draft: File, path: string): void;
 }
+
+const LIST_BATCH = 200;
+const nextTask = () => new Promise((resolve) => setTimeout(resolve));
 
 export function createDiskFiles(area: FileArea): DiskFiles {
   // plugins/withDownloadsOutOfBackup.js names the downloads folder too.
@@ -77,9 +80,14 @@ export function createDiskFiles(area: FileArea): DiskFiles {
 
     async list(path) {
       const folder = folderAt(path);
-      return (folder.exists ? folder.list() : [])
-        .filter((entry) => entry instanceof File)
-        .map(({ name, size }) => ({ name, bytes: size }));
+      const files: StoredFile[] = [];
+      // Each size is a blocking native call, so a whole reciter is listed between frames.
+      for (const { isDirectory, uri } of folder.exists ? folder.listAsRecords() : []) {
+        if (isDirectory) continue;
+        const { name, size } = new File(uri);
+        if (files.push({ name, bytes: size ?? 0 }) % LIST_BATCH === 0) await nextTask();
+      }
+      return files;
     },
   };
 }

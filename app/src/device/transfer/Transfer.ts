@@ -1,0 +1,38 @@
+// Brings files from the server into `downloadedFiles`.
+
+export interface FileOrder {
+  url: string;
+  /** Where in `downloadedFiles` it goes. */
+  path: string;
+  bytes: number;
+  md5: string;
+}
+
+export interface TransferOptions {
+  signal: AbortSignal;
+  /** How much of this file has arrived. */
+  onProgress(bytes: number): void;
+}
+
+export interface Transfer {
+  /**
+   * The file appears at its path only if its size and hash match. An abort rejects, once nothing
+   * more will be written; a phone then continues from the same byte when asked for it again.
+   */
+  download(order: FileOrder, options: TransferOptions): Promise<void>;
+  /** Drops what aborted downloads into a folder had fetched. */
+  discardPartial(folder: string): void;
+  freeBytes(): Promise<number>;
+}
+
+export class DamagedFileError extends Error {
+  constructor() {
+    super('it arrived damaged');
+  }
+}
+
+export class NotEnoughStorageError extends Error {
+  constructor() {
+    super('Not enough storage');
+  }
+}

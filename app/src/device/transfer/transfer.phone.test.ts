@@ -1,0 +1,31 @@
+import { createHash } from 'node:crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
+import { transfer } from '.';
+import nativeModule from '../../../../node_modules/expo-file-system/src/ExpoFileSystem';
+import { downloadedFiles } from '../files';
+import { createNativeDownloadTask } from './testing/nativeDownloadTask';
+import { HALF, transferContract } from './testing/transferContract';
+
+nativeModule.FileSystemDownloadTask = createNativeDownloadTask(globalThis.expo.SharedObject);
+jest.mocked(getInfoAsync).mockImplementation(async (uri) => ({
+  exists: true,
+  md5: createHash('md5').update(new File(uri).bytesSync()).digest('hex'),
+}));
+
+const rig = transferContract({ test, expect, beforeEach, afterAll }, transfer, downloadedFiles);
+
+afterEach(() => expect(new Directory(Paths.cache, 'downloads-drafts').list()).toEqual([]));
+
+test('a paused file continues from the same byte', async () => {
+  await rig.abortHalfway();
+  await rig.expectWholeDownload();
+  expect(rig.ranges).toEqual([undefined, `bytes=${HALF}-`]);
+});
+
+test('deleting a pack drops its paused files', async () => {
+  await rig.abortHalfway();
+  transfer.discardPartial('set');
+  await rig.expectWholeDownload();
+  expect(rig.ranges).toEqual([undefined, undefined]);
+});

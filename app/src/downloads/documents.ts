@@ -1,0 +1,47 @@
+// Checks the server's JSON documents before anything is stored from them.
+import { MEDIA_FORMAT_VERSION, type EditionText, type Manifest } from '@core/media';
+import { TOTAL_AYAHS } from '@core/surahs';
+import { DamagedFileError } from '@/device/transfer/Transfer';
+
+const MEDIA_NAME = /^\d{3}(\.json|\.mp3|\d{3}\.mp3)$/;
+
+function readVersioned<Document>(json: unknown): Partial<Document> {
+  const version = (json as { formatVersion?: unknown } | null)?.formatVersion;
+  if (typeof version !== 'number') throw new DamagedFileError();
+  if (version > MEDIA_FORMAT_VERSION) throw new Error('it needs a newer version of this app');
+  return json as Partial<Document>;
+}
+
+export function readManifest(json: unknown): Manifest {
+  const { revision, files } = readVersioned<Manifest>(json);
+  const sound =
+    typeof revision === 'string' &&
+    Array.isArray(files) &&
+    files.every(
+      (file) =>
+        typeof file?.name === 'string' &&
+        MEDIA_NAME.test(file.name) &&
+        Number.isSafeInteger(file.bytes) &&
+        file.bytes > 0 &&
+        typeof file.md5 === 'string',
+    );
+  if (!sound) throw new DamagedFileError();
+  return json as Manifest;
+}
+
+/** An older version than the catalogue names is a stale copy from some cache. */
+export function readEditionDocument(
+  json: unknown,
+  expected: Pick<EditionText, 'id' | 'version'>,
+): EditionText {
+  const { id, version, ayahs } = readVersioned<EditionText>(json);
+  const sound =
+    id === expected.id &&
+    typeof version === 'number' &&
+    version >= expected.version &&
+    Array.isArray(ayahs) &&
+    ayahs.length === TOTAL_AYAHS &&
+    ayahs.every((text) => typeof text === 'string');
+  if (!sound) throw new DamagedFileError();
+  return json as EditionText;
+}

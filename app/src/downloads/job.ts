@@ -1,0 +1,68 @@
+// What the fetching of one pack works with, and the two rules that every kind of pack obeys.
+import type { EditionText } from '@core/media';
+import type { Files } from '@/device/files/Files';
+import { NotEnoughStorageError, type Transfer } from '@/device/transfer/Transfer';
+import type { DownloadPack, TextSource } from './pack';
+
+export interface DownloadDevices {
+  files: Files;
+  transfer: Transfer;
+  /** Makes an address from the catalogue absolute. */
+  resolveUrl(url: string): string;
+  fetchJson(url: string, signal: AbortSignal): Promise<unknown>;
+  editions: {
+    install(source: TextSource, text: EditionText): Promise<void>;
+    remove(id: string): Promise<void>;
+  };
+}
+
+export interface Job<Pack extends DownloadPack> extends DownloadDevices {
+  /** As it is now: the listener may ask for more while the job runs. */
+  pack(): Pack;
+  update(changes: Partial<Pack>): void;
+  signal: AbortSignal;
+  /** Aborts `signal` and fails the pack. */
+  fail(error: unknown): void;
+}
+
+const RETRY_DELAYS_MS = [2_000, 8_000, 30_000];
+const SPACE_MARGIN_PERCENT = 10;
+
+export async function requireSpace(transfer: Transfer, bytes: number): Promise<void> {
+  const needed = (bytes * (100 + SPACE_MARGIN_PERCENT)) / 100;
+  if ((await transfer.freeBytes()) < needed) throw new NotEnoughStorageError();
+}
+
+const waitUnlessAborted = (delayMs: number, signal: AbortSignal) =>
+  new Promise<void>((resolve) => {
+    const finish = () => {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', finish);
+      resolve();
+    };
+    const timer = setTimeout(finish, delayMs);
+    signal.addEventListener('abort', finish);
+  });
+
+/** Makes up to four attempts at fetching `file`. */
+export async function withRetries<Result>(
+  { signal, transfer }: Pick<Job<DownloadPack>, 'signal' | 'transfer'>,
+  file: { name: string; bytes: number },
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  for (let failures = 0; !signal.aborted; failures++) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (signal.aborted || error instanceof NotEnoughStorageError) throw error;
+      // Phones report a full disk like any other failure.
+      await requireSpace(transfer, file.bytes);
+      const delayMs = RETRY_DELAYS_MS[failures];
+      if (delayMs === undefined) {
+        throw new Error(`Couldn't download ${file.name}: ${(error as Error | null)?.message}`);
+      }
+      if (!signal.aborted) await waitUnlessAborted(delayMs, signal);
+    }
+  }
+  throw new Error('Stopped');
+}
