@@ -1,4 +1,5 @@
 import fastify, { type FastifyInstance } from 'fastify';
+import { communityPlugin } from './community/plugin';
 import { sendError } from './errors';
 import { mediaRoutes } from './media/routes';
 import { packagePath } from './paths';
@@ -6,12 +7,13 @@ import type { Settings } from './settings';
 import { webApp } from './webApp';
 
 export async function buildApp(
-  { dataDir }: Pick<Settings, 'dataDir'>,
+  { dataDir, trustProxy }: Pick<Settings, 'dataDir' | 'trustProxy'>,
   webRoot = packagePath('dist/web'),
 ): Promise<FastifyInstance> {
   const app = fastify({
     logger: { level: 'error', stream: process.stderr },
     frameworkErrors: sendError,
+    trustProxy,
   });
   app.setErrorHandler(sendError);
   app.addHook('onRequest', (_request, reply, done) => {
@@ -21,6 +23,7 @@ export async function buildApp(
   app.get('/health', () => ({ status: 'ok' }));
 
   await app.register(mediaRoutes, { dataDir });
+  await app.register(communityPlugin, { dataDir });
   await app.register(webApp, { root: webRoot });
   return app;
 }

@@ -1,5 +1,6 @@
 // The `quran-audio` command. Bare, it serves.
 import { accessSync, constants, mkdirSync } from 'node:fs';
+import { passwordCommand, roleCommand } from './accounts/commands';
 import type { Command } from './cli/Command';
 import { serveCommand } from './cli/serve';
 import { isSystemError, Refusal } from './Refusal';
@@ -7,13 +8,17 @@ import { readSettings } from './settings';
 
 const commands: Record<string, Command> = {
   serve: serveCommand,
+  role: roleCommand,
+  password: passwordCommand,
 };
 
 function help(): string {
   const lines = Object.entries(commands).map(
     ([name, { usage, summary }]) => `  ${`quran-audio ${name} ${usage}`.trim()}\n      ${summary}`,
   );
-  return ['Commands:', ...lines, 'Settings: PORT, HOST, DATA_DIR, MEDIA_LIBRARY'].join('\n');
+  return ['Commands:', ...lines, 'Settings: PORT, HOST, DATA_DIR, MEDIA_LIBRARY, TRUST_PROXY'].join(
+    '\n',
+  );
 }
 
 function prepareDataDir(dataDir: string): void {

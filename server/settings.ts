@@ -2,6 +2,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
+import { readTrustedProxies } from './community/trustedProxies';
 import { packagePath } from './paths';
 import { Refusal } from './Refusal';
 
@@ -9,6 +10,8 @@ export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  /** The proxies whose X-Forwarded-For names the client. */
+  trustProxy?: string[];
   /** The library file to import when the server starts with no recordings. */
   mediaLibrary?: string;
   /** The folder in which the command was typed; relative paths start here. */
@@ -45,6 +48,7 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     mediaLibrary:
       pathSetting('MEDIA_LIBRARY') ??
       (inClone && script === 'start' && existsSync(besideClone) ? besideClone : undefined),
+    trustProxy: readTrustedProxies(setting('TRUST_PROXY')),
     typedIn,
     command: inClone ? 'npm run cli --' : NAME,
   };
