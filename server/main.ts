@@ -2,12 +2,14 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import { passwordCommand, roleCommand } from './accounts/commands';
 import type { Command } from './cli/Command';
+import { importCommand } from './cli/import';
 import { serveCommand } from './cli/serve';
 import { isSystemError, Refusal } from './Refusal';
 import { readSettings } from './settings';
 
 const commands: Record<string, Command> = {
   serve: serveCommand,
+  import: importCommand,
   role: roleCommand,
   password: passwordCommand,
 };

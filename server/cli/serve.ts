@@ -5,6 +5,7 @@ import { buildApp } from '../app';
 import { isSystemError, Refusal } from '../Refusal';
 import type { Settings } from '../settings';
 import type { Command } from './Command';
+import { firstImport } from './firstImport';
 
 const CLOSE_GRACE_MS = 1000;
 
@@ -37,6 +38,7 @@ export const serveCommand: Command = {
   async run(args, settings) {
     parseArgs({ args });
     await checkAddress(settings);
+    await firstImport(settings);
     const app = await buildApp(settings);
     await app.listen({ port: settings.port, host: settings.host });
     for (const signal of ['SIGINT', 'SIGTERM']) {

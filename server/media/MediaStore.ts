@@ -1,7 +1,7 @@
 // The media half of the data folder. Every file is written aside and then renamed into place, so a
 // running server, a kill or a full disk never meets half of one.
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { MEDIA_FORMAT_VERSION, type AudioSet, type Edition, type Reciter } from '@core/media';
 import { isSystemError, Refusal } from '../Refusal';
@@ -12,7 +12,8 @@ export interface Credits {
 }
 
 export interface TranslationAudio extends Credits {
-  editionId: string;
+  /** The edition's. */
+  id: string;
   audio: AudioSet;
 }
 
@@ -23,6 +24,8 @@ export interface Holdings {
   editions: Edition[];
   translationAudio: TranslationAudio[];
 }
+
+export type HoldingsChange = (held: Holdings) => Partial<Holdings>;
 
 export const unlessMissing = <T>(pending: Promise<T>): Promise<T | undefined> =>
   pending.catch((error: unknown) => {
@@ -48,23 +51,28 @@ export class MediaStore {
 
   scratchPath = () => join(this.scratch, randomUUID());
 
-  async write(path: string, content: Uint8Array | string): Promise<void> {
-    const aside = this.scratchPath();
-    try {
-      await writeFile(aside, content, { flush: true });
+  /** Writes them all before renaming any, so that a full disk changes none. */
+  async write(files: [path: string, content: Uint8Array | string][]): Promise<void> {
+    const staged = files.map(([path, content]) => ({ path, content, aside: this.scratchPath() }));
+    for (const { path, content, aside } of staged) {
       await mkdir(dirname(path), { recursive: true });
-      await rename(aside, path);
-    } catch (error) {
-      await rm(aside, { force: true });
-      throw error;
+      await writeFile(aside, content, { flush: true });
     }
+    for (const { path, aside } of staged) await rename(aside, path);
   }
 
-  /** Leaves an unchanged file alone, so that its ETag still holds. Returns the JSON. */
-  async writeJson(path: string, value: unknown): Promise<string> {
-    const json = JSON.stringify(value);
-    if (json !== (await unlessMissing(readFile(path, 'utf8')))) await this.write(path, json);
-    return json;
+  /**
+   * Writes JSON files, then the holdings that announce them. An unchanged file is left alone, so
+   * that its ETag still holds. Only for the holder of the import lock.
+   */
+  async publish(files: [path: string, json: string][], change: HoldingsChange): Promise<void> {
+    const held = await this.readHoldings();
+    const holdings = JSON.stringify({ ...held, ...change(held) });
+    const changed: typeof files = [];
+    for (const [path, json] of [...files, [this.holdingsPath, holdings] as const]) {
+      if (json !== (await unlessMissing(readFile(path, 'utf8')))) changed.push([path, json]);
+    }
+    await this.write(changed);
   }
 
   async readJson<T extends { formatVersion: number }>(path: string): Promise<T | undefined> {
@@ -88,11 +96,5 @@ export class MediaStore {
     const none = { reciters: [], editions: [], translationAudio: [] };
     const held = await this.readJson<Holdings>(this.holdingsPath);
     return held ?? { formatVersion: MEDIA_FORMAT_VERSION, ...none };
-  }
-
-  /** Only for the holder of the import lock. */
-  async changeHoldings(change: (held: Holdings) => Partial<Holdings>): Promise<void> {
-    const held = await this.readHoldings();
-    await this.writeJson(this.holdingsPath, { ...held, ...change(held) });
   }
 }

@@ -15,7 +15,7 @@ export const overlay = <T extends { id: string }>(...layers: T[][]): T[] => [
   ...new Map(layers.flat().map((entry) => [entry.id, entry])).values(),
 ];
 
-export const joinSentences = (...sentences: (string | undefined)[]) =>
+const joinSentences = (...sentences: (string | undefined)[]) =>
   sentences.filter(Boolean).join(' ') || undefined;
 
 export function publishedCatalog(held: Holdings, starters: Edition[]): Catalog {
@@ -23,7 +23,7 @@ export function publishedCatalog(held: Holdings, starters: Edition[]): Catalog {
   return {
     reciters: overlay(listed.reciters, held.reciters),
     editions: overlay(listed.editions, starters, held.editions).map((edition) => {
-      const spoken = held.translationAudio.find(({ editionId }) => editionId === edition.id);
+      const spoken = held.translationAudio.find(({ id }) => id === edition.id);
       if (!spoken) return edition;
       return {
         ...edition,

@@ -1,0 +1,41 @@
+// Finds the frames that play on their own as one stretch of a longer file.
+import type { AudioSpan } from '@core/media';
+import { borrowedBytes, readFrameHeader } from './frameHeader';
+import type { Mp3 } from './readMp3';
+
+/** A time as a fractional frame number. */
+const frameAt = (mp3: Mp3, ms: number) =>
+  ((ms * mp3.sampleRate) / 1000 + mp3.skippedSamples) / mp3.frameSamples;
+
+export const frameStartMs = (mp3: Mp3, frame: number) =>
+  ((frame * mp3.frameSamples - mp3.skippedSamples) * 1000) / mp3.sampleRate;
+
+/**
+ * A frame keeps part of its audio in the frames before it. Cut without them, the first consonant
+ * would be lost; they themselves play as a moment of silence.
+ */
+function withReservoir({ bytes, offsets }: Mp3, frame: number): number {
+  let first = frame;
+  for (let owed = borrowedBytes(bytes, offsets[frame]!); owed > 0 && first > 0;) {
+    const header = readFrameHeader(bytes, offsets[--first]!)!;
+    owed -= header.bytes - header.mainDataAt;
+  }
+  return first;
+}
+
+/** `end` is exclusive. */
+export function framesOf(mp3: Mp3, startMs: number, endMs: number) {
+  const count = mp3.offsets.length - 1;
+  const opening = Math.min(count - 1, Math.round(frameAt(mp3, startMs)));
+  const end = endMs >= mp3.durationMs ? count : Math.round(frameAt(mp3, endMs));
+  return {
+    first: startMs === 0 ? 0 : withReservoir(mp3, opening),
+    end: Math.max(end, opening + 1),
+  };
+}
+
+/** Never holds the file's summary frame, which would claim the whole file's length. */
+export function sliceOf(mp3: Mp3, startMs: number, endMs: number): AudioSpan {
+  const { first, end } = framesOf(mp3, startMs, endMs);
+  return { startMs, endMs, startByte: mp3.offsets[first]!, endByte: mp3.offsets[end]! };
+}

@@ -1,0 +1,95 @@
+// Opens the places that a library file names.
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { ayahNumber } from '@core/reference';
+import { about, Refusal } from '../../Refusal';
+import { MAX_TEXT_BYTES, MAX_ZIP_DOWNLOAD_BYTES, tooLarge } from '../limits';
+import { unlessMissing } from '../MediaStore';
+import { download, isUrl, USUAL_PATIENCE } from './download';
+import { listedFiles, type FileSet } from './FileSet';
+import { openZip } from './zip';
+
+const ZIP_MEMBER = /^(.+\.zip)#(.+)$/i;
+
+export const isPattern = (location: string) => isUrl(location) && /\{\w+\}/.test(location);
+
+export const isPerAyahPattern = (pattern: string) => /\{(AAA|N)\}/.test(pattern);
+
+function fillPattern(pattern: string, name: string): string {
+  const [SSS, AAA] = [name.slice(0, 3), name.slice(3, 6)];
+  const ref = { surah: Number(SSS), ayah: Number(AAA) };
+  const values = { SSS, AAA, S: ref.surah, N: ayahNumber(ref) };
+  return pattern.replace(/\{(\w+)\}/g, (_, key: keyof typeof values) => String(values[key]));
+}
+
+function checkPattern(pattern: string): void {
+  const unknown = /\{(?!(SSS|AAA|S|N)\})\w+\}/.exec(pattern)?.[0];
+  if (unknown) throw new Refusal(`${unknown} is not one of {SSS}, {AAA}, {S} and {N}`);
+  if (!/\{(SSS|S|N)\}/.test(pattern)) throw new Refusal('it needs {SSS}, {S} or {N}');
+}
+
+const notThere = (): never => {
+  throw new Refusal('it does not exist');
+};
+
+export async function readLocalFile(path: string, limit = MAX_TEXT_BYTES): Promise<Buffer> {
+  const file = (await unlessMissing(stat(path))) ?? notThere();
+  if (!file.isFile()) throw new Refusal('it is not a file');
+  if (file.size > limit) throw tooLarge(limit);
+  return readFile(path);
+}
+
+export class Sources {
+  /** Several entries may share one downloaded zip. */
+  private readonly downloadedZips = new Map<string, Promise<string>>();
+
+  constructor(
+    private readonly libraryFolder: string,
+    private readonly scratchPath: () => string,
+    private readonly patience = USUAL_PATIENCE,
+  ) {}
+
+  /** A folder, a zip, the address of a zip, or a URL pattern. */
+  openFiles(location: string): Promise<FileSet> {
+    return about(location, async () => {
+      if (isPattern(location)) {
+        checkPattern(location);
+        const read = (name: string, limit: number) =>
+          download(fillPattern(location, name), limit, this.patience, buffer);
+        return { read, close() {} };
+      }
+      if (isUrl(location)) return openZip(await this.downloadZip(location));
+      const path = resolve(this.libraryFolder, location);
+      const found = (await unlessMissing(stat(path))) ?? notThere();
+      if (found.isFile()) return openZip(path);
+      const names = await readdir(path);
+      return listedFiles(
+        names.map((name) => [name, join(path, name)]),
+        readLocalFile,
+      );
+    });
+  }
+
+  /** One text or JSON source: a path, an address, or `ZIP#NAME`. */
+  async readOne<T>(location: string, parse: (content: Buffer) => T): Promise<T> {
+    const [, zipLocation, member = ''] = ZIP_MEMBER.exec(location) ?? [];
+    const zip = zipLocation ? await this.openFiles(zipLocation) : undefined;
+    const read = () => {
+      if (zip) return zip.read(member.toLowerCase(), MAX_TEXT_BYTES).finally(zip.close);
+      if (isUrl(location)) return download(location, MAX_TEXT_BYTES, this.patience, buffer);
+      return readLocalFile(resolve(this.libraryFolder, location));
+    };
+    return about(location, async () => parse((await read()) ?? notThere()));
+  }
+
+  private downloadZip(url: string): Promise<string> {
+    const path = this.scratchPath();
+    const save = (chunks: AsyncIterable<Uint8Array>) => writeFile(path, chunks).then(() => path);
+    const saved =
+      this.downloadedZips.get(url) ??
+      download(url, MAX_ZIP_DOWNLOAD_BYTES, this.patience, save).then((at) => at ?? notThere());
+    this.downloadedZips.set(url, saved);
+    return saved;
+  }
+}
