@@ -107,8 +107,8 @@ export type ModerationPage = Page & { items: ReportedPost[] };
 
 /** What the server sends to the `feed` room. */
 export interface FeedEvents {
-  /** Published or restored. */
-  'post:new': (post: Post) => void;
+  /** Published or restored. `inFollowing`: it belongs in the recipient's Following tab. */
+  'post:new': (post: Post & { inFollowing: boolean }) => void;
   /** Hidden or deleted. */
   'post:hidden': (event: { postId: string }) => void;
   'comment:new': (event: Comment & { commentCount: number }) => void;

@@ -69,14 +69,17 @@ const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const EASTERN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const TYPED = /^(\d+)(?:(?:\s*[:.,\u060c\u066b]\s*|\s+)(\d+)(?:\s*[-–—]\s*\d+)?)?$/;
 
-/** Reads a reference as people type it: "2:255", "2 255", "٢:٢٥٥", "36:1-5" or just "4". */
-export function parseRef(typed: string): AyahRef | null {
-  const plain = typed
+/** Typed numbers in ASCII digits, whichever keyboard they came from. */
+export const inPlainDigits = (typed: string) =>
+  typed
     .normalize('NFKC')
     .replace(INVISIBLE, '')
     .replace(EASTERN_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
     .trim();
-  const match = TYPED.exec(plain);
+
+/** Reads a reference as people type it: "2:255", "2 255", "٢:٢٥٥", "36:1-5" or just "4". */
+export function parseRef(typed: string): AyahRef | null {
+  const match = TYPED.exec(inPlainDigits(typed));
   if (!match) return null;
   const ref = { surah: Number(match[1]), ayah: Number(match[2] ?? 1) };
   return isValidRef(ref) ? ref : null;

@@ -1,7 +1,7 @@
 // The Socket.IO room that tells signed-in members what has changed in the feed.
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
-import type { FeedEvents } from '@core/community';
+import type { FeedEvents, Post } from '@core/community';
 import {
   bearerToken,
   findSession,
@@ -36,7 +36,7 @@ export function openFeedRoom(app: FastifyInstance, db: Database) {
       next(Object.assign(new Error(message), { data: { code, message } }));
     }, next);
   });
-  io.on('connection', (socket) => socket.join(ROOM));
+  io.on('connection', (socket) => socket.join([ROOM, socket.data.uid]));
 
   /** Disconnects the sockets, of one member or of all, whose session no longer exists. */
   async function dropEndedSessions(uid?: string): Promise<void> {
@@ -53,8 +53,22 @@ export function openFeedRoom(app: FastifyInstance, db: Database) {
     io.engine.close();
   });
 
+  async function announcePost(post: Post): Promise<void> {
+    const followers = await db
+      .selectFrom('follows')
+      .select('followerUid')
+      .where('followeeUid', '=', post.authorUid)
+      .execute();
+    const uids = [post.authorUid, ...followers.map(({ followerUid }) => followerUid)];
+    const news = { ...post, likedByMe: false };
+    io.to(uids).emit('post:new', { ...news, inFollowing: true });
+    io.to(ROOM)
+      .except(uids)
+      .emit('post:new', { ...news, inFollowing: false });
+  }
+
   const members = io.to(ROOM);
-  return { emit: members.emit.bind(members), dropEndedSessions };
+  return { emit: members.emit.bind(members), announcePost, dropEndedSessions };
 }
 
 export type FeedRoom = ReturnType<typeof openFeedRoom>;

@@ -27,7 +27,7 @@ test('simultaneous reports hide a post once, at five', async () => {
     .poll(() => events)
     .toEqual([
       ['post:hidden', { postId: post.id }],
-      ['post:new', marker],
+      ['post:new', { ...marker, inFollowing: true }],
     ]);
 });
 
@@ -73,7 +73,7 @@ test('Restore resolves the reports, so it takes five new ones to hide the post a
   const { events } = await listen(url, author.token);
   await rule('restore', post);
   expect(await queued(post)).toBeUndefined();
-  await expect.poll(() => events).toEqual([['post:new', post]]);
+  await expect.poll(() => events).toEqual([['post:new', { ...post, inFollowing: true }]]);
 
   for (const reader of readers.slice(5, 9)) await report(reader, post);
   expect(await author.feedIds()).toContain(post.id);

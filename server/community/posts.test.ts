@@ -106,6 +106,16 @@ test('Following holds the posts of followed members and of oneself, newest first
   expect(await reader.feedIds('following')).toEqual([ids[0]]);
 });
 
+test('post:new reaches each member once, and says whether they follow its author', async () => {
+  const [author, follower, stranger] = await signUpMany(url, 3);
+  await follower.post(`/users/${author.uid}/follow`);
+  const rooms = await Promise.all([follower, stranger].map(({ token }) => listen(url, token)));
+  const post = await author.publish();
+  await expect
+    .poll(() => rooms.map(({ events }) => events))
+    .toEqual([true, false].map((inFollowing) => [['post:new', { ...post, inFollowing }]]));
+});
+
 test.each(['tab=popular', 'cursor=abc', 'cursor=-1', 'cursor=1&cursor=2'])(
   'refuses ?%s',
   async (query) => {

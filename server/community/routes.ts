@@ -1,5 +1,4 @@
 import type { FastifyInstance } from 'fastify';
-import type { Post } from '@core/community';
 import {
   feedQuerySchema,
   newCommentSchema,
@@ -36,7 +35,7 @@ export function addPostRoutes(app: FastifyInstance, community: Community): void 
       throw new ApiError(400, 'no_such_reciter', 'This server does not list that reciter');
     }
     const { post, isNew } = await write(request, (db, uid) => publishPost(db, uid, content));
-    if (isNew) room.emit('post:new', post);
+    if (isNew) await room.announcePost(post);
     return reply.code(isNew ? 201 : 200).send(post);
   });
 
@@ -101,18 +100,16 @@ export async function moderationRoutes(app: FastifyInstance, { db, room, write }
     return db.transaction().execute((snapshot) => readQueue(snapshot, session.uid, cursor));
   });
 
-  const addRuling = (
-    action: string,
-    state: 'hidden' | 'published',
-    announce: (post: Post) => void,
-  ) =>
+  for (const [action, state] of [
+    ['hide', 'hidden'],
+    ['restore', 'published'],
+  ] as const) {
     app.post<ById>(`/moderation/posts/:id/${action}`, async (request) => {
-      const { post, changed } = await write(request, (db, uid) =>
-        rulePost(db, uid, request.params.id, state),
-      );
-      if (changed) announce(post);
+      const postId = request.params.id;
+      const { post, changed } = await write(request, (db, uid) => rulePost(db, uid, postId, state));
+      if (changed && state === 'hidden') room.emit('post:hidden', { postId });
+      if (changed && state === 'published') await room.announcePost(post);
       return post;
     });
-  addRuling('hide', 'hidden', ({ id }) => room.emit('post:hidden', { postId: id }));
-  addRuling('restore', 'published', (post) => room.emit('post:new', { ...post, likedByMe: false }));
+  }
 }

@@ -6,8 +6,8 @@ import { radius, space, TOUCH } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 interface Props {
-  /** "255", or "2:255" outside the Reader. */
-  number: string;
+  /** "255", or "2:255" outside the Reader. Without it there is no disc. */
+  number?: string;
   /** Drawn after the disc. */
   aside?: ReactNode;
   children?: ReactNode;
@@ -17,11 +17,13 @@ export function AyahBar({ number, aside, children }: Props) {
   const { card, soft, onColor, deep } = usePalette();
   return (
     <LinearGradient colors={[card, soft]} locations={[0.45, 1]} style={styles.bar}>
-      <View style={[styles.disc, { backgroundColor: onColor }]}>
-        <Text maxFontSizeMultiplier={1.4} style={[styles.number, { color: deep }]}>
-          {number}
-        </Text>
-      </View>
+      {number && (
+        <View style={[styles.disc, { backgroundColor: onColor }]}>
+          <Text maxFontSizeMultiplier={1.4} style={[styles.number, { color: deep }]}>
+            {number}
+          </Text>
+        </View>
+      )}
       <View style={styles.aside}>{aside}</View>
       {children}
     </LinearGradient>
