@@ -1,5 +1,5 @@
 // The reciters and editions that the product knows of, before any server has said what it holds.
-import catalogue from './catalogue.json';
+import catalogue from './catalogue.json' with { type: 'json' };
 import type { Catalog, Edition } from './media';
 
 export const audioBaseUrl = (setId: string) => `/media/audio/${setId}`;

@@ -1,5 +1,5 @@
 // Facts about the surahs and juz in the Hafs reading.
-import rows from './surahs.json';
+import rows from './surahs.json' with { type: 'json' };
 
 export interface Surah {
   number: number;
