@@ -1,8 +1,6 @@
 // One request for the catalogue or a media file. These carry no token.
 import { SERVER_URL, onServer } from '@/device/serverUrl';
-
-/** The server answered, and the answer was not the file. */
-export class BadAnswer extends Error {}
+import { BadAnswer } from './BadAnswer';
 
 export type RequestMedia = (
   url: string,
@@ -17,9 +15,13 @@ export const requestMedia: RequestMedia = async (url, { range, timeoutMs = 10_00
   setTimeout(() => timeout.abort(), timeoutMs);
   const response = await fetch(onServer(url), {
     signal: timeout.signal,
+    // The app keeps its own copies, and a retry must not be given a damaged one by the browser.
+    cache: url.endsWith('.mp3') ? 'reload' : undefined,
     headers: range && { Range: `bytes=${range.startByte}-${range.endByte - 1}` },
   });
-  if (response.ok) return response;
-  const passing = response.status >= 500 || response.status === 429;
+  // A web page here is a hotspot's sign-in or a proxy's apology.
+  const isPage = response.headers.get('content-type')?.includes('html');
+  if (response.ok && !isPage) return response;
+  const passing = response.ok || response.status >= 500 || response.status === 429;
   throw new (passing ? Error : BadAnswer)(`The server answered ${response.status}.`);
 };
