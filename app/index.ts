@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
+import { registerPlaybackService } from './src/device/player';
 
 registerRootComponent(App);
+registerPlaybackService();

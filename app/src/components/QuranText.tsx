@@ -1,4 +1,5 @@
 // Quran text in the listener's font and size. Mark words by nesting a Text in it.
+import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useAppSelector } from '@/store/hooks';
 import { useFontFamily } from '@/theme/fonts';
@@ -9,6 +10,7 @@ import { inLanguage } from './inLanguage';
 const LINE_HEIGHT = 2.2;
 
 interface Props extends TextProps {
+  ref?: Ref<Text>;
   tone?: Tone;
   /** Relative to the listener's font size. */
   scale?: number;

@@ -1,13 +1,36 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect } from 'react';
+import { lazyComponent } from '@/components/lazyComponent';
+import { useTranslationNotice } from '@/components/player/useTranslationNotice';
 import { NotFoundScreen } from '@/screens/NotFound/NotFoundScreen';
+import { store } from '@/store';
+import { loadFont } from '@/theme/fonts';
 import { usePalette } from '@/theme/usePalette';
 import { linking, type StackParams } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackParams>();
 
+const Reader = lazyComponent(
+  async () => (await import('@/screens/Reader/ReaderScreen')).ReaderScreen,
+);
+const Player = lazyComponent(
+  async () => (await import('@/screens/Player/PlayerScreen')).PlayerScreen,
+);
+
+/** After Home has painted, gets ready for the tap that opens the Reader. */
+function preloadReader(): void {
+  Reader.preload().catch(() => {});
+  void loadFont(store.getState().settings.arabicFont);
+}
+
 export function Navigation() {
+  useTranslationNotice();
+  useEffect(() => {
+    const timer = setTimeout(preloadReader, 100);
+    return () => clearTimeout(timer);
+  }, []);
   const backgroundColor = usePalette().base;
   return (
     <NavigationContainer linking={linking} documentTitle={{ formatter: () => 'Quran Audio' }}>
@@ -16,6 +39,8 @@ export function Navigation() {
         screenOptions={{ headerShown: false, cardStyle: { flex: 1, backgroundColor } }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Reader" component={Reader} />
+        <Stack.Screen name="Player" component={Player} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

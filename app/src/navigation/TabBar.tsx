@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { SlimPlayer } from '@/components/player/SlimPlayer';
 import { Tappable } from '@/components/Tappable';
 import { column, radius } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -18,6 +19,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const palette = usePalette();
   return (
     <View style={{ backgroundColor: palette.card, paddingBottom: insets.bottom }}>
+      <SlimPlayer />
       <View role="tablist" style={styles.bar}>
         {state.routes.map(({ key, name }, index) => {
           const active = index === state.index;

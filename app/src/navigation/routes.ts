@@ -10,6 +10,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Reader: AyahRef;
+  Player: undefined;
   NotFound: undefined;
 };
 
@@ -36,6 +37,7 @@ export const linking: LinkingOptions<StackParams> = {
         },
       },
       Reader: { path: 'read/:surah/:ayah', parse: { surah: wholeNumber, ayah: wholeNumber } },
+      Player: 'player',
       NotFound: '*',
     },
   },

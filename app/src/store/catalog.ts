@@ -1,5 +1,6 @@
 // The server's catalogue. The last one seen is kept, so pickers and playback work offline.
 import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import { listedCatalog } from '@core/listedCatalog';
 import type { Catalog, Reciter } from '@core/media';
 import { requestMedia } from '@/library/requestMedia';
 import type { RootState } from '.';
@@ -40,9 +41,9 @@ const slice = createSlice({
 
 export const catalogReducer = persisted('catalog', slice.reducer, { seen: orNull(isCatalog) });
 
-const NOTHING: Catalog = { reciters: [], editions: [] };
+const LISTED = listedCatalog();
 
-export const selectCatalog = (state: RootState): Catalog => state.catalog.seen ?? NOTHING;
+export const selectCatalog = (state: RootState): Catalog => state.catalog.seen ?? LISTED;
 
 /** The listener's reciter if the server has him, else Alafasy, else the first that it has. */
 export function selectReciter(state: RootState): Reciter | undefined {

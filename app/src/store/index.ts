@@ -2,6 +2,7 @@ import { combineSlices, configureStore, createDynamicMiddleware } from '@reduxjs
 import { persistStore } from 'redux-persist';
 import { catalogReducer } from './catalog';
 import { listeningReducer } from './listening';
+import { nowPlayingReducer } from './nowPlaying';
 import { placeReducer } from './place';
 import { settingsReducer } from './settings';
 import { translationsReducer } from './translations';
@@ -11,6 +12,7 @@ export const rootReducer = combineSlices({
   settings: settingsReducer,
   listening: listeningReducer,
   place: placeReducer,
+  nowPlaying: nowPlayingReducer,
   catalog: catalogReducer,
   translations: translationsReducer,
 });

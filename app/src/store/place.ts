@@ -2,7 +2,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AyahRef } from '@core/reference';
 import type { Place } from '@/playback/options';
-import { isRef } from './listening';
+import { isRef, listeningChanged } from './listening';
 import { isBetween, isShape, orNull, persisted } from './persisted';
 
 interface Places {
@@ -21,6 +21,11 @@ const slice = createSlice({
       state.read = payload;
     },
   },
+  extraReducers: (on) =>
+    on.addCase(listeningChanged, ({ heard }, { payload }) => {
+      // A position means nothing in another reciter's recording.
+      if (heard && payload.reciterId) heard.positionMs = 0;
+    }),
 });
 
 export const { placeHeard, placeRead } = slice.actions;

@@ -2,8 +2,10 @@
 import { network } from '@/device/network';
 import { store, storeRestored } from '.';
 import { refreshCatalog } from './catalog';
+import { startPlayback } from './playback';
 
 export const started = storeRestored.then(() => {
+  startPlayback();
   void store.dispatch(refreshCatalog());
   network.subscribe(({ online }) => online && void store.dispatch(refreshCatalog()));
 });

@@ -35,6 +35,8 @@ export interface Palette {
   accent: string;
   /** Icons, outlines and the playing marker on those grounds. */
   control: string;
+  /** The word being recited, on lifted. */
+  recited: string;
   /** An error message: `danger` text on a `dangerGround` chip. */
   danger: string;
   dangerGround: string;
@@ -77,6 +79,7 @@ export function createPalette(color: string, dark: boolean): Palette {
       ink: tint(20, 94),
       accent: tint(70, 72),
       control: tint(60, 60),
+      recited: tint(90, 58),
     };
   }
 
@@ -96,6 +99,7 @@ export function createPalette(color: string, dark: boolean): Palette {
     lifted: tint(35, 98),
     panel: '#f1f1f1',
     ink: '#000000',
+    recited: card,
     accent: darkenToContrast(tint(100, l * 0.775), note, TEXT_CONTRAST),
     control: darkenToContrast(color, '#f1f1f1', 3),
   };

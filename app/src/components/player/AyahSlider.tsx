@@ -1,0 +1,82 @@
+// The slider that counts ayahs, captioned with the current one and the last.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatRange, nameRef, type AyahRef } from '@core/reference';
+import { getSurah } from '@core/surahs';
+import { REPEAT_FOREVER } from '@/playback/options';
+import type { RootState } from '@/store';
+import { useAppSelector } from '@/store/hooks';
+import { selectPlaybackConfig } from '@/store/playbackConfig';
+import { space } from '@/theme/metrics';
+import { AppText } from '../AppText';
+import { ValueSlider } from '../ValueSlider';
+
+const STEP_NAMES = {
+  basmala: 'Basmala',
+  silence: 'Your turn',
+  translation: 'Translation',
+  recitation: '',
+};
+
+/** "Your turn · 2 of 3 · Loop 112:1–4" */
+function selectStatus(state: RootState): string {
+  const { step, playing } = state.nowPlaying;
+  const { repeatCount, range, once, mode } = selectPlaybackConfig(state);
+  const repeated =
+    step && step.kind !== 'basmala' && (step.kind !== 'translation' || mode === 'translation');
+  const total = repeatCount === REPEAT_FOREVER ? '∞' : Math.max(repeatCount, step?.play ?? 1);
+  return [
+    playing && step && STEP_NAMES[step.kind],
+    repeated && repeatCount !== 1 && `${step.play} of ${total}`,
+    range && `${once ? 'Passage' : 'Loop'} ${formatRange(range)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface Props {
+  current: AyahRef;
+  onMove(ref: AyahRef): void;
+}
+
+export function AyahSlider({ current: { surah, ayah }, onMove }: Props) {
+  const [dragged, setDragged] = useState<AyahRef | null>(null);
+  const status = useAppSelector(selectStatus);
+  // While the thumb is held, playback moving on must not move it.
+  const [heldAt, setHeldAt] = useState<AyahRef | null>(null);
+  const base = heldAt ?? { surah, ayah };
+  const { ayahCount } = getSurah(base.surah);
+  return (
+    <View>
+      <ValueSlider
+        onPanel
+        label="Ayah"
+        valueText={`${base.ayah} of ${ayahCount}`}
+        min={1}
+        max={ayahCount}
+        value={base.ayah}
+        onDrag={(value) => {
+          setHeldAt(value === null ? null : base);
+          setDragged(value === null ? null : { surah: base.surah, ayah: value });
+        }}
+        onChange={(value) => value !== base.ayah && onMove({ surah: base.surah, ayah: value })}
+      />
+      <View style={styles.captions}>
+        <AppText testID="player-ayah" variant="caption" tone="accent">
+          {nameRef(dragged ?? base)}
+        </AppText>
+        <AppText variant="caption" tone="accent" numberOfLines={1} style={styles.status}>
+          {status}
+        </AppText>
+        <AppText variant="caption" tone="accent">
+          {ayahCount}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  captions: { marginTop: -space.s, flexDirection: 'row', gap: space.s, pointerEvents: 'none' },
+  status: { flex: 1, textAlign: 'center' },
+});

@@ -1,0 +1,120 @@
+// The docked player: the ayah slider over the transport buttons.
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { AyahRef } from '@core/reference';
+import { useAppSelector } from '@/store/hooks';
+import { playback } from '@/store/playback';
+import { selectPlayingReciter } from '@/store/playbackConfig';
+import { space, TOUCH } from '@/theme/metrics';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Tappable } from '../Tappable';
+import { AyahSlider } from './AyahSlider';
+import { PlayButton } from './PlayButton';
+import { PlayerPanel } from './PlayerPanel';
+import { usePlayerKeys } from './usePlayerKeys';
+
+interface Props {
+  /** Shown instead of the session's place, until a command takes it up. */
+  cue?: AyahRef | null;
+  /** The listener moved playback with one of these controls. */
+  onCommand?(): void;
+  onExpand?(): void;
+}
+
+const FIRST_AYAH = { surah: 1, ayah: 1 };
+
+export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
+  const place = useAppSelector(({ nowPlaying }) => nowPlaying.step?.ref);
+  const playing = useAppSelector(({ nowPlaying }) => nowPlaying.playing);
+  const reciter = useAppSelector((state) => selectPlayingReciter(state)?.name ?? 'Reciter');
+  const speed = useAppSelector(({ listening }) => listening.speed);
+  const { bottom } = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const current = cue ?? place ?? FIRST_AYAH;
+
+  const command = (act: () => void) => () => {
+    if (current !== place) playback.cue(current);
+    act();
+    onCommand?.();
+  };
+  const [play, next, previous] = [
+    command(playback.play),
+    command(playback.next),
+    command(playback.previous),
+  ];
+  const expand = onExpand && (current === place ? onExpand : command(onExpand));
+  usePlayerKeys(focused, {
+    ' ': playing ? playback.pause : play,
+    ArrowRight: next,
+    ArrowLeft: previous,
+  });
+
+  return (
+    <PlayerPanel bottomInset={bottom + space.xs}>
+      <AyahSlider current={current} onMove={(ref) => command(() => playback.moveTo(ref))()} />
+      <View style={styles.row}>
+        <View style={styles.side}>
+          {expand && (
+            <Tappable
+              aria-label={`${reciter}, open the player`}
+              onPress={expand}
+              style={styles.reciter}
+            >
+              <AppText
+                variant="caption"
+                tone="accent"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.2}
+              >
+                {reciter}
+              </AppText>
+            </Tappable>
+          )}
+        </View>
+        <IconButton
+          icon="play-skip-back-outline"
+          label="Previous ayah"
+          size={28}
+          tone="control"
+          onPress={previous}
+        />
+        <PlayButton testID={focused ? 'play-pause' : undefined} size={46} onPlay={play} />
+        <IconButton
+          icon="play-skip-forward-outline"
+          label="Next ayah"
+          size={28}
+          tone="control"
+          onPress={next}
+        />
+        <View style={styles.side}>
+          {expand && (
+            <Tappable aria-label="Listening options" onPress={expand} style={styles.options}>
+              {speed !== 1 && (
+                <AppText variant="caption" tone="accent">
+                  {speed}×
+                </AppText>
+              )}
+              <Icon name="options-outline" size={26} tone="control" />
+            </Tappable>
+          )}
+        </View>
+      </View>
+    </PlayerPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1 },
+  reciter: { minHeight: TOUCH, justifyContent: 'center' },
+  options: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    gap: space.xs,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+});

@@ -1,0 +1,57 @@
+// The one-line player above the tabs. Tapping it opens the Reader at the playing ayah.
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { nameRef } from '@core/reference';
+import { useAppSelector } from '@/store/hooks';
+import { playback } from '@/store/playback';
+import { selectPlayingReciter } from '@/store/playbackConfig';
+import { space } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Tappable } from '../Tappable';
+import { PlayButton } from './PlayButton';
+import { PlayerPanel } from './PlayerPanel';
+
+export function SlimPlayer() {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const ref = useAppSelector(({ nowPlaying: { engaged, passage, step } }) =>
+    focused && (engaged || passage) ? step?.ref : undefined,
+  );
+  const reciter = useAppSelector((state) => selectPlayingReciter(state)?.name);
+  const backgroundColor = usePalette().sheet;
+  if (!ref) return null;
+  return (
+    <View style={{ backgroundColor }}>
+      <PlayerPanel>
+        <View style={styles.row}>
+          <Tappable
+            accessibilityHint="Opens the Reader"
+            onPress={() => navigation.navigate('Reader', ref)}
+            style={styles.texts}
+          >
+            <AppText variant="label" tone="ink" numberOfLines={1}>
+              {nameRef(ref)}
+            </AppText>
+            <AppText variant="caption" tone="accent" numberOfLines={1}>
+              {reciter}
+            </AppText>
+          </Tappable>
+          <PlayButton testID="play-pause" size={32} />
+          <IconButton
+            icon="play-skip-forward-outline"
+            label="Next ayah"
+            tone="control"
+            onPress={playback.next}
+          />
+        </View>
+      </PlayerPanel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, padding: space.xs, minHeight: 54, justifyContent: 'center' },
+});

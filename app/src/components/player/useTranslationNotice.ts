@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { useAppSelector } from '@/store/hooks';
+import { showToast } from '../Toasts';
+
+/** Says so when playback passes over a translation: once per edition per launch. */
+export function useTranslationNotice(): void {
+  const editionId = useAppSelector(({ nowPlaying }) => nowPlaying.passedEditionId);
+  useEffect(() => {
+    if (editionId) showToast('No translation audio here, so only the recitation plays.');
+  }, [editionId]);
+}

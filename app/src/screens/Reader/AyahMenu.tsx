@@ -1,0 +1,34 @@
+import { nameRef } from '@core/reference';
+import { AppText } from '@/components/AppText';
+import { Dialog } from '@/components/Dialog';
+import { MenuItem } from '@/components/MenuItem';
+import type { Ayah } from '@/quran/surahText';
+import type { AyahActions } from './useAyahActions';
+
+interface Props {
+  ayah: Ayah;
+  actions: AyahActions;
+  onClose(): void;
+}
+
+export function AyahMenu({ ayah, actions, onClose }: Props) {
+  return (
+    <Dialog title={nameRef(ayah)} onClose={onClose}>
+      <AppText
+        variant="caption"
+        style={{ textAlign: 'center' }}
+      >{`Juz ${ayah.juz} · Page ${ayah.page}`}</AppText>
+      {Object.values(actions).map(({ label, icon, run }) => (
+        <MenuItem
+          key={label}
+          label={label}
+          icon={icon}
+          onPress={() => {
+            onClose();
+            run(ayah);
+          }}
+        />
+      ))}
+    </Dialog>
+  );
+}

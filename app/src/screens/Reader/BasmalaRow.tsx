@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { QuranText } from '@/components/QuranText';
+import { BASMALA } from '@/quran/surahText';
+import { useAppSelector } from '@/store/hooks';
+import { column, space } from '@/theme/metrics';
+import { Highlight } from './Highlight';
+
+export function BasmalaRow({ surah, marksPlace }: { surah: number; marksPlace: boolean }) {
+  const active = useAppSelector(
+    ({ nowPlaying: { step } }) =>
+      marksPlace && step?.kind === 'basmala' && step.ref.surah === surah,
+  );
+  return (
+    <View testID={`basmala-${surah}`} aria-current={active} style={styles.row}>
+      {active && <Highlight />}
+      <QuranText tone="accent" scale={1.1} style={styles.text}>
+        {BASMALA}
+      </QuranText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...column, paddingHorizontal: space.m, paddingVertical: space.s },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,42 @@
+// What can be done with an ayah. The menu lists these in order, and screen readers offer them.
+import { setStringAsync } from 'expo-clipboard';
+import { useMemo } from 'react';
+import { nameRef } from '@core/reference';
+import type { IconName } from '@/components/Icon';
+import { showToast } from '@/components/Toasts';
+import type { Ayah } from '@/quran/surahText';
+import type { SurahTranslation } from '@/quran/translations';
+import { playback } from '@/store/playback';
+
+interface AyahAction {
+  label: string;
+  icon: IconName;
+  run(ayah: Ayah): void;
+}
+
+export type AyahActions = ReturnType<typeof useAyahActions>;
+
+async function copyAyah(ayah: Ayah, translations: SurahTranslation[]): Promise<void> {
+  const meanings = translations.map(({ texts }) => texts[ayah.ayah - 1]);
+  const text = [ayah.textArabic, ...meanings, nameRef(ayah)].filter(Boolean).join('\n\n');
+  const copied = await setStringAsync(text).catch(() => false);
+  showToast(copied ? `Copied ${nameRef(ayah)}` : 'Copying is not allowed here.');
+}
+
+export function useAyahActions(translations: SurahTranslation[], onPlay: () => void) {
+  return useMemo(
+    () =>
+      ({
+        play: {
+          label: 'Play from here',
+          icon: 'play-circle-outline',
+          run(ayah) {
+            playback.playFrom(ayah);
+            onPlay();
+          },
+        },
+        copy: { label: 'Copy', icon: 'copy-outline', run: (ayah) => copyAyah(ayah, translations) },
+      }) satisfies Record<string, AyahAction>,
+    [translations, onPlay],
+  );
+}

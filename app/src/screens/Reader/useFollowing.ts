@@ -1,0 +1,105 @@
+// Runs the Follower while the Reader is on screen, and keeps the screen awake while it follows.
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { AppState, type Text } from 'react-native';
+import { sameRef, type AyahRef } from '@core/reference';
+import { SURAHS } from '@core/surahs';
+import { loadSurah } from '@/quran/surahText';
+import { store } from '@/store';
+import { useAppSelector } from '@/store/hooks';
+import type { Row } from './AyahList';
+import { Follower } from './Follower';
+
+interface Options {
+  list: RefObject<FlashListRef<Row> | null>;
+  rows: Row[];
+  opened: AyahRef;
+  marksPlace: boolean;
+  onOpen(ref: AyahRef): void;
+}
+
+/** How often the voice's place inside a tall ayah is checked. */
+const TICK_MS = 250;
+const AWAKE_TAG = 'reader';
+
+function opensElsewhere(opened: AyahRef): boolean {
+  const { step } = store.getState().nowPlaying;
+  return !step || !sameRef(step.ref, opened);
+}
+
+export function useFollowing({ list, rows, opened, marksPlace, onOpen }: Options) {
+  const arabicRef = useRef<Text>(null);
+  const open = useRef(onOpen);
+  const [away, setAway] = useState(() => opensElsewhere(opened));
+  const [laidOut, setLaidOut] = useState(false);
+  const [follower] = useState(
+    () =>
+      new Follower(
+        {
+          list,
+          rows,
+          arabic: arabicRef,
+          surah: opened.surah,
+          onAway: setAway,
+          onOtherSurah: (ref) => open.current(ref),
+        },
+        away,
+      ),
+  );
+  const autoScroll = useAppSelector(({ settings }) => settings.autoScroll);
+  const playing = useAppSelector(({ nowPlaying }) => nowPlaying.playing);
+  const watching = useIsFocused() && laidOut && marksPlace;
+
+  useEffect(() => {
+    if (!watching) return;
+    const update = (animated = true) => {
+      if (AppState.currentState === 'background') return;
+      if (autoScroll) follower.update(animated);
+      else follower.checkView();
+    };
+    let { step } = store.getState().nowPlaying;
+    let frame = 0;
+    const unsubscribe = store.subscribe(() => {
+      if (step === (step = store.getState().nowPlaying.step)) return;
+      // After the highlight has been drawn, so that scrolling never delays it.
+      clearTimeout(frame);
+      frame = setTimeout(update, 40, true) as unknown as number;
+    });
+    const foreground = AppState.addEventListener('change', () => update(false));
+    const ticker = playing ? setInterval(update, TICK_MS, true) : undefined;
+    update(false);
+    return () => {
+      unsubscribe();
+      foreground.remove();
+      clearInterval(ticker);
+      clearTimeout(frame);
+    };
+  }, [watching, autoScroll, playing, follower]);
+
+  const follows = watching && playing && !away;
+  useEffect(() => {
+    if (!follows) return;
+    // The next surah's text is then ready when playback crosses into it.
+    if (opened.surah < SURAHS.length) loadSurah(opened.surah + 1).catch(() => {});
+    const awake = activateKeepAwakeAsync(AWAKE_TAG);
+    awake.catch(() => {});
+    return () => void awake.then(() => deactivateKeepAwake(AWAKE_TAG)).catch(() => {});
+  }, [follows, opened.surah]);
+
+  const props = useMemo(() => {
+    const touched = () => follower.touched();
+    return {
+      gestureProps: { onTouchMove: touched, onWheel: touched },
+      listProps: {
+        onLoad: () => setLaidOut(true),
+        onScrollBeginDrag: touched,
+        onScroll: () => follower.scrolled(),
+      },
+    };
+  }, [follower]);
+
+  const follow = useCallback(() => follower.resume(), [follower]);
+  return { ...props, follow, arabicRef, away: away && laidOut };
+}
