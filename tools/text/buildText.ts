@@ -1,5 +1,6 @@
 // Generates the app's bundled text and the server's data files.
 import { mkdirSync, rmSync } from 'node:fs';
+import { writeSearchAssets } from './searchAssets';
 import { readSourceAyahs } from './source';
 import { writeStarterEditions } from './starterEditions';
 import { writeSurahAssets } from './surahAssets';
@@ -14,5 +15,6 @@ export function buildText(): void {
   }
   const ayahs = readSourceAyahs();
   writeSurahAssets(ayahs, APP_ASSETS);
+  writeSearchAssets(ayahs, APP_ASSETS, SERVER_DATA);
   writeStarterEditions(SERVER_DATA);
 }
