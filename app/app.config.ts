@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'org.quranaudio.app', supportsTablet: true },
   android: { package: 'org.quranaudio.app' },
   web: { output: 'single', themeColor: '#009193' },
-  plugins: [],
+  plugins: ['./plugins/withDownloadsOutOfBackup'],
 };
 
 export default config;

@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { runExpo } from './runExpo';
+import { writeServiceWorker } from './serviceWorker';
 
 const WEB = 'dist/web';
 const STAGING = 'app/.expo/web-export';
@@ -18,6 +19,7 @@ async function compress(path: string): Promise<void> {
 
 export async function buildWeb(): Promise<void> {
   runExpo(['export', '--platform', 'web', '--output-dir', resolve(STAGING)]);
+  await writeServiceWorker(STAGING);
   const names = await readdir(STAGING, { recursive: true });
   const compressible = names.filter((name) => COMPRESSIBLE.test(name));
   await Promise.all(compressible.map((name) => compress(join(STAGING, name))));

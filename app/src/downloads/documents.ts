@@ -5,15 +5,23 @@ import { DamagedFileError } from '@/device/transfer/Transfer';
 
 const MEDIA_NAME = /^\d{3}(\.json|\.mp3|\d{3}\.mp3)$/;
 
-function readVersioned<Document>(json: unknown): Partial<Document> {
-  const version = (json as { formatVersion?: unknown } | null)?.formatVersion;
-  if (typeof version !== 'number') throw new DamagedFileError();
-  if (version > MEDIA_FORMAT_VERSION) throw new Error('it needs a newer version of this app');
-  return json as Partial<Document>;
+function readVersioned<Document>(json: string): Partial<Document> {
+  let document: Partial<Document & { formatVersion: unknown }> | null;
+  try {
+    document = JSON.parse(json);
+  } catch {
+    throw new DamagedFileError();
+  }
+  if (typeof document?.formatVersion !== 'number') throw new DamagedFileError();
+  if (document.formatVersion > MEDIA_FORMAT_VERSION) {
+    throw new Error('it needs a newer version of this app');
+  }
+  return document;
 }
 
-export function readManifest(json: unknown): Manifest {
-  const { revision, files } = readVersioned<Manifest>(json);
+export function readManifest(json: string): Manifest {
+  const manifest = readVersioned<Manifest>(json);
+  const { revision, files } = manifest;
   const sound =
     typeof revision === 'string' &&
     Array.isArray(files) &&
@@ -26,15 +34,16 @@ export function readManifest(json: unknown): Manifest {
         typeof file.md5 === 'string',
     );
   if (!sound) throw new DamagedFileError();
-  return json as Manifest;
+  return manifest as Manifest;
 }
 
 /** An older version than the catalogue names is a stale copy from some cache. */
 export function readEditionDocument(
-  json: unknown,
+  json: string,
   expected: Pick<EditionText, 'id' | 'version'>,
 ): EditionText {
-  const { id, version, ayahs } = readVersioned<EditionText>(json);
+  const text = readVersioned<EditionText>(json);
+  const { id, version, ayahs } = text;
   const sound =
     id === expected.id &&
     typeof version === 'number' &&
@@ -43,5 +52,5 @@ export function readEditionDocument(
     ayahs.length === TOTAL_AYAHS &&
     ayahs.every((text) => typeof text === 'string');
   if (!sound) throw new DamagedFileError();
-  return json as EditionText;
+  return text as EditionText;
 }

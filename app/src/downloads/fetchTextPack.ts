@@ -7,7 +7,7 @@ export async function fetchTextPack(job: Job<TextPack>): Promise<void> {
   const { source, bytesTotal } = job.pack();
   await requireSpace(job.transfer, bytesTotal);
   const text = await withRetries(job, { name: 'the text', bytes: bytesTotal }, async () =>
-    readEditionDocument(await job.fetchJson(job.resolveUrl(source.textUrl), job.signal), source),
+    readEditionDocument(await job.fetchText(job.resolveUrl(source.textUrl), job.signal), source),
   );
   if (job.signal.aborted) return;
   await job.editions.install(source, text);

@@ -9,7 +9,7 @@ export interface DownloadDevices {
   transfer: Transfer;
   /** Makes an address from the catalogue absolute. */
   resolveUrl(url: string): string;
-  fetchJson(url: string, signal: AbortSignal): Promise<unknown>;
+  fetchText(url: string, signal: AbortSignal): Promise<string>;
   editions: {
     install(source: TextSource, text: EditionText): Promise<void>;
     remove(id: string): Promise<void>;

@@ -5,7 +5,7 @@ import { NotEnoughStorageError } from '@/device/transfer/Transfer';
 import { fetchAudioPack } from './fetchAudioPack';
 import { fetchTextPack } from './fetchTextPack';
 import type { DownloadDevices, Job } from './job';
-import { isActive, type AudioPack, type DownloadPack, type TextPack } from './pack';
+import { holdReason, isActive, type AudioPack, type DownloadPack, type TextPack } from './pack';
 
 /** Where packs are kept between launches. */
 export interface PackRecords {
@@ -80,8 +80,7 @@ export function createDownloadManager(options: ManagerOptions) {
 
   /** Starts and stops packs to suit the connection and the Wi-Fi-only setting. */
   function reschedule(): void {
-    const { online, metered } = network.current();
-    if (!online || (metered && wifiOnly())) return runs.forEach(({ stop }) => stop());
+    if (holdReason(network.current(), wifiOnly())) return runs.forEach(({ stop }) => stop());
     for (const pack of Object.values(records.all())) {
       const lane = laneOf(pack);
       const busy = [...runs.values()].some((other) => other.lane === lane);

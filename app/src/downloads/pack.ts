@@ -1,5 +1,6 @@
 // What is stored about each download. The store imports this file, so it stays light.
 import type { AudioSet, Edition, Reciter } from '@core/media';
+import type { Connection } from '@/device/network/Network';
 
 export type PackState = 'notStarted' | 'queued' | 'downloading' | 'paused' | 'complete' | 'failed';
 
@@ -59,6 +60,12 @@ export const packId = (kind: DownloadPack['kind'], refId: string) => `${kind}:${
 
 export const isActive = ({ state }: DownloadPack) => state === 'queued' || state === 'downloading';
 
+/** Why no pack may run now, if none may. */
+export function holdReason({ online, metered }: Connection, wifiOnly: boolean) {
+  if (!online) return 'Waiting for a connection';
+  return metered && wifiOnly ? 'Waiting for Wi-Fi' : undefined;
+}
+
 const unstarted = (kind: DownloadPack['kind'], refId: string, bytesTotal: number) => ({
   id: packId(kind, refId),
   refId,
@@ -88,7 +95,7 @@ function audioPack(kind: AudioPack['kind'], refId: string, name: string, set: Au
 const editionTitle = ({ languageEnglish, name }: Edition) => `${languageEnglish}: ${name}`;
 
 export const reciterPack = (reciter: Reciter) =>
-  audioPack('reciter', reciter.id, reciter.name, reciter);
+  audioPack('reciter', reciter.id, `${reciter.name} (${reciter.style})`, reciter);
 
 export const translationAudioPack = (edition: Edition, audio: AudioSet) =>
   audioPack('translationAudio', edition.id, editionTitle(edition), audio);

@@ -4,15 +4,23 @@ import { BadAnswer } from './BadAnswer';
 
 export type RequestMedia = (
   url: string,
-  options?: { range?: { startByte: number; endByte: number }; timeoutMs?: number },
+  options?: {
+    range?: { startByte: number; endByte: number };
+    timeoutMs?: number;
+    signal?: AbortSignal;
+  },
 ) => Promise<Response>;
 
 /** Any error other than BadAnswer means that the server could not be reached. */
-export const requestMedia: RequestMedia = async (url, { range, timeoutMs = 10_000 } = {}) => {
+export const requestMedia: RequestMedia = async (
+  url,
+  { range, timeoutMs = 10_000, signal } = {},
+) => {
   if (!SERVER_URL) throw new Error('This build has no server address.');
   const timeout = new AbortController();
   // Left running, so that it bounds the reading of the body too.
   setTimeout(() => timeout.abort(), timeoutMs);
+  signal?.addEventListener('abort', () => timeout.abort());
   const response = await fetch(onServer(url), {
     signal: timeout.signal,
     // The app keeps its own copies, and a retry must not be given a damaged one by the browser.

@@ -10,6 +10,16 @@ import { usePalette } from '@/theme/usePalette';
 import { linking, type StackParams } from './routes';
 import { Tabs } from './Tabs';
 
+const Reciters = lazyComponent(
+  async () => (await import('@/screens/Reciters/RecitersScreen')).RecitersScreen,
+);
+const Translations = lazyComponent(
+  async () => (await import('@/screens/Translations/TranslationsScreen')).TranslationsScreen,
+);
+const Downloads = lazyComponent(
+  async () => (await import('@/screens/Downloads/DownloadsScreen')).DownloadsScreen,
+);
+
 const Stack = createStackNavigator<StackParams>();
 
 const Reader = lazyComponent(
@@ -41,6 +51,9 @@ export function Navigation() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Reader" component={Reader} />
         <Stack.Screen name="Player" component={Player} />
+        <Stack.Screen name="Reciters" component={Reciters} />
+        <Stack.Screen name="Translations" component={Translations} />
+        <Stack.Screen name="Downloads" component={Downloads} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

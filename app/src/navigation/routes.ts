@@ -11,6 +11,9 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Reader: AyahRef;
   Player: undefined;
+  Reciters: undefined;
+  Translations: undefined;
+  Downloads: undefined;
   NotFound: undefined;
 };
 
@@ -38,6 +41,9 @@ export const linking: LinkingOptions<StackParams> = {
       },
       Reader: { path: 'read/:surah/:ayah', parse: { surah: wholeNumber, ayah: wholeNumber } },
       Player: 'player',
+      Reciters: 'reciters',
+      Translations: 'translations',
+      Downloads: 'downloads',
       NotFound: '*',
     },
   },

@@ -1,5 +1,5 @@
-// The translations on this device.
-import { SURAHS } from '@core/surahs';
+// The translations on this device: the bundled English, and those installed in the database.
+import { getSurah, SURAHS, TOTAL_AYAHS } from '@core/surahs';
 import { loadSurah, readSurah } from './surahText';
 
 export interface InstalledEdition {
@@ -16,6 +16,8 @@ export interface SurahTranslation {
   direction: 'ltr' | 'rtl';
   /** One per ayah; an untranslated ayah is empty. */
   texts: string[];
+  /** Why the edition could not be read. Its texts are then all empty. */
+  problem?: string;
 }
 
 export const BUNDLED_EDITION: InstalledEdition = {
@@ -26,22 +28,49 @@ export const BUNDLED_EDITION: InstalledEdition = {
   version: 1,
 };
 
-export async function loadTranslations(
-  editions: InstalledEdition[],
-  surah: number,
-): Promise<SurahTranslation[]> {
-  const texts = (await loadSurah(surah)).map(({ textEnglish }) => textEnglish);
-  return editions.map(({ id, language, direction }) => ({
-    editionId: id,
-    language,
-    direction,
-    texts,
-  }));
+export const isBundled = ({ id, version }: InstalledEdition) =>
+  id === BUNDLED_EDITION.id && version === BUNDLED_EDITION.version;
+
+/** Loads the database's code too, so the bundled text costs neither. */
+export const openTranslationTables = async () =>
+  (await import('./translationsDatabase')).openTables();
+
+async function readBundled(surah?: number): Promise<string[]> {
+  const surahs = surah ? [loadSurah(surah)] : SURAHS.map(({ number }) => readSurah(number));
+  return (await Promise.all(surahs)).flat().map(({ textEnglish }) => textEnglish);
 }
 
-/** All 6,236 texts, in Quran order. */
-export async function readEditionText(edition: InstalledEdition): Promise<string[]> {
-  if (edition.id !== BUNDLED_EDITION.id) throw new Error(`${edition.name} is not installed.`);
-  const surahs = await Promise.all(SURAHS.map(({ number }) => readSurah(number)));
-  return surahs.flat().map(({ textEnglish }) => textEnglish);
+/** One surah's texts, or with no surah all of them. */
+async function readTexts(edition: InstalledEdition, surah?: number): Promise<string[]> {
+  if (isBundled(edition)) return readBundled(surah);
+  try {
+    const texts = await (await openTranslationTables()).read(edition.id, surah);
+    if (texts.length === (surah ? getSurah(surah).ayahCount : TOTAL_AYAHS)) return texts;
+    throw new Error(
+      `The text of ${edition.name} is missing. Delete it in Downloads, then choose it again.`,
+    );
+  } catch (error) {
+    // The bundled version stands in for its update.
+    if (edition.id === BUNDLED_EDITION.id) return readBundled(surah);
+    throw error;
+  }
 }
+
+/** Never rejects: an edition that cannot be read says why, and the others are still shown. */
+export const loadTranslations = (editions: InstalledEdition[], surah: number) =>
+  Promise.all(
+    editions.map(async (edition): Promise<SurahTranslation> => {
+      const { id: editionId, language, direction } = edition;
+      const text = await readTexts(edition, surah).then(
+        (texts) => ({ texts }),
+        ({ message }: Error) => ({
+          texts: Array<string>(getSurah(surah).ayahCount).fill(''),
+          problem: message,
+        }),
+      );
+      return { editionId, language, direction, ...text };
+    }),
+  );
+
+/** All 6,236 texts, in Quran order. */
+export const readEditionText = (edition: InstalledEdition) => readTexts(edition);

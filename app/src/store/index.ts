@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createDynamicMiddleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { catalogReducer } from './catalog';
+import { downloadsReducer } from './downloads';
 import { listeningReducer } from './listening';
 import { nowPlayingReducer } from './nowPlaying';
 import { placeReducer } from './place';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices({
   nowPlaying: nowPlayingReducer,
   catalog: catalogReducer,
   translations: translationsReducer,
+  downloads: downloadsReducer,
 });
 
 export const lateMiddleware = createDynamicMiddleware();

@@ -72,8 +72,10 @@ export function createRig({ layout = 'per-ayah', surahs = [1, 112, 113, 114], ..
       rig.manager = createDownloadManager({
         files: rig.files,
         resolveUrl: (url) => url,
-        fetchJson: async (url, signal) =>
-          (await request(url, signal)) === 'manifest.json' ? rig.manifest : rig.text,
+        fetchText: async (url, signal) =>
+          JSON.stringify(
+            (await request(url, signal)) === 'manifest.json' ? rig.manifest : rig.text,
+          ),
         transfer: {
           async download({ url, path, bytes }, { signal, onProgress }) {
             onProgress(bytes / 2);

@@ -6,6 +6,7 @@ import { ArabicTitle } from '@/components/ArabicTitle';
 import { RuledRow } from '@/components/RuledRow';
 import { StarNumber } from '@/components/StarNumber';
 import { space } from '@/theme/metrics';
+import { DownloadBadge } from './DownloadBadge';
 
 const REVELATION = { meccan: 'Meccan', medinan: 'Medinan' };
 
@@ -18,6 +19,7 @@ const SurahRow = memo(function SurahRow({ surah }: { surah: Surah }) {
       detail={`${surah.ayahCount} ayahs · ${REVELATION[surah.revelation]}`}
       leading={<StarNumber number={surah.number} />}
       trailing={<ArabicTitle size={23}>{surah.nameArabic}</ArabicTitle>}
+      actions={<DownloadBadge surah={surah} />}
       onPress={() => navigation.navigate('Reader', { surah: surah.number, ayah: 1 })}
     />
   );

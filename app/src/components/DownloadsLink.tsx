@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { IconButton } from './IconButton';
+
+/** For a picker's header. */
+export function DownloadsLink() {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="cloud-download-outline"
+      size={26}
+      label="Downloads"
+      onPress={() => navigation.navigate('Downloads')}
+    />
+  );
+}

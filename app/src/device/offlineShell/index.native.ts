@@ -1,0 +1,2 @@
+/** A phone has the app's code and text installed already. */
+export function keepAppOffline(): void {}

@@ -1,0 +1,72 @@
+// What is on the device, and the audio that could be.
+import { useEffect, useMemo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { SheetScreen } from '@/components/SheetScreen';
+import { formatBytes } from '@/downloads/describe';
+import { offeredPacks } from '@/downloads/offers';
+import type { DownloadPack } from '@/downloads/pack';
+import { refreshCatalog, selectCatalog } from '@/store/catalog';
+import { selectPacks } from '@/store/downloads';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { space } from '@/theme/metrics';
+import { PackRow } from './PackRow';
+import { SectionTitle } from './SectionTitle';
+
+const SECTIONS: [DownloadPack['kind'], string][] = [
+  ['reciter', 'Reciters'],
+  ['translationAudio', 'Translation audio'],
+  ['translationText', 'Translation text'],
+];
+
+export function DownloadsScreen() {
+  const dispatch = useAppDispatch();
+  const catalog = useAppSelector(selectCatalog);
+  const reached = useAppSelector((state) => state.catalog.seen !== null);
+  const packs = useAppSelector(selectPacks);
+  useEffect(() => void dispatch(refreshCatalog()), [dispatch]);
+
+  // Texts are chosen in the translation picker.
+  const offers = useMemo(
+    () => offeredPacks(catalog).filter(({ kind }) => kind !== 'translationText'),
+    [catalog],
+  );
+  const stored = Object.values(packs);
+  const offerOf = (id: string) => offers.find((offer) => offer.id === id);
+  // Offers keep their order, so that no row moves when it is tapped.
+  const rows = [
+    ...offers.map((offer) => packs[offer.id] ?? offer),
+    ...stored.filter(({ id }) => !offerOf(id)),
+  ];
+  const usedBytes = stored.reduce((sum, { bytesDone }) => sum + bytesDone, 0);
+
+  return (
+    <SheetScreen title="Downloads">
+      <ScrollView contentContainerStyle={styles.list}>
+        <AppText testID="storage-used" variant="label" style={styles.centered}>
+          Storage used: {formatBytes(usedBytes)}
+        </AppText>
+        {offers.length === 0 && (
+          <AppText style={styles.centered}>
+            {reached
+              ? 'This server has no recordings yet.'
+              : 'Connect to the server to see what you can download.'}
+          </AppText>
+        )}
+        {SECTIONS.flatMap(([kind, title]) => {
+          const own = rows.filter((pack) => pack.kind === kind);
+          if (own.length === 0) return [];
+          return [
+            <SectionTitle key={kind}>{title}</SectionTitle>,
+            ...own.map((pack) => <PackRow key={pack.id} pack={pack} offer={offerOf(pack.id)} />),
+          ];
+        })}
+      </ScrollView>
+    </SheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingVertical: space.m },
+  centered: { paddingHorizontal: space.xl, paddingVertical: space.xs, textAlign: 'center' },
+});

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import type { Edition } from '@core/media';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { commandDownloads } from '@/components/commandDownloads';
+import { showToast } from '@/components/Toasts';
+import { useDownloadHold } from '@/components/useDownloadHold';
+import { describePack, joinDetails } from '@/downloads/describe';
+import { packId, textPack } from '@/downloads/pack';
+import { selectPacks } from '@/store/downloads';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { editionHidden, editionShown, MAX_SHOWN } from '@/store/translations';
+import { languageTitle, ordered, type EditionListProps } from './editionList';
+
+export function TextEditions({ editions, lacking }: EditionListProps) {
+  const dispatch = useAppDispatch();
+  const { installed, shownIds } = useAppSelector((state) => state.translations);
+  const packs = useAppSelector(selectPacks);
+  const hold = useDownloadHold();
+  // Those shown on opening lead the list, and no row moves when it is tapped.
+  const [leadingIds] = useState(shownIds);
+
+  const isInstalled = ({ id }: Edition) => installed.some((one) => one.id === id);
+  const isUsable = (edition: Edition) => edition.available || isInstalled(edition);
+  const rank = (edition: Edition) => (leadingIds.includes(edition.id) ? 2 : +isUsable(edition));
+
+  function status(edition: Edition): string {
+    if (isInstalled(edition)) return 'On this device';
+    if (!edition.available) return lacking;
+    const pack = packs[packId('translationText', edition.id)] ?? textPack(edition);
+    return pack.problem ?? describePack(pack, hold);
+  }
+
+  function toggle(id: string): void {
+    if (shownIds.includes(id)) return void dispatch(editionHidden(id));
+    if (shownIds.length >= MAX_SHOWN)
+      return showToast('Three are shown already. Untick one first.');
+    dispatch(editionShown(id));
+    const absent = editions.find((edition) => edition.id === id && !isInstalled(edition));
+    if (absent) commandDownloads((manager) => manager.start(textPack(absent)));
+  }
+
+  // An edition that the server has dropped can still be read and unticked.
+  const unlisted = installed.filter(({ id }) => !editions.some((edition) => edition.id === id));
+
+  return (
+    <>
+      {ordered(editions, rank).map((edition) => (
+        <ChoiceRow
+          key={edition.id}
+          testID={`edition-${edition.id}`}
+          role="checkbox"
+          entry={edition}
+          title={languageTitle(edition)}
+          detail={joinDetails(edition.name, status(edition))}
+          chosen={shownIds.includes(edition.id)}
+          disabled={!isUsable(edition) && !shownIds.includes(edition.id)}
+          onPress={() => toggle(edition.id)}
+        />
+      ))}
+      {unlisted.map((edition) => (
+        <ChoiceRow
+          key={edition.id}
+          role="checkbox"
+          entry={edition}
+          title={edition.name}
+          detail="On this device"
+          chosen={shownIds.includes(edition.id)}
+          onPress={() => toggle(edition.id)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+// Picks the translations to read, and the one to hear.
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { DownloadsLink } from '@/components/DownloadsLink';
+import { FolderTabs } from '@/components/FolderTabs';
+import { SheetScreen } from '@/components/SheetScreen';
+import { usePickerCatalog } from '@/components/usePickerCatalog';
+import { space } from '@/theme/metrics';
+import { AudioEditions } from './AudioEditions';
+import { TextEditions } from './TextEditions';
+
+const TABS = {
+  Text: { List: TextEditions, hint: 'Show up to three under each ayah.' },
+  Audio: { List: AudioEditions, hint: 'Heard when the play mode includes the translation.' },
+};
+
+type TabName = keyof typeof TABS;
+
+export function TranslationsScreen() {
+  const [tab, setTab] = useState<TabName>('Text');
+  const { editions, lacking } = usePickerCatalog();
+  const { List, hint } = TABS[tab];
+  return (
+    <SheetScreen
+      title="Translations"
+      actions={<DownloadsLink />}
+      above={<FolderTabs tabs={Object.keys(TABS) as TabName[]} active={tab} onChange={setTab} />}
+    >
+      <ScrollView key={tab} contentContainerStyle={styles.list}>
+        <AppText variant="caption" style={styles.hint}>
+          {hint}
+        </AppText>
+        <List editions={editions} lacking={lacking} />
+      </ScrollView>
+    </SheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingVertical: space.m },
+  hint: { paddingHorizontal: space.xl, paddingBottom: space.s, textAlign: 'center' },
+});

@@ -1,0 +1,50 @@
+// Work that waits until the first screen is up, and loads no code unless there is some to do.
+import type { Catalog } from '@core/media';
+import { keepAppOffline } from '@/device/offlineShell';
+import { isOutdated, offeredPacks } from '@/downloads/offers';
+import { isActive, type DownloadPack } from '@/downloads/pack';
+import { isBundled, openTranslationTables } from '@/quran/translations';
+import { store, type RootState } from '.';
+import { selectCatalog } from './catalog';
+import { selectPacks } from './downloads';
+import { selectShownEditions } from './translations';
+
+const AFTER_FIRST_PAINT_MS = 2_000;
+
+function needsRefresh(state: RootState, offer: DownloadPack): boolean {
+  const stored = selectPacks(state)[offer.id];
+  if (stored || offer.kind !== 'translationText') return isOutdated(stored, offer);
+  // The bundled edition is installed without a pack.
+  return state.translations.installed.some(
+    ({ id, version }) => id === offer.refId && version < offer.source.version,
+  );
+}
+
+async function catchUp(catalog: Catalog): Promise<void> {
+  const outdated = () => offeredPacks(catalog).filter((one) => needsRefresh(store.getState(), one));
+  const unfinished = Object.values(selectPacks(store.getState())).some(isActive);
+  if (!unfinished && outdated().length === 0) return;
+  const { manager } = await import('./downloadManager');
+  outdated().forEach(manager.refresh);
+}
+
+export function startLibraryUpkeep(): void {
+  let seen: Catalog | undefined;
+  function followCatalog(): void {
+    const catalog = selectCatalog(store.getState());
+    if (catalog === seen) return;
+    seen = catalog;
+    // If the code cannot be fetched now, the next catalogue tries again.
+    catchUp(catalog).catch(() => {});
+  }
+
+  setTimeout(() => {
+    keepAppOffline();
+    followCatalog();
+    store.subscribe(followCatalog);
+    // Opened ahead of the Reader, which reports a failure itself.
+    if (!selectShownEditions(store.getState()).every(isBundled)) {
+      openTranslationTables().catch(() => {});
+    }
+  }, AFTER_FIRST_PAINT_MS);
+}
