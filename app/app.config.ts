@@ -9,7 +9,17 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'org.quranaudio.app', supportsTablet: true },
   android: { package: 'org.quranaudio.app' },
   web: { output: 'single', themeColor: '#009193' },
-  plugins: ['./plugins/withDownloadsOutOfBackup'],
+  plugins: [
+    './plugins/withDownloadsOutOfBackup',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a picture for your community profile.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+  ],
 };
 
 export default config;

@@ -7,6 +7,7 @@ import { NotFoundScreen } from '@/screens/NotFound/NotFoundScreen';
 import { store } from '@/store';
 import { loadFont } from '@/theme/fonts';
 import { usePalette } from '@/theme/usePalette';
+import { communityScreen, useSendPendingPosts } from './community';
 import { linking, type StackParams } from './routes';
 import { Tabs } from './Tabs';
 
@@ -19,6 +20,12 @@ const Translations = lazyComponent(
 const Downloads = lazyComponent(
   async () => (await import('@/screens/Downloads/DownloadsScreen')).DownloadsScreen,
 );
+const SignInScreen = communityScreen('SignInScreen');
+const ProfileScreen = communityScreen('ProfileScreen');
+const EditProfileScreen = communityScreen('EditProfileScreen');
+const CommentsScreen = communityScreen('CommentsScreen');
+const ComposeScreen = communityScreen('ComposeScreen');
+const ModerationScreen = communityScreen('ModerationScreen');
 
 const Stack = createStackNavigator<StackParams>();
 
@@ -41,6 +48,7 @@ export function Navigation() {
     const timer = setTimeout(preloadReader, 100);
     return () => clearTimeout(timer);
   }, []);
+  useSendPendingPosts();
   const backgroundColor = usePalette().base;
   return (
     <NavigationContainer linking={linking} documentTitle={{ formatter: () => 'Quran Audio' }}>
@@ -54,6 +62,12 @@ export function Navigation() {
         <Stack.Screen name="Reciters" component={Reciters} />
         <Stack.Screen name="Translations" component={Translations} />
         <Stack.Screen name="Downloads" component={Downloads} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Comments" component={CommentsScreen} />
+        <Stack.Screen name="Compose" component={ComposeScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

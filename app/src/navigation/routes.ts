@@ -2,9 +2,11 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { AyahRef } from '@core/reference';
+import type { ComposeSource } from '@/store/community/prefill';
 
 export type TabParams = {
   Quran: undefined;
+  Community: undefined;
 };
 
 export type StackParams = {
@@ -14,6 +16,12 @@ export type StackParams = {
   Reciters: undefined;
   Translations: undefined;
   Downloads: undefined;
+  SignIn: undefined;
+  Profile: { uid: string };
+  EditProfile: undefined;
+  Comments: { postId: string };
+  Compose: ComposeSource | undefined;
+  Moderation: undefined;
   NotFound: undefined;
 };
 
@@ -37,6 +45,7 @@ export const linking: LinkingOptions<StackParams> = {
       Tabs: {
         screens: {
           Quran: '',
+          Community: 'community',
         },
       },
       Reader: { path: 'read/:surah/:ayah', parse: { surah: wholeNumber, ayah: wholeNumber } },
@@ -44,6 +53,12 @@ export const linking: LinkingOptions<StackParams> = {
       Reciters: 'reciters',
       Translations: 'translations',
       Downloads: 'downloads',
+      SignIn: 'community/sign-in',
+      Profile: 'community/members/:uid',
+      EditProfile: 'community/edit-profile',
+      Comments: 'community/posts/:postId',
+      Compose: { path: 'community/share', parse: { surah: wholeNumber, ayah: wholeNumber } },
+      Moderation: 'community/moderation',
       NotFound: '*',
     },
   },

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, createDynamicMiddleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
+import { accountReducer } from './account';
 import { catalogReducer } from './catalog';
 import { downloadsReducer } from './downloads';
 import { listeningReducer } from './listening';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices({
   place: placeReducer,
   nowPlaying: nowPlayingReducer,
   catalog: catalogReducer,
+  account: accountReducer,
   translations: translationsReducer,
   downloads: downloadsReducer,
 });

@@ -14,6 +14,7 @@ import { selectAudioEdition, selectPlayingReciter } from '@/store/playbackConfig
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { LoopCard } from './LoopCard';
+import { ShareButton } from './ShareButton';
 import { SleepCard } from './SleepCard';
 
 const MODES = [
@@ -46,7 +47,7 @@ export function PlayerScreen() {
 
   return (
     <View style={[styles.fill, { backgroundColor: base }]}>
-      <Header title="Player" />
+      <Header title="Player" actions={<ShareButton />} />
       <Sheet>
         <ScrollView contentContainerStyle={styles.content}>
           {inPassage && (

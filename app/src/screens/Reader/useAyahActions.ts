@@ -1,4 +1,5 @@
 // What can be done with an ayah. The menu lists these in order, and screen readers offer them.
+import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
 import { nameRef } from '@core/reference';
@@ -24,6 +25,7 @@ async function copyAyah(ayah: Ayah, translations: SurahTranslation[]): Promise<v
 }
 
 export function useAyahActions(translations: SurahTranslation[], onPlay: () => void) {
+  const navigation = useNavigation();
   return useMemo(
     () =>
       ({
@@ -36,7 +38,12 @@ export function useAyahActions(translations: SurahTranslation[], onPlay: () => v
           },
         },
         copy: { label: 'Copy', icon: 'copy-outline', run: (ayah) => copyAyah(ayah, translations) },
+        share: {
+          label: 'Share to community',
+          icon: 'share-social-outline',
+          run: ({ surah, ayah }) => navigation.navigate('Compose', { surah, ayah }),
+        },
       }) satisfies Record<string, AyahAction>,
-    [translations, onPlay],
+    [translations, onPlay, navigation],
   );
 }

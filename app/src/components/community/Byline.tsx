@@ -1,0 +1,49 @@
+// Who wrote a post or a comment, and when. It opens their profile.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import type { Author } from '@core/community';
+import { space, TOUCH } from '@/theme/metrics';
+import { AppText, type Tone } from '../AppText';
+import { Tappable } from '../Tappable';
+import { Avatar } from './Avatar';
+
+const dateAndTime = new Intl.DateTimeFormat('en', { dateStyle: 'medium', timeStyle: 'short' });
+
+interface Props {
+  author: Author;
+  createdAt: string;
+  tone?: Tone;
+}
+
+export function Byline({ author, createdAt, tone }: Props) {
+  const navigation = useNavigation();
+  return (
+    <Tappable
+      role="link"
+      onPress={() => navigation.navigate('Profile', { uid: author.uid })}
+      style={styles.row}
+    >
+      <Avatar of={author} />
+      <View style={styles.texts}>
+        <AppText variant="label" tone={tone} numberOfLines={1} style={styles.name}>
+          {author.displayName}
+        </AppText>
+        <AppText variant="caption" tone={tone}>
+          {dateAndTime.format(new Date(createdAt))}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexShrink: 1,
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    gap: space.s,
+    alignItems: 'center',
+  },
+  texts: { flexShrink: 1 },
+  name: { textAlign: 'left' },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { space, TOUCH } from '@/theme/metrics';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Tappable, type TappableProps } from '../Tappable';
+
+interface Props extends TappableProps {
+  icon: IconName;
+  label: string;
+  count: number;
+}
+
+export function CountButton({ icon, label, count, ...rest }: Props) {
+  return (
+    <Tappable aria-label={`${label}, ${count}`} {...rest} style={styles.button}>
+      <Icon name={icon} />
+      <AppText variant="label" maxFontSizeMultiplier={1.4}>
+        {count}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    paddingRight: space.m,
+    flexDirection: 'row',
+    gap: space.xs,
+    alignItems: 'center',
+  },
+});

@@ -1,0 +1,33 @@
+// The member's posts that the server does not have: those waiting to be sent, and those refused.
+import { useNavigation } from '@react-navigation/native';
+import { WILL_RETRY } from '@/community/outbox';
+import { postUnqueued, selectOwnPending } from '@/store/account';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { AppText } from '../AppText';
+import { AyahBar } from '../AyahBar';
+import { ErrorNote } from '../ErrorNote';
+import { IconButton } from '../IconButton';
+import { Card } from './Card';
+import { DeleteButton } from './DeleteButton';
+import { PostBody } from './PostBody';
+
+export function PendingPosts() {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  return useAppSelector(selectOwnPending).map(({ content, refusal }) => (
+    <Card key={content.id} testID="pending-post">
+      <ErrorNote message={refusal ?? WILL_RETRY} />
+      <PostBody post={content} />
+      <AyahBar aside={<AppText variant="label">{refusal ? 'Not posted' : 'Pending'}</AppText>}>
+        {refusal && (
+          <IconButton
+            icon="create-outline"
+            label="Edit post"
+            onPress={() => navigation.navigate('Compose', { refusedId: content.id })}
+          />
+        )}
+        <DeleteButton what="post" onDelete={() => dispatch(postUnqueued(content.id))} />
+      </AyahBar>
+    </Card>
+  ));
+}

@@ -1,0 +1,63 @@
+// A post's ayahs and caption. Tapping them opens the Reader and plays the ayahs once.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { passageOf, type PostContent } from '@core/community';
+import { formatRange } from '@core/reference';
+import { getSurah } from '@core/surahs';
+import { selectCatalog } from '@/store/catalog';
+import { useAppSelector } from '@/store/hooks';
+import { playback } from '@/store/playback';
+import { radius, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+
+export function PostBody({ post }: { post: PostContent }) {
+  const navigation = useNavigation();
+  const { dark, lifted, sheet } = usePalette();
+  const { reciters } = useAppSelector(selectCatalog);
+  const caption = post.caption ? <AppText tone="ink">{post.caption}</AppText> : null;
+  const passage = passageOf(post);
+  if (!passage) return caption;
+
+  const { range, reciterId } = passage;
+  const title = `${getSurah(range.from.surah).nameTranslit} ${formatRange(range)}`;
+  const reciter = reciters.find(({ id }) => id === reciterId)?.name ?? reciterId;
+  const play = () => {
+    void playback.playPassage(passage);
+    navigation.navigate('Reader', range.from);
+  };
+  return (
+    <Tappable
+      aria-label={`Play ${title}, ${reciter}. ${post.caption}`.trim()}
+      onPress={play}
+      style={styles.body}
+    >
+      {caption}
+      <View style={[styles.passage, { backgroundColor: dark ? sheet : lifted }]}>
+        <Icon name="play-circle" size={40} tone="control" />
+        <View style={styles.texts}>
+          <AppText variant="label" tone="accent">
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="ink">
+            {reciter}
+          </AppText>
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.s },
+  passage: {
+    padding: space.s,
+    borderRadius: radius.card,
+    flexDirection: 'row',
+    gap: space.s,
+    alignItems: 'center',
+  },
+  texts: { flex: 1, gap: 2 },
+});

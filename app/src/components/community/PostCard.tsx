@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import type { Post } from '@core/community';
+import { selectMember } from '@/store/account';
+import { communityApi } from '@/store/community';
+import { useAppSelector } from '@/store/hooks';
+import { AyahBar } from '../AyahBar';
+import { Byline } from './Byline';
+import { Card } from './Card';
+import { CountButton } from './CountButton';
+import { DeleteButton } from './DeleteButton';
+import { PostBody } from './PostBody';
+import { ReportButton } from './ReportButton';
+import { toastOutcome } from './toastOutcome';
+
+export const PostCard = memo(function PostCard({ post }: { post: Post }) {
+  const navigation = useNavigation();
+  const isOwn = useAppSelector(selectMember)?.uid === post.authorUid;
+  const [toggleLike, liking] = communityApi.useToggleLikeMutation();
+  const [deletePost] = communityApi.useDeletePostMutation();
+  const counts = (
+    <>
+      <CountButton
+        icon={post.likedByMe ? 'heart' : 'heart-outline'}
+        label={post.likedByMe ? 'Unlike' : 'Like'}
+        count={post.likeCount}
+        onPress={() => liking.isLoading || toastOutcome(toggleLike(post))}
+      />
+      <CountButton
+        icon="chatbubble-outline"
+        label="Comments"
+        count={post.commentCount}
+        onPress={() => navigation.navigate('Comments', { postId: post.id })}
+      />
+    </>
+  );
+  return (
+    <Card testID={`post-${post.id}`}>
+      <Byline author={post.author} createdAt={post.createdAt} tone="ink" />
+      <PostBody post={post} />
+      <AyahBar aside={counts}>
+        {isOwn ? (
+          <DeleteButton
+            what="post"
+            onDelete={() => toastOutcome(deletePost(post.id), 'Post deleted')}
+          />
+        ) : (
+          <ReportButton postId={post.id} />
+        )}
+      </AyahBar>
+    </Card>
+  );
+});

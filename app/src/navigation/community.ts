@@ -1,0 +1,27 @@
+// The community's screens. Nothing of it loads until one is opened or a post is waiting to be sent.
+import { useEffect, type ComponentProps, type ComponentType } from 'react';
+import { lazyComponent } from '@/components/lazyComponent';
+import { network } from '@/device/network';
+import { selectNextToSend } from '@/store/account';
+import { useAppSelector } from '@/store/hooks';
+
+const load = () => import('@/screens/communityScreens');
+
+type Screens = Awaited<ReturnType<typeof load>>;
+
+export const communityScreen = <Name extends keyof Screens>(name: Name) =>
+  lazyComponent(
+    async () => (await load())[name] as ComponentType<ComponentProps<Screens[Name]> & object>,
+  );
+
+/** Loading the community is what starts its sending. */
+export function useSendPendingPosts(): void {
+  const waiting = useAppSelector((state) => selectNextToSend(state) !== undefined);
+  useEffect(() => {
+    if (!waiting) return;
+    // On the web the code itself may be out of reach until the connection returns.
+    const start = () => void load().catch(() => {});
+    start();
+    return network.subscribe(start);
+  }, [waiting]);
+}

@@ -1,0 +1,36 @@
+// A post and its comments, newest first.
+import type { Failure } from '@/community/Failure';
+import { PagedList } from '@/components/community/PagedList';
+import { PostCard } from '@/components/community/PostCard';
+import { toastOutcome } from '@/components/community/toastOutcome';
+import { StatusView } from '@/components/StatusView';
+import { communityApi } from '@/store/community';
+import { CommentRow } from './CommentRow';
+
+export function Thread({ postId, viewerUid }: { postId: string; viewerUid: string }) {
+  const { currentData: post, error } = communityApi.usePostQuery(postId);
+  const query = communityApi.useCommentsInfiniteQuery(postId);
+  const [deleteComment] = communityApi.useDeleteCommentMutation();
+  const failure = error as Failure | undefined;
+  if (failure?.status === 404)
+    return <StatusView icon="eye-off-outline" message={failure.message} />;
+  return (
+    <PagedList
+      query={query}
+      items={query.currentData?.pages.flatMap(({ comments }) => comments)}
+      idOf={({ id }) => id}
+      header={post && <PostCard post={post} />}
+      empty={{ icon: 'chatbubble-outline', message: 'No comments yet. Write the first one.' }}
+      renderItem={(comment) => (
+        <CommentRow
+          comment={comment}
+          onDelete={
+            post && comment.authorUid === viewerUid
+              ? () => toastOutcome(deleteComment({ post, id: comment.id }))
+              : undefined
+          }
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { MemberScreen } from '@/components/community/MemberScreen';
+import { PendingPosts } from '@/components/community/PendingPosts';
+import { PostList } from '@/components/community/PostList';
+import { FolderTabs } from '@/components/FolderTabs';
+import { IconButton } from '@/components/IconButton';
+import { selectMember } from '@/store/account';
+import { feedList } from '@/store/community';
+import { useAppSelector } from '@/store/hooks';
+import { FeedActions } from './FeedActions';
+
+const FEEDS = {
+  Following: {
+    list: feedList('following'),
+    emptyMessage: 'Your posts and those of members you follow show here. Find members in Discover.',
+  },
+  Discover: {
+    list: feedList('discover'),
+    emptyMessage: 'Nobody has posted yet. Share what you are listening to.',
+  },
+};
+
+type FeedName = keyof typeof FEEDS;
+
+export function CommunityScreen() {
+  const navigation = useNavigation();
+  const uid = useAppSelector(selectMember)?.uid;
+  const [shown, setShown] = useState<FeedName>('Following');
+  return (
+    <MemberScreen
+      title="Community"
+      back={false}
+      above={
+        <FolderTabs tabs={Object.keys(FEEDS) as FeedName[]} active={shown} onChange={setShown} />
+      }
+      actions={
+        uid && (
+          <IconButton
+            icon="person-circle-outline"
+            size={30}
+            label="My profile"
+            onPress={() => navigation.navigate('Profile', { uid })}
+          />
+        )
+      }
+    >
+      {({ role }) => (
+        <PostList
+          {...FEEDS[shown]}
+          header={
+            <>
+              <FeedActions role={role} />
+              <PendingPosts />
+            </>
+          }
+        />
+      )}
+    </MemberScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import type { Role } from '@core/community';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { refresh } from '@/store/community';
+import { space } from '@/theme/metrics';
+
+export function FeedActions({ role }: { role: Role }) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      <Button
+        icon="create-outline"
+        label="New post"
+        onPress={() => navigation.navigate('Compose')}
+        style={styles.compose}
+      />
+      {role === 'moderator' && (
+        <IconButton
+          icon="shield-checkmark-outline"
+          label="Moderation queue"
+          onPress={() => navigation.navigate('Moderation')}
+        />
+      )}
+      {/* A browser and a screen reader have no pull to refresh. */}
+      <IconButton icon="refresh" label="Refresh" onPress={refresh} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.xs },
+  compose: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+// The ayahs and the reciter of a post. With the three numbers left empty it is a caption alone.
+import { useState } from 'react';
+import { useController, useFormState, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { PostContent } from '@core/community';
+import { SURAHS } from '@core/surahs';
+import { readNumber, type Draft } from '@/community/draft';
+import { AppText } from '@/components/AppText';
+import { FormField } from '@/components/community/FormField';
+import { Dialog } from '@/components/Dialog';
+import { ErrorNote } from '@/components/ErrorNote';
+import { LabelCard } from '@/components/LabelCard';
+import { MenuItem } from '@/components/MenuItem';
+import { selectCatalog } from '@/store/catalog';
+import { useAppSelector } from '@/store/hooks';
+import { space } from '@/theme/metrics';
+
+const NUMBERS = [
+  { name: 'surah', label: 'Surah' },
+  { name: 'ayahFrom', label: 'From ayah' },
+  { name: 'ayahTo', label: 'To ayah' },
+] as const;
+
+export function PassageFields({ control }: { control: Control<Draft, unknown, PostContent> }) {
+  const [choosing, setChoosing] = useState(false);
+  const { reciters } = useAppSelector(selectCatalog);
+  const { errors } = useFormState({ control });
+  const { field: reciter } = useController({ control, name: 'reciterId' });
+  const surah = SURAHS[(readNumber(useWatch({ control, name: 'surah' })) ?? 0) - 1];
+  const fault = NUMBERS.find(({ name }) => errors[name]);
+  return (
+    <>
+      <AppText variant={surah ? 'title' : 'body'} style={styles.heading}>
+        {surah?.nameTranslit ?? 'Choose ayahs to share, or write only a caption.'}
+      </AppText>
+      <View style={styles.row}>
+        {NUMBERS.map((field) => (
+          // The message goes under the row, where it has room.
+          <FormField
+            {...field}
+            key={field.name}
+            control={control}
+            inputMode="numeric"
+            selectTextOnFocus
+            error={null}
+            aria-invalid={field === fault}
+            style={styles.number}
+          />
+        ))}
+      </View>
+      <ErrorNote message={fault && `${fault.label}: ${errors[fault.name]?.message}`} />
+      <LabelCard
+        icon="mic-outline"
+        label="Reciter"
+        value={reciters.find(({ id }) => id === reciter.value)?.name}
+        onPress={() => setChoosing(true)}
+      />
+      <ErrorNote message={errors.reciterId?.message} />
+      {choosing && (
+        <Dialog title="Reciter" onClose={() => setChoosing(false)}>
+          {reciters.some(({ available }) => available) || (
+            <AppText>This server has no recordings yet. You can still post a caption.</AppText>
+          )}
+          {reciters
+            .filter(({ available }) => available)
+            .map(({ id, name, style }) => (
+              <MenuItem
+                key={id}
+                role="radio"
+                aria-checked={id === reciter.value}
+                icon={id === reciter.value ? 'radio-button-on' : 'radio-button-off'}
+                label={`${name} · ${style}`}
+                onPress={() => {
+                  reciter.onChange(id);
+                  setChoosing(false);
+                }}
+              />
+            ))}
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { textAlign: 'center' },
+  row: { flexDirection: 'row', gap: space.s, alignItems: 'flex-end' },
+  number: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { MemberScreen } from '@/components/community/MemberScreen';
+import { PagedList } from '@/components/community/PagedList';
+import { IconButton } from '@/components/IconButton';
+import { selectMember } from '@/store/account';
+import { communityApi, refresh } from '@/store/community';
+import { useAppSelector } from '@/store/hooks';
+import { ReportedCard } from './ReportedCard';
+
+export function ModerationScreen() {
+  const query = communityApi.useQueueInfiniteQuery(undefined, {
+    skip: !useAppSelector(selectMember),
+  });
+  return (
+    <MemberScreen
+      title="Moderation queue"
+      actions={<IconButton icon="refresh" label="Refresh" onPress={refresh} />}
+    >
+      {() => (
+        <PagedList
+          query={query}
+          items={query.currentData?.pages.flatMap(({ items }) => items)}
+          idOf={({ post }) => post.id}
+          renderItem={(item) => <ReportedCard {...item} />}
+          empty={{
+            icon: 'shield-checkmark-outline',
+            message: 'Nothing to review. Reported posts show here.',
+          }}
+        />
+      )}
+    </MemberScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import { MemberScreen } from '@/components/community/MemberScreen';
+import { PendingPosts } from '@/components/community/PendingPosts';
+import { PostList } from '@/components/community/PostList';
+import type { ScreenProps } from '@/navigation/routes';
+import { authorList } from '@/store/community';
+import { ProfileSummary } from './ProfileSummary';
+
+export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
+  const { uid } = route.params;
+  return (
+    <MemberScreen title="Profile">
+      {(member) => {
+        const isOwn = member.uid === uid;
+        return (
+          <PostList
+            list={authorList(uid)}
+            emptyMessage={isOwn ? 'Long-press an ayah to share it.' : 'No posts yet.'}
+            header={
+              <>
+                <ProfileSummary uid={uid} isOwn={isOwn} />
+                {isOwn && <PendingPosts />}
+              </>
+            }
+          />
+        );
+      }}
+    </MemberScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Avatar } from '@/components/community/Avatar';
+import { toastOutcome } from '@/components/community/toastOutcome';
+import { communityApi, signOut } from '@/store/community';
+import { space } from '@/theme/metrics';
+
+export function ProfileSummary({ uid, isOwn }: { uid: string; isOwn: boolean }) {
+  const navigation = useNavigation();
+  const { currentData: profile } = communityApi.useProfileQuery(uid);
+  const [follow, { isLoading }] = communityApi.useFollowMutation();
+  const leave = () => {
+    navigation.goBack();
+    void signOut(uid);
+  };
+  return (
+    <View style={styles.summary}>
+      {profile && (
+        <>
+          <Avatar of={profile} size={88} />
+          <AppText role="heading" variant="title" style={styles.text}>
+            {profile.displayName}
+          </AppText>
+          {profile.bio ? <AppText style={styles.text}>{profile.bio}</AppText> : null}
+          <AppText variant="caption" style={styles.text}>
+            {profile.role === 'moderator' && 'Moderator · '}
+            {profile.followers} {profile.followers === 1 ? 'follower' : 'followers'} ·{' '}
+            {profile.following} following
+          </AppText>
+        </>
+      )}
+      <View style={styles.buttons}>
+        {profile && isOwn && (
+          <Button
+            kind="primary"
+            label="Edit profile"
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        )}
+        {/* Signing out must not wait for the server. */}
+        {isOwn && <Button label="Sign out" onPress={leave} />}
+        {profile && !isOwn && (
+          <Button
+            kind={profile.followedByMe ? 'plain' : 'primary'}
+            label={profile.followedByMe ? 'Unfollow' : 'Follow'}
+            busy={isLoading}
+            onPress={() => toastOutcome(follow({ uid, follows: !profile.followedByMe }))}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.s, alignItems: 'center' },
+  text: { maxWidth: '100%', textAlign: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, justifyContent: 'center' },
+});

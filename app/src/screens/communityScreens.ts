@@ -1,0 +1,9 @@
+// The community loads as one piece. With several entries, the web build would move the libraries
+// that they share into the start-up bundle.
+export { CommentsScreen } from './Comments/CommentsScreen';
+export { CommunityScreen } from './Community/CommunityScreen';
+export { ComposeScreen } from './Compose/ComposeScreen';
+export { EditProfileScreen } from './EditProfile/EditProfileScreen';
+export { ModerationScreen } from './Moderation/ModerationScreen';
+export { ProfileScreen } from './Profile/ProfileScreen';
+export { SignInScreen } from './SignIn/SignInScreen';

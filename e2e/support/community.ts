@@ -1,0 +1,36 @@
+// Drives the community's screens.
+import type { Browser, Page } from '@playwright/test';
+import { PASSWORD, type Member } from '../../server/community/testing/client';
+
+/** Screens lower in the stack stay in the page, out of sight. */
+export const cardOf = (page: Page, postId: string) =>
+  page.getByTestId(`post-${postId}`).filter({ visible: true });
+
+export const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+export async function submitSignIn(page: Page, { username }: Pick<Member, 'username'>) {
+  await field(page, 'Username').fill(username);
+  await field(page, 'Password').fill(PASSWORD);
+  await page.keyboard.press('Enter');
+}
+
+/** A browser profile of its own, showing the member's Following tab. */
+export async function openAs(browser: Browser, url: string, member: Member): Promise<Page> {
+  const page = await (await browser.newContext()).newPage();
+  const joined = page
+    .waitForEvent('websocket')
+    .then((socket) =>
+      socket.waitForEvent('framereceived', ({ payload }) => /^40/.test(`${payload}`)),
+    );
+  await page.goto(`${url}/community`);
+  await press(page, 'Sign in');
+  await submitSignIn(page, member);
+  await joined;
+  await page.getByRole('button', { name: 'New post' }).waitFor();
+  return page;
+}
