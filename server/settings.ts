@@ -1,5 +1,6 @@
 // The operator's settings, read once from the environment.
 import { existsSync } from 'node:fs';
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { readTrustedProxies } from './community/trustedProxies';
@@ -27,6 +28,11 @@ function readPort(typed = '3000'): number {
   throw new Refusal(`PORT must be a whole number from 0 to 65535, not "${typed}".`);
 }
 
+function readHost(typed = '127.0.0.1'): string {
+  if (isIP(typed) || /^[\w.-]+$/.test(typed)) return typed;
+  throw new Refusal(`HOST must be a bare address, such as 127.0.0.1 or 0.0.0.0, not "${typed}".`);
+}
+
 export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
   const setting = (name: string) => env[name]?.trim() || undefined;
   const inClone = existsSync(packagePath('server/main.ts'));
@@ -40,7 +46,7 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
   const besideClone = packagePath('../shared/data/library.json');
   return {
     port: readPort(setting('PORT')),
-    host: setting('HOST') ?? '127.0.0.1',
+    host: readHost(setting('HOST')),
     // An installed package's own folder is replaced by every upgrade.
     dataDir:
       pathSetting('DATA_DIR') ??

@@ -9,11 +9,7 @@ export type AyahWords = number | [first: number, last: number][];
 
 /** In Quran order. */
 export const readWordMap = async () =>
-  JSON.parse(
-    await readFile(packagePath('dist/data/word-map.json'), 'utf8').catch(() =>
-      JSON.stringify(Array(6236).fill(0)),
-    ),
-  ) as AyahWords[];
+  JSON.parse(await readFile(packagePath('dist/data/word-map.json'), 'utf8')) as AyahWords[];
 
 export const uthmaniCount = (words: AyahWords) =>
   typeof words === 'number' ? words : words.at(-1)![1];

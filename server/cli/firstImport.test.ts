@@ -1,0 +1,40 @@
+import { PassThrough } from 'node:stream';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { writeToneLibrary } from '../../tools/testing/tones';
+import { startArchive } from '../media/testing/archive';
+import { mediaServer } from '../media/testing/mediaServer';
+import { firstImport } from './firstImport';
+import { shippedCatalogue } from './import';
+
+async function startAnswering(answer, isTTY = true) {
+  const server = await mediaServer();
+  await writeToneLibrary(server.folder);
+  const archive = await startArchive(server.folder);
+  const catalogue = shippedCatalogue();
+  const audio = `${archive.url}/tones/{SSS}{AAA}.mp3`;
+  const recordings = [{ ...catalogue.recordings[0], audio, words: undefined }];
+  const [input, output] = [0, 1].map(() => Object.assign(new PassThrough(), { isTTY }));
+  input.end(answer);
+  const log = vi.spyOn(console, 'log').mockImplementation(() => {});
+  onTestFinished(() => log.mockRestore());
+  const settings = { dataDir: server.dataDir, command: 'quran-audio' };
+  await firstImport(settings, { input, output }, { ...catalogue, recordings, translations: [] });
+  return { server, archive, asked: String(output.read()), printed: log.mock.calls.join() };
+}
+
+test('a yes imports the starter set, whose source, size and terms were named', async () => {
+  const { server, asked } = await startAnswering(' Yes\n');
+  expect(asked).toMatch(/about [\d.]+ MB of audio from 127\.0\.0\.1.*Terms: No licence/s);
+  expect((await server.reciter('alafasy')).available).toBe(true);
+});
+
+test.each([
+  ['no', 'n\n', true],
+  ['Enter', '\n', true],
+  ['the end of input', '', true],
+  ['a yes from a pipe', 'y\n', false],
+])('%s contacts nobody, and is told how to add recordings', async (_, answer, isTTY) => {
+  const { archive, printed } = await startAnswering(answer, isTTY);
+  expect(archive.requests).toEqual([]);
+  expect(printed).toContain('quran-audio import');
+});
