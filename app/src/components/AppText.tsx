@@ -2,7 +2,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
 
-export type Tone = 'onColor' | 'ink' | 'accent' | 'control' | 'danger';
+export type Tone = 'onColor' | 'ink' | 'accent' | 'control' | 'danger' | 'onIdleTab';
 
 interface Props extends TextProps {
   variant?: keyof typeof styles;

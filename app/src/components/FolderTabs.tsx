@@ -24,11 +24,14 @@ export function FolderTabs<Tab extends string>({ tabs, active, onChange }: Props
           style={styles.target}
         >
           <View
-            style={[styles.tab, { backgroundColor: tab === active ? palette.sheet : palette.note }]}
+            style={[
+              styles.tab,
+              { backgroundColor: tab === active ? palette.sheet : palette.idleTab },
+            ]}
           >
             <AppText
               variant="label"
-              tone={tab === active ? 'onColor' : 'accent'}
+              tone={tab === active ? 'onColor' : 'onIdleTab'}
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
               style={styles.label}

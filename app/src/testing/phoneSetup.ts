@@ -1,5 +1,6 @@
 // Stand-ins for the native modules that every screen needs.
 import 'react-native-gesture-handler/jestSetup';
+import '@/device/player/testing/nativeTrackPlayer';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

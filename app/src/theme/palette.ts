@@ -17,6 +17,8 @@ export interface Palette {
   /** The foot of gradients and idle tracks. Carries no text. */
   soft: string;
   star: string;
+  idleTab: string;
+  onIdleTab: string;
   /** Text and icons on base, card, sheet and deep. */
   onColor: string;
   /** A field's hint, on deep. */
@@ -72,6 +74,8 @@ export function createPalette(color: string, dark: boolean): Palette {
       deep: tint(55, 8),
       soft: tint(30, 32),
       star: tint(30, 50),
+      idleTab: tint(30, 30),
+      onIdleTab: WHITE,
       page: tint(30, 7),
       note: tint(28, 12),
       lifted: tint(35, 17),
@@ -94,6 +98,8 @@ export function createPalette(color: string, dark: boolean): Palette {
     deep: tint(100, cardLightness * 0.78),
     soft: tint(33, 47),
     star: tint(27, 62),
+    idleTab: tint(33, 64),
+    onIdleTab: tint(100, 9),
     page: tint(22, 86.5),
     note,
     lifted: tint(35, 98),
