@@ -1,7 +1,7 @@
 // The lines of detail under the names of sets and packs.
 import prettyBytes from 'pretty-bytes';
 import type { AudioSet } from '@core/media';
-import { SURAHS, TOTAL_AYAHS } from '@core/surahs';
+import { TOTAL_AYAHS } from '@core/surahs';
 import type { DownloadPack } from './pack';
 
 const LEFT_TO_RIGHT = '\u200e';
@@ -10,7 +10,7 @@ const LEFT_TO_RIGHT = '\u200e';
 export const joinDetails = (...parts: (string | false | undefined)[]) =>
   LEFT_TO_RIGHT + parts.filter(Boolean).join(`${LEFT_TO_RIGHT} · `);
 
-export const formatBytes = (bytes: number) => prettyBytes(bytes);
+export const formatBytes = (bytes: number) => prettyBytes(bytes).replace(' ', '\u00a0');
 
 const countOf = (count: number, noun: string) =>
   `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
@@ -22,18 +22,14 @@ export function describeSize({ totalBytes, coverage }: AudioSet): string {
   return ayahs === 0 || ayahs === TOTAL_AYAHS ? size : `${size} for ${countOf(ayahs, 'ayah')}`;
 }
 
-/** The listener has asked for single surahs, not for the whole set. */
-export const isSomeSurahs = (pack: DownloadPack) =>
-  pack.kind !== 'translationText' && pack.surahsWanted.length < SURAHS.length;
-
 /** `hold` is why queued packs cannot start now. */
 export function describePack(pack: DownloadPack, hold?: string): string {
   const { state, bytesDone, bytesTotal } = pack;
   const size = bytesTotal > 0 && formatBytes(bytesTotal);
   if (state === 'notStarted') return joinDetails(size);
   if (state === 'complete') {
-    const some = pack.kind !== 'translationText' && isSomeSurahs(pack);
-    return joinDetails('Downloaded', some && countOf(pack.surahsDone.length, 'surah'), size);
+    const surahs = pack.kind !== 'translationText' && countOf(pack.surahsDone.length, 'surah');
+    return joinDetails('Downloaded', surahs, size);
   }
   const status = {
     queued: hold ?? 'Queued',

@@ -1,6 +1,7 @@
 // The translations on this device: the bundled English, and those installed in the database.
 import { getSurah, SURAHS, TOTAL_AYAHS } from '@core/surahs';
 import { loadSurah, readSurah } from './surahText';
+import type { OpenOptions } from './translationsDatabase';
 
 export interface InstalledEdition {
   id: string;
@@ -16,8 +17,6 @@ export interface SurahTranslation {
   direction: 'ltr' | 'rtl';
   /** One per ayah; an untranslated ayah is empty. */
   texts: string[];
-  /** Why the edition could not be read. Its texts are then all empty. */
-  problem?: string;
 }
 
 export const BUNDLED_EDITION: InstalledEdition = {
@@ -32,8 +31,8 @@ export const isBundled = ({ id, version }: InstalledEdition) =>
   id === BUNDLED_EDITION.id && version === BUNDLED_EDITION.version;
 
 /** Loads the database's code too, so the bundled text costs neither. */
-export const openTranslationTables = async () =>
-  (await import('./translationsDatabase')).openTables();
+export const openTranslationTables = async (options?: OpenOptions) =>
+  (await import('./translationsDatabase')).openTables(options);
 
 async function readBundled(surah?: number): Promise<string[]> {
   const surahs = surah ? [loadSurah(surah)] : SURAHS.map(({ number }) => readSurah(number));
@@ -44,7 +43,8 @@ async function readBundled(surah?: number): Promise<string[]> {
 async function readTexts(edition: InstalledEdition, surah?: number): Promise<string[]> {
   if (isBundled(edition)) return readBundled(surah);
   try {
-    const texts = await (await openTranslationTables()).read(edition.id, surah);
+    const tables = await openTranslationTables({ hurry: surah !== undefined });
+    const texts = await tables.read(edition.id, surah);
     if (texts.length === (surah ? getSurah(surah).ayahCount : TOTAL_AYAHS)) return texts;
     throw new Error(
       `The text of ${edition.name} is missing. Delete it in Downloads, then choose it again.`,
@@ -56,21 +56,22 @@ async function readTexts(edition: InstalledEdition, surah?: number): Promise<str
   }
 }
 
-/** Never rejects: an edition that cannot be read says why, and the others are still shown. */
-export const loadTranslations = (editions: InstalledEdition[], surah: number) =>
-  Promise.all(
-    editions.map(async (edition): Promise<SurahTranslation> => {
+/** An edition that cannot be read is left out, and `problem` says why. */
+export async function loadTranslations(editions: InstalledEdition[], surah: number) {
+  let problem: string | undefined;
+  const loaded = await Promise.all(
+    editions.map(async (edition): Promise<SurahTranslation[]> => {
       const { id: editionId, language, direction } = edition;
-      const text = await readTexts(edition, surah).then(
-        (texts) => ({ texts }),
-        ({ message }: Error) => ({
-          texts: Array<string>(getSurah(surah).ayahCount).fill(''),
-          problem: message,
-        }),
-      );
-      return { editionId, language, direction, ...text };
+      try {
+        return [{ editionId, language, direction, texts: await readTexts(edition, surah) }];
+      } catch (error) {
+        problem = `A translation can't be shown. ${(error as Error).message}`;
+        return [];
+      }
     }),
   );
+  return { translations: loaded.flat(), problem };
+}
 
 /** All 6,236 texts, in Quran order. */
 export const readEditionText = (edition: InstalledEdition) => readTexts(edition);

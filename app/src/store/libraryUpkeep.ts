@@ -9,7 +9,8 @@ import { selectCatalog } from './catalog';
 import { selectPacks } from './downloads';
 import { selectShownEditions } from './translations';
 
-const AFTER_FIRST_PAINT_MS = 2_000;
+const JUST_AFTER_PAINT_MS = 200;
+const ONCE_SETTLED_MS = 2_000;
 
 function needsRefresh(state: RootState, offer: DownloadPack): boolean {
   const stored = selectPacks(state)[offer.id];
@@ -28,6 +29,12 @@ async function catchUp(catalog: Catalog): Promise<void> {
   outdated().forEach(manager.refresh);
 }
 
+/** The Reader reports a failure itself. */
+function openAheadOfReader(): void {
+  if (selectShownEditions(store.getState()).every(isBundled)) return;
+  openTranslationTables().catch(() => {});
+}
+
 export function startLibraryUpkeep(): void {
   let seen: Catalog | undefined;
   function followCatalog(): void {
@@ -38,13 +45,10 @@ export function startLibraryUpkeep(): void {
     catchUp(catalog).catch(() => {});
   }
 
+  setTimeout(openAheadOfReader, JUST_AFTER_PAINT_MS);
   setTimeout(() => {
     keepAppOffline();
     followCatalog();
     store.subscribe(followCatalog);
-    // Opened ahead of the Reader, which reports a failure itself.
-    if (!selectShownEditions(store.getState()).every(isBundled)) {
-      openTranslationTables().catch(() => {});
-    }
-  }, AFTER_FIRST_PAINT_MS);
+  }, ONCE_SETTLED_MS);
 }

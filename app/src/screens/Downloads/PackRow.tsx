@@ -1,6 +1,7 @@
 // One pack: its size or progress, and what can be done with it.
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SURAHS } from '@core/surahs';
 import { AppText } from '@/components/AppText';
 import { commandDownloads } from '@/components/commandDownloads';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -8,7 +9,7 @@ import { ErrorNote } from '@/components/ErrorNote';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { useDownloadHold } from '@/components/useDownloadHold';
-import { describePack, formatBytes, isSomeSurahs } from '@/downloads/describe';
+import { describePack, formatBytes } from '@/downloads/describe';
 import type { DownloadManager } from '@/downloads/manager';
 import { isActive, type DownloadPack } from '@/downloads/pack';
 import { BUNDLED_EDITION } from '@/quran/translations';
@@ -28,6 +29,13 @@ interface Action {
   run(manager: DownloadManager): void;
 }
 
+/** An edition's text and its audio share a name. */
+const NAME_PREFIXES = {
+  reciter: '',
+  translationAudio: 'the audio of ',
+  translationText: 'the text of ',
+};
+
 function mainAction({ pack, offer }: Props): Action | undefined {
   const { id, state } = pack;
   const resume = (manager: DownloadManager) => manager.resume(id);
@@ -36,7 +44,7 @@ function mainAction({ pack, offer }: Props): Action | undefined {
   if (state === 'failed') return { icon: 'refresh', verb: 'Retry', run: resume };
   const run = (manager: DownloadManager) => manager.start(offer ?? pack);
   if (state === 'notStarted') return { icon: 'cloud-download-outline', verb: 'Download', run };
-  if (offer && isSomeSurahs(pack)) {
+  if (offer && pack.kind !== 'translationText' && pack.surahsWanted.length < SURAHS.length) {
     return { icon: 'cloud-download-outline', verb: 'Download all of', run };
   }
 }
@@ -47,9 +55,7 @@ export const PackRow = memo(function PackRow({ pack, offer }: Props) {
   const borderColor = usePalette().base;
   const action = mainAction({ pack, offer });
   const isText = pack.kind === 'translationText';
-  const name = { reciter: '', translationAudio: 'the audio of ', translationText: 'the text of ' }[
-    pack.kind
-  ].concat(pack.name);
+  const name = NAME_PREFIXES[pack.kind] + pack.name;
   const begun = pack.state !== 'notStarted';
   // An update to the bundled text would only be fetched again.
   const deletable = (begun || pack.bytesDone > 0) && !(isText && pack.refId === BUNDLED_EDITION.id);

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { isValidRef, type AyahRef } from '@core/reference';
 import { getSurah } from '@core/surahs';
 import { ArabicTitle } from '@/components/ArabicTitle';
+import { ErrorNote } from '@/components/ErrorNote';
 import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { StatusView } from '@/components/StatusView';
 import type { ScreenProps } from '@/navigation/routes';
@@ -35,7 +37,19 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
 
   return (
     <View style={[styles.fill, { backgroundColor }]}>
-      <Header title={nameTranslit} titleAside={<ArabicTitle size={24}>{nameArabic}</ArabicTitle>} />
+      <Header
+        title={nameTranslit}
+        titleAside={<ArabicTitle size={24}>{nameArabic}</ArabicTitle>}
+        actions={
+          <IconButton
+            icon="language"
+            size={26}
+            label="Translations"
+            onPress={() => navigation.navigate('Translations')}
+          />
+        }
+      />
+      <ErrorNote message={content?.problem} />
       <View style={styles.fill}>
         {content ? (
           <AyahList

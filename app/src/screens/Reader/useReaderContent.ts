@@ -11,6 +11,8 @@ export interface ReaderContent {
   opened: AyahRef;
   ayahs: Ayah[];
   translations: SurahTranslation[];
+  /** Why a chosen translation is missing. */
+  problem?: string;
 }
 
 /** Everything that sets a row's height arrives together, so the opened ayah never shifts. */
@@ -19,12 +21,12 @@ export function useReaderContent(surah: number, ayah: number) {
   const font = useAppSelector(({ settings }) => settings.arabicFont);
   return useLoaded(
     useCallback(async (): Promise<ReaderContent> => {
-      const [ayahs, translations] = await Promise.all([
+      const [ayahs, { translations, problem }] = await Promise.all([
         loadSurah(surah),
         loadTranslations(editions, surah),
         loadFont(font),
       ]);
-      return { opened: { surah, ayah }, ayahs, translations };
+      return { opened: { surah, ayah }, ayahs, translations, problem };
     }, [surah, ayah, editions, font]),
   );
 }
