@@ -38,7 +38,7 @@ export function parseSurahs(values: string[]): number[] {
 
 export const importCommand: Command = {
   usage: '[LIBRARY] [--only IDS] [--surahs 1,112-114]',
-  summary: 'Imports a library file, or downloads the catalogue (about 40 GB) when none is named.',
+  summary: 'Imports a library file, or downloads the catalogue (over 30 GB) when none is named.',
   async run(args, { dataDir, typedIn }) {
     const list = { type: 'string', multiple: true } as const;
     const { values, positionals } = parseArgs({

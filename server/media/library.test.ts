@@ -61,5 +61,8 @@ test.skipIf(!hasSharedData)(
         id,
       ).toEqual([1, 2, 3]);
     }
+    // This list timed the four words and kept three, so its marks would run ahead of the voice.
+    const cut = await server.json('/media/audio/dussary-surahs/109.json');
+    expect(cut.ayahs.filter(({ words }) => !words).map(({ ayah }) => ayah)).toEqual([1]);
   },
 );

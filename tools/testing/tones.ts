@@ -108,17 +108,16 @@ async function writeSet(folder: string, set: ToneSet) {
     const askedMs = typeof durationMs === 'number' ? durationMs : durationMs(ref);
     parts.push(await toneMp3(pitchOf(ref), askedMs, set));
     const endMs = lengthMs(parts);
-    const { text = '', textSimple = '' } = texts[ayahNumber(ref) - 1] ?? {};
+    const words = spreadWords(texts[ayahNumber(ref) - 1]?.text ?? '', startMs + silenceMs, endMs);
 
     if (layout === 'per-ayah') {
-      const words = spreadWords(text, startMs + silenceMs, endMs);
       aligned.push({ ...ref, segments: words.map((word) => [word[0] - 1, ...word]) });
     } else {
       timings.push({
         verse_key: `${ref.surah}:${ref.ayah}`,
         timestamp_from: startMs,
         timestamp_to: endMs,
-        segments: spreadWords(textSimple, startMs + silenceMs, endMs),
+        segments: words,
       });
       if (ref.ayah < getSurah(ref.surah).ayahCount) continue;
       const response = { audio_files: [{ verse_timings: timings }] };

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { getSurah } from '@core/surahs';
 import { Refusal } from '../../Refusal';
-import { everydayTimings, type WordTimings } from './wordTimings';
+import { numberedTimings, type WordTimings } from './wordTimings';
 
 export interface TimedAyah {
   ayah: number;
@@ -22,18 +22,32 @@ const quranCom = z.object({ audio_files: z.tuple([z.object({ verse_timings: rows
 const numberOf = (value: unknown) =>
   typeof value === 'number' || (typeof value === 'string' && value.trim()) ? Number(value) : NaN;
 
+/**
+ * Quran.com numbers Uthmani words. But some of its lists were timed on everyday words and then cut
+ * to that count, which puts every word after a split one out of step. In those lists each ayah's
+ * words run to its very end, except in the ayahs that were cut.
+ */
+function readVerses(verses: z.infer<typeof rows>) {
+  const runsToEnd = verses.map(
+    ({ segments, timestamp_to }) =>
+      numberedTimings(segments, 'uthmani').segments.at(-1)?.endMs === timestamp_to,
+  );
+  const mayBeCut = runsToEnd.filter(Boolean).length >= verses.length / 4;
+  return verses.map((verse, index) => ({
+    key: String(verse.verse_key),
+    start: verse.timestamp_from,
+    words: numberedTimings(verse.segments, mayBeCut && !runsToEnd[index] ? 'everyday' : 'uthmani'),
+  }));
+}
+
 function readRows(json: unknown, surah: number) {
   const own = rows.safeParse(json).data?.map((row) => ({
     key: `${numberOf(row.surah ?? surah)}:${numberOf(row.ayah)}`,
     start: row.startMs,
-    segments: undefined,
+    words: undefined,
   }));
-  const response = quranCom.safeParse(json).data?.audio_files[0].verse_timings.map((row) => ({
-    key: String(row.verse_key),
-    start: row.timestamp_from,
-    segments: row.segments,
-  }));
-  const found = own ?? response;
+  const verses = quranCom.safeParse(json).data?.audio_files[0].verse_timings;
+  const found = own ?? (verses && readVerses(verses));
   if (!found) throw new Refusal('it is neither AyahTiming rows nor a Quran.com response');
   return found;
 }
@@ -57,7 +71,7 @@ export function parseAyahTimings(json: unknown, surah: number): TimedAyah[] {
       const before = `${surah}:${previous.ayah} at ${previous.startMs} ms`;
       throw new Refusal(`${key} is out of order: it starts at ${startMs} ms, and ${before}`);
     }
-    timed.push({ ayah, startMs, words: row.segments ? everydayTimings(row.segments) : undefined });
+    timed.push({ ayah, startMs, words: row.words });
   }
   const extra = found[ayahCount];
   if (extra) throw new Refusal(`${extra.key} follows the surah's last ayah, ${surah}:${ayahCount}`);

@@ -45,6 +45,7 @@ test.each([
   [`${asNumbered(ayahs)}\n1|8|extra`, 'there is no ayah 1:8'],
   [`My title\n${asNumbered(ayahs)}`, 'line 1 is not sura|aya|text'],
   [asNumbered(ayahs.with(0, 'x'.repeat(20_001))), '1:1 is over the limit'],
+  [asNumbered(ayahs).replaceAll('|', ';'), 'start with numbers, but not as sura|aya|text'],
   ['<!DOCTYPE html><html></html>', 'a web page'],
   [gzipSync(Buffer.alloc(33 * 2 ** 20, 'a')), 'over the limit of 32 MB'],
   [gzipSync('cut short').subarray(0, 15), 'gzip is damaged'],

@@ -58,7 +58,7 @@ const isRow = (line: string) => line !== '' && !line.startsWith('#');
 
 function readNumbered(lines: string[]): Row[] {
   return lines.flatMap((line, index) => {
-    if (!isRow(line)) return [];
+    if (!isRow(line) || /^\|+$/.test(line)) return [];
     const [, surah, ayah, text] = NUMBERED.exec(line) ?? [];
     if (text === undefined) throw new Refusal(`line ${index + 1} is not sura|aya|text`);
     return { surah: Number(surah), ayah: Number(ayah), text };
@@ -68,6 +68,9 @@ function readNumbered(lines: string[]): Row[] {
 /** Blank lines are either all padding or all untranslated ayahs; the count tells which. */
 function readUnnumbered(lines: string[]): string[] {
   const filled = lines.filter(isRow);
+  if (filled.filter((line) => /^\p{P}?\d/u.test(line)).length > filled.length / 2) {
+    throw new Refusal('its lines start with numbers, but not as sura|aya|text');
+  }
   if (filled.length === TOTAL_AYAHS) return filled;
   const body = lines.slice(lines.findIndex(isRow), lines.findLastIndex(isRow) + 1);
   if (body.length === TOTAL_AYAHS && !body.some((line) => line.startsWith('#'))) return body;

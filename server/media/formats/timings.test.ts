@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { Refusal } from '../../Refusal';
 import { fitWordMarks } from '../importer/wordMarks';
 import { normaliseTimings, parseAyahTimings } from './ayahTimings';
-import { everydayTimings, parseWordTimings } from './wordTimings';
+import { numberedTimings, parseWordTimings } from './wordTimings';
 
 const rows = (...starts) =>
   starts.map((startMs, at) => ({ surah: 103, ayah: at + 1, startMs, endMs: startMs + 900 }));
@@ -31,7 +31,7 @@ describe('timing lists', () => {
 
 describe('word timings', () => {
   const span = { startMs: 1000, endMs: 5000 };
-  const fit = (segments, words) => fitWordMarks(everydayTimings(segments), words, span);
+  const fit = (segments, words) => fitWordMarks(numberedTimings(segments, 'everyday'), words, span);
 
   test('the three published shapes are read', () => {
     const segment = { first: 1, last: 1, startMs: 10, endMs: 90 };
@@ -60,6 +60,21 @@ describe('word timings', () => {
         [3, 3],
       ]).join(' '),
     ).toBe('1000,1,1 1600,2,2 3000,3,3');
+  });
+
+  test('Quran.com counts Uthmani words, unless an ayah stops short in a list where none do', () => {
+    const spellings = (...tailsMs) => {
+      const verse_timings = tailsMs.map((tailMs, at) => ({
+        verse_key: `103:${at + 1}`,
+        timestamp_from: at * 2000,
+        timestamp_to: at * 2000 + 1900,
+        segments: [[1, at * 2000, at * 2000 + 1900 - tailMs]],
+      }));
+      const timed = parseAyahTimings({ audio_files: [{ verse_timings }] }, 103);
+      return timed.map(({ words }) => words.spelling);
+    };
+    expect(spellings(1200, 100, 300)).toEqual(['uthmani', 'uthmani', 'uthmani']);
+    expect(spellings(1200, 0, 0)).toEqual(['everyday', 'uthmani', 'uthmani']);
   });
 
   test('words may repeat, and segments with no times are dropped', () => {

@@ -20,10 +20,10 @@ export interface WordTimings {
 const tuples = z.array(z.array(z.number().nullable()));
 
 /** `[word, startMs, endMs]`. Unreadable segments cost the ayah its word marks, and no more. */
-export function everydayTimings(segments: unknown): WordTimings {
+export function numberedTimings(segments: unknown, spelling: WordTimings['spelling']): WordTimings {
   const rows = (tuples.safeParse(segments).data ?? []).filter((row) => row.length > 0);
   return {
-    spelling: 'everyday',
+    spelling,
     segments: rows.map((row) => {
       // Some exports put a zero-based index in front.
       const [word, startMs, endMs] = row.slice(-3);
@@ -33,7 +33,7 @@ export function everydayTimings(segments: unknown): WordTimings {
 }
 
 /** `[firstWord0, lastWord0 + 1, startMs, endMs]` */
-const uthmaniTimings = (segments: unknown): WordTimings => ({
+const alignedTimings = (segments: unknown): WordTimings => ({
   spelling: 'uthmani',
   segments: (tuples.safeParse(segments).data ?? []).map(([before, last, startMs, endMs]) => ({
     first: (before ?? -1) + 1,
@@ -49,7 +49,7 @@ const fieldsOf = (value: unknown) => Object(value) as Record<string, unknown>;
 function* ayahsOf(json: unknown): Generator<[surah: unknown, ayah: unknown, WordTimings]> {
   if (Array.isArray(json)) {
     for (const { surah, ayah, segments } of json.map(fieldsOf)) {
-      yield [surah, ayah, uthmaniTimings(segments)];
+      yield [surah, ayah, alignedTimings(segments)];
     }
     return;
   }
@@ -58,7 +58,7 @@ function* ayahsOf(json: unknown): Generator<[surah: unknown, ayah: unknown, Word
     if (typeof value !== 'object') continue;
     const [surah, ayah] = key.split(':');
     for (const [number, timed] of Object.entries(ayah ? { [ayah]: value } : fieldsOf(value))) {
-      yield [surah, number, everydayTimings(fieldsOf(timed).segments)];
+      yield [surah, number, numberedTimings(fieldsOf(timed).segments, 'everyday')];
     }
   }
 }

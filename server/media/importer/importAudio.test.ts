@@ -129,6 +129,16 @@ describe('a folder of ayah files', () => {
 });
 
 describe('a zip', () => {
+  test.each([0, 9])('with a damaged entry gives the others (level %i)', async (level) => {
+    const t = await withTones({ ayahs: '1' });
+    const tone = await toneMp3(440, 1200);
+    const zip = zipSync({ '001001.mp3': tone, '001002.mp3': tone }, { level }).fill(255, 40, 80);
+    fs.writeFileSync(t.file('set.zip'), zip);
+    const { refused } = await t.run({ audio: 'a/set.zip' });
+    expect(refused).toEqual([expect.stringMatching(/^001001.mp3: .*zip/)]);
+    expect(await t.coverage()).toBe('2-2');
+  });
+
   test('gives its files by name, wherever its entries claim to go', async () => {
     const t = await withTones({ ayahs: '1', words: true });
     const tone = await toneMp3(440, 1200);
@@ -149,12 +159,16 @@ describe('a zip', () => {
       '001003.mp3: it could be either x/001003.mp3 or y/001003.mp3',
       '001004.mp3: it is over the limit of 32 MB',
     ]);
-    expect(archive.requests).toHaveLength(1);
     expect((await t.index('001')).ayahs.map(({ words }) => words.length)).toEqual([4, 4]);
     const written = fs
       .readdirSync(t.folder, { recursive: true })
       .filter((path) => /2\.mp3/.test(path));
     expect(written.sort()).toEqual(['a/001002.mp3', 'data/media/audio/a/001002.mp3']);
+
+    archive.requests.length = 0;
+    const sharing = ['b', 'c'].map((id) => ({ ...t.entry, id, words: `${audio}#Words.json` }));
+    expect((await t.importing({ recordings: sharing })).refused).toEqual([]);
+    expect(archive.requests).toHaveLength(1);
 
     await t.run({ id: 'local', audio: 'a/set.zip' });
     expect((await t.reciter('local')).coverage).toEqual([[1, 2]]);

@@ -84,7 +84,7 @@ export async function importAudio(
     // A folder may fairly lack the surahs asked for; an address that yields nothing is wrong.
     if (!set && !audio.names) throw new Refusal(`nothing could be taken from ${entry.audio}`);
   } finally {
-    audio.close();
-    timings?.close();
+    await audio.close();
+    await timings?.close();
   }
 }

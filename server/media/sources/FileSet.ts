@@ -6,14 +6,14 @@ export interface FileSet {
   names?: string[];
   /** Resolves to undefined when there is no such file. */
   read(name: string, limit: number): Promise<Buffer | undefined>;
-  close(): void;
+  close(): Promise<void>;
 }
 
 /** Finds listed files by their last name alone, so that no listed path is ever written to. */
 export function listedFiles<Item>(
   items: [path: string, item: Item][],
   read: (item: Item, limit: number) => Promise<Buffer>,
-  close = () => {},
+  close = async () => {},
 ): FileSet {
   const byName = new Map<string, typeof items>();
   for (const item of items) {

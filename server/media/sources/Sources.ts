@@ -1,5 +1,5 @@
 // Opens the places that a library file names.
-import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { ayahNumber } from '@core/reference';
@@ -41,8 +41,8 @@ export async function readLocalFile(path: string, limit = MAX_TEXT_BYTES): Promi
 }
 
 export class Sources {
-  /** Several entries may share one downloaded zip. */
-  private readonly downloadedZips = new Map<string, Promise<string>>();
+  /** Zips whose members are named one by one, which several entries may share. */
+  private readonly sharedZips = new Map<string, Promise<string>>();
 
   constructor(
     private readonly libraryFolder: string,
@@ -57,9 +57,13 @@ export class Sources {
         checkPattern(location);
         const read = (name: string, limit: number) =>
           download(fillPattern(location, name), limit, this.patience, buffer);
-        return { read, close() {} };
+        return { read, close: async () => {} };
       }
-      if (isUrl(location)) return openZip(await this.downloadZip(location));
+      if (isUrl(location)) {
+        const saved = await this.downloadZip(location);
+        const zip = await openZip(saved);
+        return { ...zip, close: () => zip.close().then(() => rm(saved)) };
+      }
       const path = resolve(this.libraryFolder, location);
       const found = (await unlessMissing(stat(path))) ?? notThere();
       if (found.isFile()) return openZip(path);
@@ -74,22 +78,27 @@ export class Sources {
   /** One text or JSON source: a path, an address, or `ZIP#NAME`. */
   async readOne<T>(location: string, parse: (content: Buffer) => T): Promise<T> {
     const [, zipLocation, member = ''] = ZIP_MEMBER.exec(location) ?? [];
-    const zip = zipLocation ? await this.openFiles(zipLocation) : undefined;
-    const read = () => {
-      if (zip) return zip.read(member.toLowerCase(), MAX_TEXT_BYTES).finally(zip.close);
+    const read = async () => {
+      if (zipLocation) {
+        const zip = await openZip(await this.sharedZip(zipLocation));
+        return zip.read(member.toLowerCase(), MAX_TEXT_BYTES).finally(zip.close);
+      }
       if (isUrl(location)) return download(location, MAX_TEXT_BYTES, this.patience, buffer);
       return readLocalFile(resolve(this.libraryFolder, location));
     };
     return about(location, async () => parse((await read()) ?? notThere()));
   }
 
-  private downloadZip(url: string): Promise<string> {
+  private async sharedZip(location: string): Promise<string> {
+    if (!isUrl(location)) return resolve(this.libraryFolder, location);
+    const saved = this.sharedZips.get(location) ?? this.downloadZip(location);
+    this.sharedZips.set(location, saved);
+    return saved;
+  }
+
+  private async downloadZip(url: string): Promise<string> {
     const path = this.scratchPath();
     const save = (chunks: AsyncIterable<Uint8Array>) => writeFile(path, chunks).then(() => path);
-    const saved =
-      this.downloadedZips.get(url) ??
-      download(url, MAX_ZIP_DOWNLOAD_BYTES, this.patience, save).then((at) => at ?? notThere());
-    this.downloadedZips.set(url, saved);
-    return saved;
+    return (await download(url, MAX_ZIP_DOWNLOAD_BYTES, this.patience, save)) ?? notThere();
   }
 }

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 import { openPromise, type Entry, type ZipFile } from 'yauzl';
@@ -34,6 +35,10 @@ export async function openZip(path: string): Promise<FileSet> {
   return listedFiles(
     entries,
     (entry, limit) => readEntry(zip, entry, limit).catch(refuseZip),
-    () => zip.close(),
+    async () => {
+      const closed = once(zip, 'close');
+      zip.close();
+      await closed;
+    },
   );
 }
