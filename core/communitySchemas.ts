@@ -2,22 +2,12 @@
 import * as z from 'zod/mini';
 import { FEED_TABS, LIMITS, REPORT_REASONS, type PostContent } from './community';
 import { isValidRef, NO_SUCH_AYAH } from './reference';
+import { NOT_TEXT, tidyLine, tidyLines } from './typedText';
 
-const ONLY_INVISIBLE = /^[\s\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]*$/;
-// Control characters other than tab and line feed, and halves of surrogate pairs.
-// eslint-disable-next-line no-control-regex
-const NOT_TEXT = /[\0-\x08\x0b-\x1f\x7f\ud800-\udfff]/u;
 const USERNAME = /^[\p{L}\p{M}\p{N}._@-]*$/u;
 
-/** Never normalised, because members quote the Quran. */
-const tidyLines = (typed: string) =>
-  ONLY_INVISIBLE.test(typed) ? '' : typed.replace(/\r\n?/g, '\n').trim();
-const tidyLine = (typed: string) => tidyLines(typed).replace(/\s+/g, ' ');
 const foldPassword = (typed: string) => typed.normalize('NFKC');
 export const foldUsername = (typed: string) => typed.normalize('NFKC').trim().toLowerCase();
-
-/** The length that the limits count: code points, once the text is trimmed. */
-export const textLength = (typed: string) => [...tidyLines(typed)].length;
 
 function text(label: string, { min, max }: { min: number; max: number }, tidy = tidyLines) {
   const tooShort = min > 1 ? `needs at least ${min} characters` : 'is empty';

@@ -9,6 +9,7 @@ import { loadFont } from '@/theme/fonts';
 import { usePalette } from '@/theme/usePalette';
 import { communityScreen, useSendPendingPosts } from './community';
 import { linking, type StackParams } from './routes';
+import { studyScreen } from './study';
 import { Tabs } from './Tabs';
 
 const Reciters = lazyComponent(
@@ -26,6 +27,12 @@ const EditProfileScreen = communityScreen('EditProfileScreen');
 const CommentsScreen = communityScreen('CommentsScreen');
 const ComposeScreen = communityScreen('ComposeScreen');
 const ModerationScreen = communityScreen('ModerationScreen');
+const NoteScreen = studyScreen('NoteScreen');
+const AddToPlanScreen = studyScreen('AddToPlanScreen');
+const NewPlanScreen = studyScreen('NewPlanScreen');
+const PlanScreen = studyScreen('PlanScreen');
+const ReviewScreen = studyScreen('ReviewScreen');
+const CreditsScreen = studyScreen('CreditsScreen');
 
 const Stack = createStackNavigator<StackParams>();
 
@@ -68,6 +75,12 @@ export function Navigation() {
         <Stack.Screen name="Comments" component={CommentsScreen} />
         <Stack.Screen name="Compose" component={ComposeScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen name="Note" component={NoteScreen} />
+        <Stack.Screen name="AddToPlan" component={AddToPlanScreen} />
+        <Stack.Screen name="NewPlan" component={NewPlanScreen} />
+        <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

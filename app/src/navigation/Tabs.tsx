@@ -3,9 +3,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { communityScreen } from './community';
 import type { TabParams } from './routes';
+import { studyScreen } from './study';
 import { TabBar } from './TabBar';
 
+const SearchScreen = studyScreen('SearchScreen');
+const MemorizeScreen = studyScreen('MemorizeScreen');
 const CommunityScreen = communityScreen('CommunityScreen');
+const SettingsScreen = studyScreen('SettingsScreen');
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -13,7 +17,10 @@ export function Tabs() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Quran" component={HomeScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Memorize" component={MemorizeScreen} />
       <Tab.Screen name="Community" component={CommunityScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

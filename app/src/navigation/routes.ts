@@ -6,7 +6,10 @@ import type { ComposeSource } from '@/store/community/prefill';
 
 export type TabParams = {
   Quran: undefined;
+  Search: undefined;
+  Memorize: undefined;
   Community: undefined;
+  Settings: undefined;
 };
 
 export type StackParams = {
@@ -22,6 +25,12 @@ export type StackParams = {
   Comments: { postId: string };
   Compose: ComposeSource | undefined;
   Moderation: undefined;
+  Note: AyahRef & { id?: string };
+  AddToPlan: AyahRef;
+  NewPlan: AyahRef | undefined;
+  Plan: { planId: string };
+  Review: { planId: string; earlyFrom?: string };
+  Credits: undefined;
   NotFound: undefined;
 };
 
@@ -36,6 +45,7 @@ declare global {
 }
 
 const wholeNumber = (text: string) => (/^\d+$/.test(text) ? Number(text) : 0);
+const ayahParams = { surah: wholeNumber, ayah: wholeNumber };
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['quranaudio://'],
@@ -45,10 +55,13 @@ export const linking: LinkingOptions<StackParams> = {
       Tabs: {
         screens: {
           Quran: '',
+          Search: 'search',
+          Memorize: 'memorize',
           Community: 'community',
+          Settings: 'settings',
         },
       },
-      Reader: { path: 'read/:surah/:ayah', parse: { surah: wholeNumber, ayah: wholeNumber } },
+      Reader: { path: 'read/:surah/:ayah', parse: ayahParams },
       Player: 'player',
       Reciters: 'reciters',
       Translations: 'translations',
@@ -57,8 +70,14 @@ export const linking: LinkingOptions<StackParams> = {
       Profile: 'community/members/:uid',
       EditProfile: 'community/edit-profile',
       Comments: 'community/posts/:postId',
-      Compose: { path: 'community/share', parse: { surah: wholeNumber, ayah: wholeNumber } },
+      Compose: { path: 'community/share', parse: ayahParams },
       Moderation: 'community/moderation',
+      Note: { path: 'note/:surah/:ayah', parse: ayahParams },
+      AddToPlan: { path: 'memorize/add/:surah/:ayah', parse: ayahParams },
+      NewPlan: { path: 'memorize/new', parse: ayahParams },
+      Plan: 'memorize/plans/:planId',
+      Review: 'memorize/plans/:planId/session',
+      Credits: 'credits',
       NotFound: '*',
     },
   },

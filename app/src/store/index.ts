@@ -7,6 +7,7 @@ import { listeningReducer } from './listening';
 import { nowPlayingReducer } from './nowPlaying';
 import { placeReducer } from './place';
 import { settingsReducer } from './settings';
+import { studyReducer } from './study';
 import { translationsReducer } from './translations';
 
 /** Code that loads on demand adds its slices with `rootReducer.inject`. */
@@ -19,6 +20,7 @@ export const rootReducer = combineSlices({
   account: accountReducer,
   translations: translationsReducer,
   downloads: downloadsReducer,
+  study: studyReducer,
 });
 
 export const lateMiddleware = createDynamicMiddleware();

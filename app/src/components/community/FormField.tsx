@@ -1,7 +1,7 @@
 // A text field bound to a form.
 import type { ComponentProps } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { textLength } from '@core/communitySchemas';
+import { textLength } from '@core/typedText';
 import { TextField } from '../TextField';
 
 interface Props<Values extends FieldValues, Output> extends ComponentProps<typeof TextField> {

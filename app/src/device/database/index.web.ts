@@ -1,7 +1,6 @@
 // In a browser, SQLite's files belong to one tab at a time.
-import { createQueue } from './createQueue';
+import { createQueue } from '../createQueue';
 import { DatabaseUnavailableError, type OpenDatabase } from './Database';
-import { connect } from './expoSqlite';
 import { prepareDatabase } from './prepareDatabase';
 
 const OTHER_TAB = 'Your saved data is open in another tab. Close that tab, then try again.';
@@ -32,5 +31,7 @@ const inTurn = createQueue();
 export const openDatabase: OpenDatabase = (name, migrations) =>
   inTurn(async () => {
     if (!ownsFiles) await claimFiles();
+    // Loaded here, or the web build would start up with it, as code that two features share.
+    const { connect } = await import('./expoSqlite');
     return prepareDatabase(await connect(name), migrations);
   });

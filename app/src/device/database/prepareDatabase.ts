@@ -1,6 +1,6 @@
 // Migrations, transactions and batching over a bare connection. expo-sqlite's own transactions
 // either let other queries in or, when exclusive, are missing on the web.
-import { createQueue } from './createQueue';
+import { createQueue } from '../createQueue';
 import {
   DatabaseUnavailableError,
   type Connection,

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArabicTitle } from '@/components/ArabicTitle';
 import { FolderTabs } from '@/components/FolderTabs';
 import { Sheet } from '@/components/Sheet';
+import { studyScreen } from '@/navigation/study';
 import { column, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { ContinueCard } from './ContinueCard';
@@ -14,6 +15,7 @@ import { SurahList } from './SurahList';
 const LISTS = {
   Surahs: SurahList,
   Juz: JuzList,
+  Bookmarks: studyScreen('SavedLists'),
 };
 
 type ListName = keyof typeof LISTS;

@@ -8,6 +8,7 @@ import { AyahMenu } from './AyahMenu';
 import { AyahRow } from './AyahRow';
 import { BackToPlaying } from './BackToPlaying';
 import { BasmalaRow } from './BasmalaRow';
+import { StudyMarks } from './StudyMarks';
 import { SurahEnd } from './SurahEnd';
 import { useAyahActions } from './useAyahActions';
 import { useFollowing } from './useFollowing';
@@ -79,6 +80,7 @@ export function AyahList({ content, marksPlace, onOpen, ref }: Props) {
         {...lastRead}
       />
       {following.away && marksPlace && <BackToPlaying onPress={follow} />}
+      <StudyMarks surah={surah} />
       {menuAyah && <AyahMenu ayah={menuAyah} actions={actions} onClose={() => setMenuAyah(null)} />}
     </View>
   );

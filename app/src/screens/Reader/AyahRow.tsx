@@ -8,7 +8,9 @@ import type { Ayah } from '@/quran/surahText';
 import type { SurahTranslation } from '@/quran/translations';
 import { useAppSelector } from '@/store/hooks';
 import { column, space } from '@/theme/metrics';
+import { BookmarkButton } from './BookmarkButton';
 import { Highlight } from './Highlight';
+import { NoteMark } from './NoteMark';
 import { RecitedText } from './RecitedText';
 import { TranslationBox } from './TranslationBox';
 import type { AyahActions } from './useAyahActions';
@@ -56,13 +58,14 @@ export const AyahRow = memo(function AyahRow({
         }
       />
       <TranslationBox translations={translations} ayah={ayah.ayah} />
-      <AyahBar number={String(ayah.ayah)}>
+      <AyahBar number={String(ayah.ayah)} aside={<NoteMark surah={ayah.surah} ayah={ayah.ayah} />}>
         <IconButton
           icon="play-circle-outline"
           size={24}
           label={`Play from ${name}`}
           onPress={() => actions.play.run(ayah)}
         />
+        <BookmarkButton surah={ayah.surah} ayah={ayah.ayah} />
         <IconButton
           icon="copy-outline"
           size={20}

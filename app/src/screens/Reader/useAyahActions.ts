@@ -8,6 +8,7 @@ import { showToast } from '@/components/Toasts';
 import type { Ayah } from '@/quran/surahText';
 import type { SurahTranslation } from '@/quran/translations';
 import { playback } from '@/store/playback';
+import { addBookmark } from './bookmarking';
 
 interface AyahAction {
   label: string;
@@ -37,11 +38,22 @@ export function useAyahActions(translations: SurahTranslation[], onPlay: () => v
             onPlay();
           },
         },
+        bookmark: { label: 'Bookmark', icon: 'bookmark-outline', run: addBookmark },
+        note: {
+          label: 'Add note',
+          icon: 'document-text-outline',
+          run: ({ surah, ayah }) => navigation.navigate('Note', { surah, ayah }),
+        },
         copy: { label: 'Copy', icon: 'copy-outline', run: (ayah) => copyAyah(ayah, translations) },
         share: {
           label: 'Share to community',
           icon: 'share-social-outline',
           run: ({ surah, ayah }) => navigation.navigate('Compose', { surah, ayah }),
+        },
+        memorize: {
+          label: 'Add to memorization',
+          icon: 'school-outline',
+          run: ({ surah, ayah }) => navigation.navigate('AddToPlan', { surah, ayah }),
         },
       }) satisfies Record<string, AyahAction>,
     [translations, onPlay, navigation],

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatRef, nameRef } from '@core/reference';
+import { getSurah } from '@core/surahs';
+import { AppText } from '@/components/AppText';
+import { AyahBar } from '@/components/AyahBar';
+import { IconButton } from '@/components/IconButton';
+import { QuranText } from '@/components/QuranText';
+import { toastOutcome } from '@/components/study/toastOutcome';
+import { Tappable } from '@/components/Tappable';
+import { changeStudy } from '@/store/studyData';
+import type { Bookmark } from '@/study/bookmarks';
+import { openingWords } from '@/study/openingWords';
+import { space } from '@/theme/metrics';
+
+export type ShownBookmark = Bookmark & { textArabic: string };
+
+interface Props {
+  bookmark: ShownBookmark;
+  onMove(bookmark: Bookmark): void;
+}
+
+const WORDS_SHOWN = 10;
+
+export const BookmarkRow = memo(function BookmarkRow({ bookmark, onMove }: Props) {
+  const navigation = useNavigation();
+  const { id, surah, ayah, textArabic } = bookmark;
+  const name = formatRef(bookmark);
+  const open = () => navigation.navigate('Reader', { surah, ayah });
+  const remove = async () => {
+    await changeStudy(({ bookmarks }) => bookmarks.remove(id));
+    return `Removed ${nameRef(bookmark)}`;
+  };
+  return (
+    <View testID={`bookmark-${surah}-${ayah}`} style={styles.row}>
+      <Tappable aria-label={`Open ${nameRef(bookmark)}`} onPress={open}>
+        <AppText variant="caption">{getSurah(surah).nameTranslit}</AppText>
+        <QuranText tone="onColor" scale={0.85}>
+          {openingWords(textArabic, WORDS_SHOWN)}
+        </QuranText>
+      </Tappable>
+      <AyahBar number={name}>
+        <IconButton icon="folder-outline" label={`Move ${name}`} onPress={() => onMove(bookmark)} />
+        <IconButton
+          icon="trash-outline"
+          label={`Remove ${name}`}
+          onPress={() => toastOutcome(remove())}
+        />
+      </AyahBar>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: space.l, paddingTop: space.m } });

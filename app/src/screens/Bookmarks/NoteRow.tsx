@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { nameRef } from '@core/reference';
+import { AppText } from '@/components/AppText';
+import { Tappable } from '@/components/Tappable';
+import type { Note } from '@/study/notes';
+import { formatDate } from '@/study/wording';
+import { radius, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+
+export function NoteRow({ note }: { note: Note }) {
+  const navigation = useNavigation();
+  const { id, surah, ayah, body, updatedAt } = note;
+  return (
+    <Tappable
+      testID={`note-${surah}-${ayah}`}
+      accessibilityHint="Edits the note"
+      onPress={() => navigation.navigate('Note', { surah, ayah, id })}
+      style={[styles.card, { backgroundColor: usePalette().card }]}
+    >
+      <AppText variant="label">{nameRef(note)}</AppText>
+      <AppText numberOfLines={4}>{body}</AppText>
+      <AppText variant="caption">{formatDate(updatedAt)}</AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: space.l,
+    marginTop: space.s,
+    padding: space.m,
+    gap: space.xs,
+    borderRadius: radius.card,
+  },
+});

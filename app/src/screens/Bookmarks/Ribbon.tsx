@@ -1,0 +1,29 @@
+// A folder's name, on a ribbon attached to the screen's edge.
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { folderName } from '@/study/bookmarks';
+import { radius, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+
+export function Ribbon({ folder }: { folder: string }) {
+  return (
+    <View style={[styles.ribbon, { backgroundColor: usePalette().lifted }]}>
+      <AppText role="heading" variant="label" tone="accent">
+        {folderName(folder)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ribbon: {
+    alignSelf: 'flex-start',
+    minWidth: 150,
+    maxWidth: '85%',
+    marginTop: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderTopRightRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+});

@@ -1,0 +1,45 @@
+// Who made the text, fonts, recordings and translations, and on what terms.
+import { SectionList, StyleSheet } from 'react-native';
+import type { Edition, Reciter } from '@core/media';
+import { AppText } from '@/components/AppText';
+import { SheetScreen } from '@/components/SheetScreen';
+import { selectCatalog } from '@/store/catalog';
+import { useAppSelector } from '@/store/hooks';
+import { space } from '@/theme/metrics';
+import { FONT_CREDITS, TEXT_CREDITS, type Credit } from './bundledCredits';
+import { CreditCard } from './CreditCard';
+
+const creditsOf = (entries: (Reciter | Edition)[]): Credit[] =>
+  entries
+    .filter(({ available }) => available)
+    .map((entry) => ({
+      name: `${entry.name} (${'style' in entry ? entry.style : entry.languageEnglish})`,
+      notice: [entry.credit, entry.terms].filter(Boolean).join(' '),
+    }));
+
+export function CreditsScreen() {
+  const { reciters, editions } = useAppSelector(selectCatalog);
+  const sections = [
+    { title: 'Text', data: TEXT_CREDITS },
+    { title: 'Fonts', data: FONT_CREDITS },
+    { title: 'Recordings', data: creditsOf(reciters) },
+    { title: 'Translations', data: creditsOf(editions) },
+  ].filter(({ data }) => data.length > 0);
+  return (
+    <SheetScreen title="Credits">
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={({ section }) => (
+          <AppText role="heading" variant="title">
+            {section.title}
+          </AppText>
+        )}
+        renderItem={({ item }) => <CreditCard {...item} />}
+        contentContainerStyle={styles.content}
+      />
+    </SheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: space.l, gap: space.s } });

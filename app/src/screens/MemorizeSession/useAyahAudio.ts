@@ -1,0 +1,21 @@
+import { useCallback, useEffect } from 'react';
+import type { AyahRef } from '@core/reference';
+import { useAppSelector } from '@/store/hooks';
+import { playback } from '@/store/playback';
+
+/** Plays one ayah through the playback session, and gives the listener's place back afterwards. */
+export function useAyahAudio({ surah, ayah }: AyahRef, repeatCount: number) {
+  const engaged = useAppSelector(({ nowPlaying }) => nowPlaying.passage !== null);
+  const playing = useAppSelector(({ nowPlaying }) => nowPlaying.playing) && engaged;
+  const play = useCallback(() => {
+    const ref = { surah, ayah };
+    playback.playPassage({ range: { from: ref, to: ref }, repeatCount });
+  }, [surah, ayah, repeatCount]);
+  useEffect(() => {
+    // Whatever was playing would talk over the question.
+    playback.endPassage();
+    playback.pause();
+    return playback.endPassage;
+  }, []);
+  return { play, stop: playback.endPassage, playing, engaged };
+}
