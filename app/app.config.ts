@@ -1,15 +1,34 @@
 import type { ExpoConfig } from 'expo/config';
 
+const TEAL = '#009193';
+
 const config: ExpoConfig = {
   name: 'Quran Audio',
   slug: 'quran-audio',
   version: '0.1.0',
+  icon: './assets/icon.png',
   scheme: 'quranaudio',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'org.quranaudio.app', supportsTablet: true },
-  android: { package: 'org.quranaudio.app' },
-  web: { output: 'single', themeColor: '#009193' },
+  android: {
+    package: 'org.quranaudio.app',
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: TEAL,
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { output: 'single', themeColor: TEAL, favicon: './assets/icon.png' },
   plugins: [
+    './plugins/withBackgroundAudio',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: TEAL }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withDownloadsOutOfBackup',
     [
       'expo-image-picker',

@@ -3,7 +3,7 @@ import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { runExpo } from './runExpo';
+import { runExpo } from '../runExpo';
 import { writeServiceWorker } from './serviceWorker';
 
 const WEB = 'dist/web';

@@ -1,5 +1,5 @@
 // One request for the catalogue or a media file. These carry no token.
-import { SERVER_URL, onServer } from '@/device/serverUrl';
+import { SERVER_URL_FAULT, onServer } from '@/device/serverUrl';
 import { BadAnswer } from './BadAnswer';
 
 export type RequestMedia = (
@@ -16,7 +16,7 @@ export const requestMedia: RequestMedia = async (
   url,
   { range, timeoutMs = 10_000, signal } = {},
 ) => {
-  if (!SERVER_URL) throw new Error('This build has no server address.');
+  if (SERVER_URL_FAULT) throw new Error(SERVER_URL_FAULT);
   const timeout = new AbortController();
   // Left running, so that it bounds the reading of the body too.
   setTimeout(() => timeout.abort(), timeoutMs);

@@ -67,6 +67,11 @@ function unreliableWorld(config, delays) {
 
 const soundsOf = (name) => (name === 'B' ? ['1:1', 'own basmala'] : [name]);
 
+/** Far enough into a file for any late event to have come, so the session knows which repeat it is. */
+const isSettled = (world) =>
+  soundsOf(world.highlighted).includes(world.sounding) &&
+  world.player.engine.positionMs > (LATEST_EVENT_MS + 4 * SAMPLE_MS) * world.config.speed;
+
 /** Waits, and fails if the highlight and the sound disagree for longer than an event can be late. */
 async function waitInStep(world, ms, apart = { ms: 0 }) {
   for (let waited = 0; waited < ms; waited += SAMPLE_MS) {
@@ -101,15 +106,10 @@ test('under random commands, late events and failures, the highlight is what sou
         // Left alone, it must sound again and then follow the plan exactly.
         world.setOnline(true);
         (await world.wait(2000)).session.play();
-        for (
-          let waited = 0;
-          waited < 5000 && (world.state.loading || !world.sounding);
-          waited += SAMPLE_MS
-        )
-          await waitInStep(world, SAMPLE_MS);
-        await waitInStep(world, 200);
-        while (!soundsOf(world.highlighted).includes(world.sounding) && world.state.playing)
+        for (let waited = 0; !isSettled(world); waited += SAMPLE_MS) {
+          expect(waited).toBeLessThan(5000);
           await world.wait(SAMPLE_MS);
+        }
         const heardBefore = world.heardInFull.length;
         let step = world.state.step;
         await waitInStep(world, 14_000);

@@ -1,6 +1,7 @@
 // Why playback paused by itself, and a reciter who can carry on.
 import { StyleSheet, View } from 'react-native';
 import { covers } from '@core/media';
+import { SERVER_URL_FAULT } from '@/device/serverUrl';
 import { problemMessage } from '@/playback/problem';
 import type { RootState } from '@/store';
 import { selectCatalog } from '@/store/catalog';
@@ -35,7 +36,7 @@ export function ProblemNotice() {
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <AppText role="alert" aria-live="polite" tone="ink" style={styles.message}>
-        {problemMessage(problem, ref)}
+        {SERVER_URL_FAULT ?? problemMessage(problem, ref)}
       </AppText>
       {standIn && (
         <Button

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArabicTitle } from '@/components/ArabicTitle';
+import { ErrorNote } from '@/components/ErrorNote';
 import { FolderTabs } from '@/components/FolderTabs';
 import { Sheet } from '@/components/Sheet';
 import { studyScreen } from '@/navigation/study';
+import { SERVER_URL_FAULT } from '@/device/serverUrl';
 import { column, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { ContinueCard } from './ContinueCard';
@@ -30,6 +32,7 @@ export function HomeScreen() {
         <ArabicTitle size={44}>القرآن الكريم</ArabicTitle>
       </View>
       <View style={styles.shortcuts}>
+        <ErrorNote message={SERVER_URL_FAULT} />
         <ContinueCard />
         <QuickJump />
       </View>
