@@ -55,6 +55,8 @@ test('scrolling back resumes following', async ({ page }) => {
   await wheel(page, 2000);
   await expect(backButton(page)).toBeVisible();
   await wheel(page, -5000);
+  await expect.poll(() => scrollTop(page)).toBe(0);
+  await page.waitForTimeout(500);
   await expect(backButton(page)).toHaveCount(0);
   await page.evaluate(() => [1, 2, 3, 4, 5].forEach(() => window.mediaActions.nexttrack()));
   await expect(page.getByTestId('ayah-2-6').getByTestId('playing-marker')).toBeInViewport({
@@ -156,7 +158,7 @@ for (const arabicFont of ['AmiriQuran', 'ScheherazadeNew']) {
         const shot = sharp(await row.locator('[lang=ar]').screenshot()).greyscale();
         const { data, info } = await shot.raw().toBuffer({ resolveWithObject: true });
         const edges = [...data.subarray(0, info.width), ...data.subarray(-info.width)];
-        expect(Math.min(...data)).toBeLessThan(80);
+        expect(data.some((grey) => grey < 80)).toBe(true);
         expect(Math.min(...edges)).toBeGreaterThan(200);
       }
     });

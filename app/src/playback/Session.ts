@@ -225,6 +225,9 @@ export class Session {
       else if (run === this.run) this.goOn(null);
     } catch (error) {
       if (run !== this.run) return;
+      // Steps with no audio may have been passed over on the way to it.
+      const step = error instanceof Problem && error.step;
+      if (step && step !== this.cursor.step) this.cursor.moveTo(step, 0);
       if (kindOf(error) !== 'offline' || !this.midPlay) return this.halt(kindOf(error));
       setTimeout(() => run === this.run && void this.feed(run, false), RETRY_MS);
     }

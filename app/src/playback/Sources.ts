@@ -34,6 +34,14 @@ function segmentOf(step: Step, span: AudioSpan & Partial<AyahAudio>, originMs: n
   };
 }
 
+/** A slice starts a few frames early, since an MP3 frame borrows bits from those before it. */
+function onItsOwn(set: AudioSet, span: AudioSpan, { ayahs }: SurahIndex): AudioSpan {
+  if (set.layout === 'per-ayah') return span;
+  const [first, last] = [ayahs[0]!, ayahs[ayahs.length - 1]!];
+  const msPerByte = (last.endMs - first.startMs) / (last.endByte - first.startByte);
+  return { ...span, startMs: Math.round(span.endMs - (span.endByte - span.startByte) * msPerByte) };
+}
+
 function restOfSurah(step: Step, span: AudioSpan, { surah, ayahs }: SurahIndex): Segment[] {
   const later = ayahs
     .filter(({ ayah }) => step.kind === 'basmala' || ayah > step.ref.ayah)
@@ -69,9 +77,14 @@ export class Sources {
   async prepare(config: PlaybackConfig, from: Step | null, need: Need): Promise<Clip | null> {
     let passedTranslation = false;
     for (let step = from; step; step = nextStep(config, step)) {
-      const clip = await (step.kind === 'translation'
-        ? this.translation(config, step, need)
-        : this.recitation(config, step, need));
+      const at = step;
+      const source =
+        step.kind === 'translation'
+          ? this.translation(config, step, need)
+          : this.recitation(config, step, need);
+      const clip = await source.catch((error: unknown) => {
+        throw new Problem(kindOf(error), at);
+      });
       if (clip) return { ...clip, passedTranslation };
       passedTranslation ||= step.kind === 'translation';
     }
@@ -103,12 +116,14 @@ export class Sources {
         if (need.mayStream) return { ...this.recordings.stream(reciter, step.ref), segments };
       }
     }
-    return this.single(reciter, step.ref, span, step, need);
+    return this.single(reciter, step.ref, onItsOwn(reciter, span, index), step, need);
   }
 
   private async addedBasmala(reciter: AudioSet, step: Step, need: Need): Promise<Clip | null> {
     const found = !reciter.basmalaIncluded && (await this.indexes.find(reciter, FIRST_AYAH));
-    return found ? this.single(reciter, FIRST_AYAH, found.audio, step, need) : null;
+    return found
+      ? this.single(reciter, FIRST_AYAH, onItsOwn(reciter, found.audio, found.index), step, need)
+      : null;
   }
 
   private async translation(config: PlaybackConfig, step: Step, need: Need): Promise<Clip | null> {

@@ -1,11 +1,16 @@
 // Why playback paused by itself.
 import { formatRef, type AyahRef } from '@core/reference';
+import type { Step } from './plan';
 
 export type ProblemKind =
   'offline' | 'notRecorded' | 'noTranslation' | 'noRecordings' | 'damaged' | 'storage' | 'player';
 
 export class Problem extends Error {
-  constructor(readonly kind: ProblemKind) {
+  /** `step` is where it was met, when that is known. */
+  constructor(
+    readonly kind: ProblemKind,
+    readonly step?: Step,
+  ) {
     super(kind);
   }
 }

@@ -136,6 +136,15 @@ test('missing translation audio is passed over in "both", with the notice when i
   expect(world.notices).toBe(1);
 });
 
+test('a set that runs out after a missing translation pauses on the ayah that it lacks', async () => {
+  const reciter = fakeSet('reciter', { coverage: [[1, 2]] });
+  const world = await new World({ mode: 'both', reciter, translationAudio: undefined }).playFrom(
+    '1:2',
+    5000,
+  );
+  expect([world.highlighted, world.state.problem]).toEqual(['1:3', 'notRecorded']);
+});
+
 test('missing translation audio pauses translation-only play', async () => {
   const world = await new World({ mode: 'translation', translationAudio: undefined }).playFrom(
     '1:1',

@@ -70,7 +70,9 @@ const soundsOf = (name) => (name === 'B' ? ['1:1', 'own basmala'] : [name]);
 /** Far enough into a file for any late event to have come, so the session knows which repeat it is. */
 const isSettled = (world) =>
   soundsOf(world.highlighted).includes(world.sounding) &&
-  world.player.engine.positionMs > (LATEST_EVENT_MS + 4 * SAMPLE_MS) * world.config.speed;
+  world.heardInFull.at(-1)?.loading === world.player.engine.loadings &&
+  world.heardInFull.at(-1).wallMs > LATEST_EVENT_MS + 4 * SAMPLE_MS &&
+  world.heardInFull.at(-1).label === world.sounding;
 
 /** Waits, and fails if the highlight and the sound disagree for longer than an event can be late. */
 async function waitInStep(world, ms, apart = { ms: 0 }) {

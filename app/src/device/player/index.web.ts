@@ -23,6 +23,11 @@ function showCaption({ title, artist }: Caption): void {
     navigator.mediaSession.metadata = new MediaMetadata({ title, artist });
 }
 
+/** Also needed for 0: a start that was set for a file that never loaded outlives that file. */
+function seek(element: HTMLAudioElement, positionMs: number): void {
+  if (element.currentTime !== positionMs / 1000) element.currentTime = positionMs / 1000;
+}
+
 export function createPlayer(): Player {
   let [active, spare] = [createElement(), createElement()];
   let queue: Track[] = [];
@@ -44,6 +49,7 @@ export function createPlayer(): Player {
     if (next) spare.src = next.url;
     else spare.removeAttribute('src');
     spare.load();
+    seek(spare, 0);
   }
 
   function sound(): void {
@@ -83,9 +89,8 @@ export function createPlayer(): Player {
     async load(track, startMs) {
       setWantsSound(false);
       // Within one surah's file, a seek keeps what is already buffered.
-      const reusable = queue[0]?.url === track.url && !active.error;
-      if (!reusable) active.src = track.url;
-      if (reusable || startMs > 0) active.currentTime = startMs / 1000;
+      if (queue[0]?.url !== track.url || active.error) active.src = track.url;
+      seek(active, startMs);
       queue = [track];
       ranOut = false;
       preloadNext();

@@ -29,7 +29,7 @@ export class Engine<T extends { url: string }, S extends Sound = Sound> {
   onHeard: (heard: Heard<S>) => void = () => {};
   private restMs = 0;
   private runningSince: number | null = null;
-  private loadings = 0;
+  loadings = 0;
   private endTimer;
   private progressTimer;
 
