@@ -62,7 +62,8 @@ test('a member registers, edits their profile and deletes their account', async 
   await field(page, 'Password').fill(PASSWORD);
   await press(page, 'Create account');
   await expect(page.getByRole('alert')).toHaveText('That username is taken. Choose another.');
-  await submitSignIn(page, { username: 'new.member' });
+  await field(page, 'Username').fill('new.member');
+  await press(page, 'Create account');
 
   await press(page, 'My profile');
   await press(page, 'Edit profile');

@@ -7,7 +7,13 @@ import { AppText, type Tone } from '../AppText';
 import { Tappable } from '../Tappable';
 import { Avatar } from './Avatar';
 
-const dateAndTime = new Intl.DateTimeFormat('en', { dateStyle: 'medium', timeStyle: 'short' });
+const dateAndTime = new Intl.DateTimeFormat('en', {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+});
 
 interface Props {
   author: Author;

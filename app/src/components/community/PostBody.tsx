@@ -15,7 +15,7 @@ import { Tappable } from '../Tappable';
 
 export function PostBody({ post }: { post: PostContent }) {
   const navigation = useNavigation();
-  const { dark, lifted, sheet } = usePalette();
+  const { lifted } = usePalette();
   const { reciters } = useAppSelector(selectCatalog);
   const caption = post.caption ? <AppText tone="ink">{post.caption}</AppText> : null;
   const passage = passageOf(post);
@@ -35,7 +35,7 @@ export function PostBody({ post }: { post: PostContent }) {
       style={styles.body}
     >
       {caption}
-      <View style={[styles.passage, { backgroundColor: dark ? sheet : lifted }]}>
+      <View style={[styles.passage, { backgroundColor: lifted }]}>
         <Icon name="play-circle" size={40} tone="control" />
         <View style={styles.texts}>
           <AppText variant="label" tone="accent">

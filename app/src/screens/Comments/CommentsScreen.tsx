@@ -15,15 +15,17 @@ import { Thread } from './Thread';
 export function CommentsScreen({ route }: ScreenProps<'Comments'>) {
   const { postId } = route.params;
   const [comment] = communityApi.useCommentMutation();
-  const { control, handleSubmit, reset, setError, formState } = useForm({
+  const { control, handleSubmit, getValues, reset, setError, formState } = useForm({
     defaultValues: { body: '' },
     resolver: standardSchemaResolver(newCommentSchema),
   });
   const { isDirty, isSubmitting } = formState;
   const send = handleSubmit(async ({ body }) => {
+    const typed = getValues('body');
     const { error } = await comment({ postId, body });
     if (error) setError('body', { message: messageOf(error) });
-    else reset();
+    // Whatever was typed while it was on its way stays in the field.
+    else if (getValues('body') === typed) reset();
   });
   const submit = () => isSubmitting || send();
   return (

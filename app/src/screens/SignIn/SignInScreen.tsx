@@ -44,6 +44,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       setError(code === 'username_taken' ? 'username' : 'root', { message }),
     ),
   );
+  const submits = {
+    returnKeyType: 'go',
+    onSubmitEditing: () => formState.isSubmitting || submit(),
+  } as const;
+  const leadsTo = (name: keyof Registration) =>
+    ({
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(name),
+    }) as const;
   const switchTo = (next: typeof tab) => {
     clearErrors();
     setTab(next);
@@ -55,25 +65,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       title="Account"
       above={<FolderTabs tabs={TABS} active={tab} onChange={switchTo} />}
     >
-      {isNew && (
-        <FormField
-          control={control}
-          name="displayName"
-          label="Display name"
-          placeholder="What other members see"
-          autoComplete="name"
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus('username')}
-        />
-      )}
       <FormField
         {...exactText}
         control={control}
         name="username"
         label="Username"
         autoComplete="username"
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('password')}
+        {...leadsTo('password')}
       />
       <FormField
         {...exactText}
@@ -83,8 +81,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         placeholder={isNew ? `At least ${LIMITS.password.min} characters` : undefined}
         autoComplete={isNew ? 'new-password' : 'current-password'}
         secureTextEntry={!passwordShown}
-        returnKeyType="go"
-        onSubmitEditing={() => formState.isSubmitting || submit()}
+        {...(isNew ? leadsTo('displayName') : submits)}
         trailing={
           <IconButton
             icon={passwordShown ? 'eye-off-outline' : 'eye-outline'}
@@ -93,6 +90,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           />
         }
       />
+      {isNew && (
+        <FormField
+          control={control}
+          name="displayName"
+          label="Display name"
+          placeholder="What other members see"
+          autoComplete="name"
+          {...submits}
+        />
+      )}
       <ErrorNote message={formState.errors.root?.message} />
       <Button
         kind="primary"
