@@ -3,10 +3,7 @@ import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import { SERVER_URL } from '@/device/serverUrl';
 import type { Failure } from './Failure';
 
-export type Call = Pick<
-  AxiosRequestConfig,
-  'url' | 'method' | 'params' | 'data' | 'headers' | 'timeout'
->;
+export type Call = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data' | 'timeout'>;
 
 export type Answer = { data: unknown; error?: undefined } | { data?: undefined; error: Failure };
 
@@ -16,7 +13,7 @@ const UNREACHABLE = "Couldn't reach the community. Check your connection and try
 const server = axios.create({ baseURL: SERVER_URL, allowAbsoluteUrls: false, timeout: 15_000 });
 
 export async function callServer(call: Call, token?: string): Promise<Answer> {
-  const headers = { ...call.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
   try {
     const { status, data } = await server.request({ ...call, headers });
     // A page in place of JSON is a Wi-Fi portal's or a proxy's, and acknowledges nothing.

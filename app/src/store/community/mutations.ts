@@ -94,14 +94,7 @@ export const communityApi = queries.injectEndpoints({
       onQueryStarted: onAccountChanged,
     }),
     uploadAvatar: build.mutation<Account, FormData>({
-      // Android refuses a form under axios's default content type; each platform adds the boundary.
-      query: (data) => ({
-        method: 'POST',
-        url: '/me/avatar',
-        data,
-        headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: UPLOAD_TIMEOUT_MS,
-      }),
+      query: (data) => ({ method: 'POST', url: '/me/avatar', data, timeout: UPLOAD_TIMEOUT_MS }),
       onQueryStarted: onAccountChanged,
     }),
     moderate: build.mutation<Post, { id: string; action: 'hide' | 'restore' }>({

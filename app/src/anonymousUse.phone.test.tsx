@@ -1,0 +1,46 @@
+// Watches every way out of JavaScript while the whole app runs with its real libraries.
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+
+const SERVER = 'https://quran.test';
+process.env.EXPO_PUBLIC_SERVER_URL = SERVER;
+
+// The real NetInfo, over a native module that says nothing of reachability, as on iOS.
+jest.unmock('@react-native-community/netinfo');
+jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () => ({
+  configure() {},
+  addListener() {},
+  removeListeners() {},
+  getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }),
+}));
+jest.useFakeTimers();
+configure({ asyncUtilTimeout: 20_000 });
+
+const requested = [];
+globalThis.fetch = async (url) => {
+  requested.push(String(url));
+  throw new Error('Unreachable');
+};
+globalThis.XMLHttpRequest = function () {
+  return { open: (_method, url) => requested.push(url), setRequestHeader() {}, send() {} };
+};
+globalThis.WebSocket = function (url) {
+  requested.push(url);
+};
+
+test('anonymous use asks our server for the catalogue, and nobody for anything else', async () => {
+  const { App } = require('./App');
+  render(<App />);
+  await screen.findByTestId('surah-1');
+  const tabs = screen.getAllByRole('tab', { name: /Search|Memorize|Community|Settings/ });
+  for (const tab of tabs) {
+    fireEvent.press(tab);
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+  }
+  fireEvent.press(screen.getByRole('tab', { name: /Community/ }));
+  await screen.findByText(/^Sign in to share/);
+  fireEvent.press(screen.getByRole('tab', { name: /Quran/ }));
+  fireEvent.press(await screen.findByTestId('surah-1'));
+  fireEvent.press(await screen.findByTestId('play-pause'));
+  await act(() => jest.advanceTimersByTimeAsync(120_000));
+  expect(new Set(requested)).toEqual(new Set([`${SERVER}/catalog`]));
+});

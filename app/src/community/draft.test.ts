@@ -1,0 +1,50 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { inRange, parseRef, refOfNumber } from '@core/reference';
+import { draftSchema, rangeToShare, toDraft } from './draft';
+
+const id = '0f8fad5b-d9cb-469f-a165-70867728950e';
+const read = (fields) =>
+  draftSchema.safeParse({ ...toDraft({ reciterId: 'alafasy' }), id, ...fields });
+
+test.each([
+  ['36:3', null, [36, 3, 3], false],
+  ['36:3', '36:1 36:5', [36, 1, 5], false],
+  ['36:9', '36:1 36:5', [36, 9, 9], false],
+  ['36:3', '36:1 36:20', [36, 1, 20], false],
+  ['2:40', '2:1 2:286', [2, 1, 20], true],
+  ['113:2', '112:3 114:6', [113, 1, 5], true],
+])('at %s in the loop %s, shares %j', (ayah, typedLoop, [surah, ayahFrom, ayahTo], clipped) => {
+  const [from, to] = typedLoop?.split(' ').map(parseRef) ?? [];
+  const loop = typedLoop && { from, to };
+  const clippedFrom = clipped ? loop : null;
+  expect(rangeToShare(parseRef(ayah), loop)).toEqual({ surah, ayahFrom, ayahTo, clippedFrom });
+});
+
+test('a prefill can always be posted, and lies inside its loop', () => {
+  const three = fc.array(fc.integer({ min: 1, max: 6236 }), { minLength: 3, maxLength: 3 });
+  fc.assert(
+    fc.property(three, (numbers) => {
+      const [from, ayah, to] = numbers.sort((a, b) => a - b).map(refOfNumber);
+      const { surah, ayahFrom, ayahTo } = read(
+        toDraft({ ...rangeToShare(ayah, { from, to }), reciterId: 'alafasy' }),
+      ).data;
+      expect([ayahFrom, ayahTo].every((ayah) => inRange({ surah, ayah }, { from, to }))).toBe(true);
+    }),
+  );
+});
+
+test('reads numbers from any keyboard, and an empty end as one ayah', () => {
+  expect(read({ surah: ' ٣٦ ', ayahFrom: '۵' }).data).toMatchObject({
+    surah: 36,
+    ayahFrom: 5,
+    ayahTo: 5,
+  });
+});
+
+test('empty numbers make a caption alone, and other text is refused', () => {
+  expect(read({ caption: 'Salam' }).data).toMatchObject({ surah: null, reciterId: null });
+  for (const ayahFrom of ['1-5', '1e1', '1.0', 'one']) {
+    expect(read({ surah: '36', ayahFrom }).error.issues[0].message).toBe('No such ayah');
+  }
+});
