@@ -33,6 +33,13 @@ test('guessing stops at ten, whatever address the guesser claims; right password
   expect(Number(refused[0].headers.get('retry-after'))).toBeGreaterThan(800);
 });
 
+test('a burst of right passwords leaves the account open', async () => {
+  const { username } = await signUp(direct.url);
+  const attempt = () => logIn(direct.url, '192.0.2.1', username, PASSWORD);
+  await Promise.all(Array.from({ length: 30 }, attempt));
+  expect((await attempt()).status).toBe(200);
+});
+
 test('behind a trusted proxy, a guesser does not lock the member out', async () => {
   const { username } = await signUp(proxied.url);
   for (let at = 0; at < 10; at++) await logIn(proxied.url, '192.0.2.1', username, 'guess');
@@ -55,5 +62,7 @@ test('TRUST_PROXY takes only addresses and ranges', () => {
     '::1',
     '10.0.0.0/8',
   ]);
-  expect(() => readTrustedProxies('true')).toThrow('TRUST_PROXY must list addresses');
+  for (const typed of ['true', '0.0.0.0/0', '10.0.0.0/33', '10.0.0.0/']) {
+    expect(() => readTrustedProxies(typed)).toThrow('TRUST_PROXY must list addresses');
+  }
 });

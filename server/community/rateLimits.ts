@@ -17,11 +17,14 @@ export function createRateLimits(app: FastifyInstance) {
   function limiter(what: string, max: number, minutes: number, keyGenerator: typeof address) {
     const options = { max, timeWindow: minutes * MINUTE_MS, keyGenerator, cache: KEYS_KEPT };
     const count = app.createRateLimit(options);
+    const refund = (request: FastifyRequest) => count(request, { refund: true });
     return {
-      refund: (request: FastifyRequest) => count(request, { refund: true }),
+      refund,
       async spend(request: FastifyRequest, reply: FastifyReply) {
         const result = await count(request);
         if (result.isAllowed || !result.isExceeded) return;
+        // A request that is turned away is not an attempt.
+        await refund(request);
         const wait = Math.ceil(result.ttl / MINUTE_MS);
         reply.header('retry-after', result.ttlInSeconds);
         const message = `Too many ${what}. Try again in ${wait} minute${wait === 1 ? '' : 's'}.`;

@@ -39,8 +39,9 @@ export async function signIn(data: Login | Registration): Promise<void> {
 
 /** Takes effect here at once, whether or not the server can be told. */
 export async function signOut(uid: string): Promise<void> {
+  store.dispatch(signedOut(uid));
   const token = await readToken(uid);
-  await forgetSession(uid);
+  await clearToken(uid);
   await callServer({ method: 'POST', url: '/auth/logout' }, token);
 }
 
