@@ -1,6 +1,7 @@
 // Asks before the screen is left with typed text that was not saved.
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface Props {
@@ -16,6 +17,13 @@ export function DiscardGuard({ unsaved, done }: Props) {
   useEffect(() => {
     if (done && navigation.isFocused()) navigation.goBack();
   }, [done, navigation]);
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !unsaved || done) return;
+    // Reloading or closing the tab passes the navigator by.
+    const ask = (event: Event) => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  }, [unsaved, done]);
   if (!leaving) return null;
   return (
     <ConfirmDialog

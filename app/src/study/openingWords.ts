@@ -6,7 +6,7 @@ const MAX_HINT_WORDS = 3;
 export function openingWords(text: string, count: number): string {
   const spans = wordSpans(text);
   if (spans.length <= count) return text;
-  return `${text.slice(0, spans[count - 1]?.end ?? 0)} …`.trimStart();
+  return `${text.slice(0, spans[count - 1]?.end ?? 0)}\u00a0…`.trimStart();
 }
 
 /** What "first words" shows: half the words, rounded down, and three at most. */

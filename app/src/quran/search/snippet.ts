@@ -16,9 +16,9 @@ const IN_WORD =
   /[\w\u00c0-\u060b\u0620-\u06d3\u06d5-\u0963\u0966-\u0dff\u1200-\u135f\u1e00-\u1fff]/;
 
 const cut = (text: string, from: number, start: number, end: number, to: number): Snippet => ({
-  before: (from > 0 ? '… ' : '') + text.slice(from, start).trimStart(),
+  before: (from > 0 ? '…\u00a0' : '') + text.slice(from, start).trimStart(),
   match: text.slice(start, end),
-  after: text.slice(end, to).trimEnd() + (to < text.length ? ' …' : ''),
+  after: text.slice(end, to).trimEnd() + (to < text.length ? '\u00a0…' : ''),
 });
 
 export function arabicSnippet(text: string, [first, last]: ArabicMatch['words']): Snippet {

@@ -60,8 +60,8 @@ export function NewPlanScreen({ route }: ScreenProps<'NewPlan'>) {
     <SheetScreen title="New plan" scroll>
       <TextField label="Name" {...bind('name')} />
       <View style={styles.range}>
-        <TextField label="From ayah" placeholder="67:1" {...reference} {...bind('from')} />
-        <TextField label="To ayah" placeholder="67:30" {...reference} {...bind('to')} />
+        <TextField label="From ayah" placeholder="Like 67:1" {...reference} {...bind('from')} />
+        <TextField label="To ayah" placeholder="Like 67:30" {...reference} {...bind('to')} />
       </View>
       <LabelCard icon="eye-off-outline" label="While you recite, show">
         <ChoiceChips<HideMode>

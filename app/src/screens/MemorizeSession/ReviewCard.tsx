@@ -4,16 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { nameRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ErrorNote } from '@/components/ErrorNote';
 import { ProblemNotice } from '@/components/player/ProblemNotice';
 import { AyahCard } from '@/components/study/AyahCard';
-import { useSaving } from '@/components/study/useSaving';
-import { changePlans } from '@/store/reminders';
 import type { Item } from '@/study/items';
 import { hintWords, openingWords } from '@/study/openingWords';
 import type { Plan } from '@/study/plans';
-import type { Rating, Schedule } from '@/study/schedule';
+import type { Schedule } from '@/study/schedule';
 import { space } from '@/theme/metrics';
+import { RatingButtons } from './RatingButtons';
 import { useAyahAudio } from './useAyahAudio';
 
 interface Props {
@@ -26,22 +24,11 @@ interface Props {
 export function ReviewCard({ plan, item, text, onRated }: Props) {
   const isNew = item.lastResult === 'new';
   const [revealed, setRevealed] = useState(false);
-  const [rated, setRated] = useState(false);
   const { play, stop, playing, engaged } = useAyahAudio(item, plan.repeats);
-  const { save, busy, error } = useSaving();
   useEffect(() => void (isNew && play()), [isNew, play]);
 
   const asking = !isNew && !revealed;
   const hint = plan.hideMode === 'firstWords' ? hintWords(text) : openingWords(text, 0);
-  const rateButton = (rating: Rating) => ({
-    disabled: busy || rated,
-    style: styles.fill,
-    onPress: () =>
-      save(async () => {
-        onRated(await changePlans(({ items }) => items.rate(plan.id, item, rating)));
-        setRated(true);
-      }),
-  });
 
   return (
     <>
@@ -57,7 +44,6 @@ export function ReviewCard({ plan, item, text, onRated }: Props) {
         {engaged && <ProblemNotice />}
       </ScrollView>
       <View style={styles.controls}>
-        <ErrorNote message={error} />
         {asking ? (
           <Button
             kind="primary"
@@ -86,10 +72,7 @@ export function ReviewCard({ plan, item, text, onRated }: Props) {
                 />
               )}
             </View>
-            <View style={styles.pair}>
-              <Button label="Forgot" {...rateButton('forgot')} />
-              <Button kind="primary" label="Recalled" {...rateButton('recalled')} />
-            </View>
+            <RatingButtons item={item} onRated={onRated} />
           </>
         )}
       </View>

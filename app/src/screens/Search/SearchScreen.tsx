@@ -53,10 +53,13 @@ export function SearchScreen() {
   }, [typed]);
 
   const search = useCallback(
-    async () => (fault ? undefined : searcher.search(query, scope, editions)),
+    async () =>
+      fault ? undefined : { query, scope, found: await searcher.search(query, scope, editions) },
     [fault, query, scope, editions],
   );
-  const { value: found, error, retry } = useLoaded(search);
+  const { value, error, retry } = useLoaded(search);
+  // An answer to an earlier question is not shown while editions are being made ready.
+  const found = value?.query === query && value.scope === scope ? value.found : undefined;
 
   const form = (
     <View style={styles.form}>
@@ -84,7 +87,7 @@ export function SearchScreen() {
       {fault ? (
         <StatusView icon="search-outline" message={FAULTS[fault]} />
       ) : (
-        <Results key={found?.query} found={found} error={error} retry={retry} />
+        <Results key={`${scope} ${query}`} found={found} error={error} retry={retry} />
       )}
     </SheetScreen>
   );

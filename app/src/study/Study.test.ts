@@ -1,0 +1,160 @@
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import fc from 'fast-check';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { formatRange, formatRef, parseRef } from '@core/reference';
+import { tidyLines } from '@core/typedText';
+import { folderName } from './bookmarks';
+import { testStudy } from './testing/testStudy';
+
+const DAY_MS = 86_400_000;
+const draft = { name: 'Al-Ikhlas', from: '112:1', to: '112:4', hideMode: 'blank', repeats: 3 };
+const filed = async ({ bookmarks }) =>
+  (await bookmarks.list(99)).map((one) => `${folderName(one.folder)} ${formatRef(one)}`);
+
+describe('bookmarks', () => {
+  test('a folder holds an ayah once; the default folder is first, each in Quran order', async () => {
+    const study = await testStudy();
+    for (const ref of ['36:1', '2:255', '2:255', '2:30']) await study.bookmarks.add(parseRef(ref));
+    await study.bookmarks.move((await study.bookmarks.list(1))[0].id, '  Adam ');
+    expect(await filed(study)).toEqual(['My bookmarks 2:255', 'My bookmarks 36:1', 'Adam 2:30']);
+  });
+
+  test.each(['ÉTUDE', 'e\u0301tude ', 'Étude'])(
+    'moving to “%s” merges with Étude',
+    async (name) => {
+      const study = await testStudy();
+      for (const folder of ['Étude', name]) {
+        await study.bookmarks.add(parseRef('1:1'));
+        await study.bookmarks.move((await study.bookmarks.list(1))[0].id, folder);
+      }
+      expect(await filed(study)).toEqual(['Étude 1:1']);
+      await study.bookmarks.move((await study.bookmarks.list(1))[0].id, 'my bookmarks');
+      expect(await study.bookmarks.folders()).toEqual(['']);
+    },
+  );
+});
+
+describe('notes', () => {
+  test('an edit moves a note to the top and keeps its first date', async () => {
+    const { notes, clock } = await testStudy();
+    const createdAt = clock.now;
+    await notes.add(parseRef('1:1'), 'first');
+    await notes.add(parseRef('1:1'), 'second');
+    const { id } = (await notes.list(9))[1];
+    clock.now += 1;
+    await notes.edit(id, 'edited');
+    expect(await notes.list(9)).toMatchObject([
+      { body: 'edited', createdAt, updatedAt: clock.now },
+      { body: 'second' },
+    ]);
+    expect(await notes.latestIn(1)).toEqual({ 1: id });
+    await notes.remove(id);
+    await expect(notes.edit(id, 'late')).rejects.toThrow('has been deleted');
+  });
+
+  test.each([
+    [' \n\u200b\u00a0', 'The note is empty'],
+    ['🌙'.repeat(5001), 'The note takes at most 5,000 characters'],
+    ['cut\0short', 'The note has a character that is not text'],
+  ])('bad text %# is refused', async (body, message) => {
+    const { notes } = await testStudy();
+    await expect(notes.add(parseRef('1:1'), body)).rejects.toThrow(message);
+    expect(await notes.list(9)).toEqual([]);
+  });
+
+  test('any text within the limit comes back as it was typed', async () => {
+    const { notes } = await testStudy();
+    const body = fc.string({ unit: 'grapheme', minLength: 1 }).filter(tidyLines);
+    const roundTrip = fc.asyncProperty(body, async (typed) => {
+      await notes.add(parseRef('1:1'), typed);
+      expect((await notes.list(1))[0].body).toBe(typed.trim());
+    });
+    await fc.assert(roundTrip, { examples: [['🌙'.repeat(5000)], ["'); DROP TABLE notes; --"]] });
+  });
+});
+
+describe('plans', () => {
+  test.each([
+    [{ name: ' ' }, 'name', 'The name is empty'],
+    [{ from: '1:8' }, 'from', 'No such ayah'],
+    [{ to: '111:1' }, 'to', 'The range ends before it starts'],
+    [{ repeats: 11 }, undefined, 'An ayah plays from 1 to 10 times'],
+  ])('%o is refused', async (change, field, message) => {
+    const { plans } = await testStudy();
+    await expect(plans.create({ ...draft, ...change })).rejects.toMatchObject({ field, message });
+    expect(await plans.list()).toEqual([]);
+  });
+
+  test('progress and the session follow the ratings and the local day', async () => {
+    const { plans, items, clock } = await testStudy();
+    const id = await plans.create(draft);
+    const next = async (early) => formatRef(await items.next(id, parseRef('1:1'), early));
+    await items.rate(id, parseRef('112:1'), 'recalled');
+    await items.rate(id, parseRef('112:2'), 'forgot');
+    expect(await plans.get(id)).toMatchObject({ total: 4, recalled: 1, due: 2 });
+    expect([await next(false), await next(true)]).toEqual(['112:3', '112:1']);
+    clock.now += DAY_MS / 2 + 1;
+    expect(await plans.get(id)).toMatchObject({ due: 4 });
+    expect(await next(false)).toBe('112:1');
+  });
+
+  test('adding an ayah widens the range and never resets progress', async () => {
+    const { plans, items } = await testStudy();
+    const id = await plans.create(draft);
+    await items.rate(id, parseRef('112:2'), 'recalled');
+    expect(await plans.addAyah(id, parseRef('112:2'))).toBe(false);
+    expect(await plans.addAyah(id, parseRef('2:255'))).toBe(true);
+    const { range, ...plan } = await plans.get(id);
+    expect([formatRange(range), plan.total, plan.recalled]).toEqual(['2:255–112:4', 5, 1]);
+  });
+
+  test('a plan may be the whole Quran, and takes only its own items with it', async () => {
+    const { plans, items } = await testStudy();
+    const whole = await plans.create({ ...draft, from: '1', to: '١١٤:٦' });
+    await plans.create(draft);
+    expect((await plans.list()).map(({ total }) => total)).toEqual([6236, 4]);
+    await plans.remove(whole);
+    expect(await items.list(whole, 1)).toEqual([]);
+    expect((await plans.list()).map(({ total }) => total)).toEqual([4]);
+  });
+});
+
+test('the database of release 0.1.0 opens whole', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'study-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  copyFileSync('fixtures/0.1.0/app/study.db', join(folder, 'study.db'));
+  const study = await testStudy(join(folder, 'study.db'));
+  const minute = (number) => Date.UTC(2027, 0, 6, 12, number);
+
+  expect(await filed(study)).toEqual([
+    'My bookmarks 1:1',
+    'My bookmarks 2:255',
+    'My bookmarks 114:6',
+    'أدعية 2:255',
+  ]);
+  expect(await study.notes.list(99)).toMatchObject([
+    { surah: 2, ayah: 255, body: 'The Throne Verse', createdAt: minute(0), updatedAt: minute(2) },
+    { surah: 36, ayah: 1, body: 'يسٓ 🌙\n"It\'s" 100%', createdAt: minute(1), updatedAt: minute(1) },
+  ]);
+  const plans = await study.plans.list();
+  expect(plans).toMatchObject([
+    { name: 'Last surahs', hideMode: 'blank', repeats: 2, createdAt: minute(2) },
+  ]);
+  expect(formatRange(plans[0].range)).toBe('113:5–114:2');
+  const items = await study.items.list(plans[0].id, 99);
+  expect(
+    items.map((one) => [
+      formatRef(one),
+      one.lastResult,
+      one.intervalDays,
+      one.easeTenths,
+      one.dueAt - minute(2),
+    ]),
+  ).toEqual([
+    ['113:5', 'recalled', 3, 27, 3 * DAY_MS],
+    ['114:1', 'forgot', 1, 23, DAY_MS],
+    ['114:2', 'new', 0, 25, 0],
+  ]);
+});

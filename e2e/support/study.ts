@@ -1,0 +1,41 @@
+// Steps for tests and benchmarks of search and saved data.
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name, exact: true }).click();
+
+export const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+export async function searchFor(page: Page, query: string): Promise<void> {
+  await page.getByTestId('search-input').fill(query);
+  await page.getByTestId('search-input').press('Enter');
+}
+
+/** Puts a SQLite file in place of a fresh browser's study database, and leaves the app. */
+export async function plantStudyDatabase(page: Page, url: string, path: string): Promise<void> {
+  await page.goto(`${url}/memorize`);
+  await page.getByRole('button', { name: 'New plan' }).waitFor();
+  await page.goto(`${url}/health`);
+  await page.evaluate(
+    async (base64) => {
+      // expo-sqlite keeps a pool of files, each opening with a header that names what it holds.
+      const HEADER_BYTES = 4096;
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      for await (const file of (pool as unknown as { values(): FileSystemFileHandle[] }).values()) {
+        const header = await (await file.getFile()).slice(0, HEADER_BYTES).arrayBuffer();
+        if (!new TextDecoder().decode(header).includes('study.db\0')) continue;
+        let writer: FileSystemWritableFileStream | null = null;
+        // The app's worker lets go of the file a moment after its page has gone.
+        while (!writer) writer = await file.createWritable().catch(() => null);
+        await writer.write(
+          new Blob([header, Uint8Array.from(atob(base64), (c) => c.charCodeAt(0))]),
+        );
+        return writer.close();
+      }
+      throw new Error('The study database was not found.');
+    },
+    readFileSync(path, 'base64'),
+  );
+}
