@@ -30,12 +30,14 @@ export function ReportedCard({ post, reports }: ReportedPost) {
       </View>
       <View style={styles.buttons}>
         <Button
+          kind="primary"
           label="Hide"
           disabled={isLoading || isSettled}
           onPress={() => toastOutcome(moderate({ id, action: 'hide' }), 'Post hidden')}
           style={styles.button}
         />
         <Button
+          kind="primary"
           label="Restore"
           disabled={isLoading}
           onPress={() => toastOutcome(moderate({ id, action: 'restore' }), 'Post restored')}
