@@ -1,43 +1,13 @@
 // Exports both phone bundles and generates both native projects, then checks what they hold.
 // Neither step needs Apple's or Android's SDK, and neither compiles native code.
 import assert from 'node:assert/strict';
-import {
-  existsSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { exportPhoneBundle } from './exportPhoneBundle';
 import { runExpo } from './runExpo';
 
 const PLATFORMS = ['android', 'ios'];
 const read = (path: string) => readFileSync(join('app', path), 'utf8');
-
-function checkExport(): void {
-  const folder = mkdtempSync(join(tmpdir(), 'quran-audio-export-'));
-  // Hermes's compiler has no Linux build for Arm.
-  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  runExpo([
-    'export',
-    ...PLATFORMS.flatMap((name) => ['--platform', name]),
-    ...bytecode,
-    '--output-dir',
-    folder,
-  ]);
-  for (const platform of PLATFORMS) {
-    const bundles = join(folder, '_expo/static/js', platform);
-    const [bundle] = readdirSync(bundles);
-    assert(bundle, `No ${platform} bundle was written`);
-    console.log(
-      `${platform} bundle: ${(statSync(join(bundles, bundle)).size / 1e6).toFixed(2)} MB`,
-    );
-  }
-  rmSync(folder, { recursive: true });
-}
 
 function checkNativeProjects(): void {
   const plist = read('ios/QuranAudio/Info.plist');
@@ -73,4 +43,5 @@ function checkPrebuild(): void {
 }
 
 checkPrebuild();
-checkExport();
+for (const platform of PLATFORMS)
+  console.log(`${platform} bundle: ${exportPhoneBundle(platform).toFixed(2)} MB`);

@@ -17,6 +17,8 @@ declare global {
     audioElements: HTMLAudioElement[];
     sounded: Sounded[];
     mediaActions: Record<string, () => void>;
+    /** Where audio that was sounding was first stopped. */
+    cutAtMs?: number;
     highlightedRow(): string | null;
   }
 }
@@ -42,6 +44,10 @@ const WATCH_AUDIO = `
           if (type === 'playing') setTimeout(() => (event.row = highlightedRow()), 500);
         });
       }
+    }
+    pause() {
+      if (!this.paused) window.cutAtMs ??= this.currentTime * 1000;
+      super.pause();
     }
   };`;
 
