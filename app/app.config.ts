@@ -26,6 +26,7 @@ const config: ExpoConfig = {
   web: { output: 'single', themeColor: TEAL, favicon: './assets/icon.png' },
   plugins: [
     './plugins/withBackgroundAudio',
+    './plugins/withoutPush',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: TEAL }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -1,0 +1,134 @@
+// The real store, session and track-player JavaScript, over stand-ins for the phone and the server.
+import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { nativeTrackPlayer as native } from '@/device/player/testing/nativeTrackPlayer';
+import { decode, fakeSet, fileOf } from '@/playback/testing/fakeMedia';
+
+const SERVER = 'https://quran.test';
+process.env.EXPO_PUBLIC_SERVER_URL = SERVER;
+
+jest.mock('@/device/files', () => {
+  const { createMemoryFiles } = require('@/device/files/testing/memoryFiles');
+  return { cacheFiles: createMemoryFiles(), downloadedFiles: createMemoryFiles() };
+});
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 650 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 200 }),
+}));
+jest.useFakeTimers();
+configure({ asyncUtilTimeout: 20_000 });
+// The presets' components have none of a real view's measurements.
+require('react-native').Text.prototype.getBoundingClientRect = () => ({ height: 70 });
+
+const reciter = { ...fakeSet('tones', { name: 'Tones' }), style: 'tones', available: true };
+const served = (url) => fileOf(reciter, url.split('/').at(-1));
+globalThis.fetch = async (url) => ({
+  ok: true,
+  headers: new Map(),
+  json: async () => ({ reciters: [reciter], editions: [] }),
+  arrayBuffer: async () => served(url).buffer,
+});
+
+const { cacheFiles } = require('@/device/files');
+const { store } = require('@/store');
+const { listeningChanged } = require('@/store/listening');
+const { playback } = require('@/store/playback');
+const { started } = require('@/store/startUp');
+
+const soundAt = (url) =>
+  decode(
+    url.startsWith(SERVER) ? served(url) : cacheFiles.contents.get(cacheFiles.openUrls.get(url)),
+  );
+native.lengthOf = (url) => soundAt(url).durationMs;
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const sounding = () => (native.engine.running ? soundAt(native.engine.track.url).labelAt(0) : null);
+
+async function after(event, payload) {
+  native.emit(event, payload);
+  await wait(200);
+  return sounding();
+}
+
+beforeAll(async () => {
+  await jest.advanceTimersByTimeAsync(100);
+  await started;
+});
+afterEach(() => act(() => playback.pause()));
+
+describe('with no screen mounted', () => {
+  test('two locked minutes play on, and the lock screen’s buttons work', async () => {
+    playback.playFrom({ surah: 2, ayah: 2 });
+    await wait(122_000);
+    expect(sounding()).toBe('2:42');
+    expect(native.metadata).toMatchObject({ title: 'Al-Baqarah 2:42', artist: 'Tones' });
+    expect(await after('remote-pause')).toBeNull();
+    expect(await after('remote-play')).toBe('2:42');
+    expect(await after('remote-next')).toBe('2:43');
+    expect(await after('remote-previous')).toBe('2:42');
+  });
+
+  test('a call pauses for good, and so does unplugging', async () => {
+    playback.playFrom({ surah: 2, ayah: 2 });
+    await wait(1000);
+    expect(await after('remote-duck', { paused: true })).toBeNull();
+    expect(await after('remote-duck', { paused: false })).toBeNull();
+    expect(await after('remote-play')).toBe('2:2');
+    native.engine.setPlayWhenReady(false);
+    await wait(60_000);
+    expect([sounding(), store.getState().nowPlaying.playing]).toEqual([null, false]);
+  });
+
+  test('a loop goes on until the sleep timer ends it', async () => {
+    const range = { from: { surah: 2, ayah: 2 }, to: { surah: 2, ayah: 3 } };
+    store.dispatch(listeningChanged({ range, sleepAt: Date.now() + 60_000 }));
+    playback.play();
+    await wait(59_500);
+    expect(sounding()).toMatch(/^2:[23]$/);
+    await wait(1000);
+    expect([sounding(), store.getState().listening.sleepAt]).toEqual([null, null]);
+  });
+
+  test('a passage gives back the listener’s place and options', async () => {
+    const before = store.getState();
+    const ayah = { surah: 36, ayah: 5 };
+    playback.playPassage({ range: { from: ayah, to: ayah }, repeatCount: 2 });
+    await wait(5000);
+    expect(sounding()).toBe('36:5');
+    await wait(2000);
+    const { nowPlaying, place, listening } = store.getState();
+    expect({ place, listening }).toEqual({ place: before.place, listening: before.listening });
+    expect(nowPlaying).toMatchObject({
+      playing: false,
+      passage: null,
+      step: before.nowPlaying.step,
+    });
+  });
+});
+
+test('Home opens the Reader, which highlights each ayah as it sounds, and the expanded player', async () => {
+  const { App } = require('./App');
+  render(<App />);
+  fireEvent.press(await screen.findByTestId('surah-1'));
+  await screen.findByTestId('ayah-1-1');
+  fireEvent.press(screen.getByTestId('play-pause'));
+  for (const ayah of [1, 2, 3]) {
+    await wait(ayah === 1 ? 1500 : 3030);
+    expect(sounding()).toBe(`1:${ayah}`);
+    expect(within(screen.getByTestId(`ayah-1-${ayah}`)).getByTestId('recited-word')).toBeTruthy();
+    expect(screen.getAllByTestId('playing-marker')).toHaveLength(1);
+  }
+
+  const arabic = within(screen.getByTestId('ayah-1-2')).getByText(/ٱلْحَمْدُ/);
+  fireEvent(arabic, 'accessibilityAction', { nativeEvent: { actionName: 'play' } });
+  await wait(200);
+  expect(sounding()).toBe('1:2');
+
+  fireEvent.press(screen.getByLabelText('Listening options'));
+  fireEvent(await screen.findByLabelText('Speed'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await wait(100);
+  expect(native.engine.speed).toBe(1.05);
+});
