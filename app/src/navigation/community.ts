@@ -1,18 +1,13 @@
 // The community's screens. Nothing of it loads until one is opened or a post is waiting to be sent.
-import { useEffect, type ComponentProps, type ComponentType } from 'react';
-import { lazyComponent } from '@/components/lazyComponent';
+import { useEffect } from 'react';
 import { network } from '@/device/network';
 import { selectNextToSend } from '@/store/account';
 import { useAppSelector } from '@/store/hooks';
+import { lazyScreens } from './lazyScreens';
 
 const load = () => import('@/screens/communityScreens');
 
-type Screens = Awaited<ReturnType<typeof load>>;
-
-export const communityScreen = <Name extends keyof Screens>(name: Name) =>
-  lazyComponent(
-    async () => (await load())[name] as ComponentType<ComponentProps<Screens[Name]> & object>,
-  );
+export const communityScreen = lazyScreens(load);
 
 /** Loading the community is what starts its sending. */
 export function useSendPendingPosts(): void {

@@ -32,7 +32,8 @@ async function operate(finding, event = 'press', ...data) {
   fireEvent(control, event, ...data);
   await act(() => jest.advanceTimersByTimeAsync(500));
 }
-const press = (name, role = 'button') => operate(screen.findByRole(role, { name, disabled: false }));
+const press = (name, role = 'button') =>
+  operate(screen.findByRole(role, { name, disabled: false }));
 const fill = (label, text) => operate(screen.findByLabelText(label), 'changeText', text);
 
 beforeEach(async () => {
