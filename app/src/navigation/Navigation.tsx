@@ -8,6 +8,7 @@ import { store } from '@/store';
 import { loadFont } from '@/theme/fonts';
 import { usePalette } from '@/theme/usePalette';
 import { communityScreen, useSendPendingPosts } from './community';
+import { CoverableScreen, DETACH_COVERED } from './CoverableScreen';
 import { linking, type StackParams } from './routes';
 import { studyScreen } from './study';
 import { Tabs } from './Tabs';
@@ -61,7 +62,12 @@ export function Navigation() {
     <NavigationContainer linking={linking} documentTitle={{ formatter: () => 'Quran Audio' }}>
       {/* Without flex: 1 a card grows with its list, which then mounts every row. */}
       <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1, backgroundColor } }}
+        screenLayout={({ children }) => <CoverableScreen>{children}</CoverableScreen>}
+        screenOptions={{
+          headerShown: false,
+          detachPreviousScreen: DETACH_COVERED,
+          cardStyle: { flex: 1, backgroundColor },
+        }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Reader" component={Reader} />

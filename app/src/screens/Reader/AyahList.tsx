@@ -12,6 +12,7 @@ import { StudyMarks } from './StudyMarks';
 import { SurahEnd } from './SurahEnd';
 import { useAyahActions } from './useAyahActions';
 import { useFollowing } from './useFollowing';
+import { useKeptPlace } from './useKeptPlace';
 import { useLastRead } from './useLastRead';
 import type { ReaderContent } from './useReaderContent';
 
@@ -44,6 +45,7 @@ export function AyahList({ content, marksPlace, onOpen, ref }: Props) {
   const { follow, arabicRef } = following;
   useImperativeHandle(ref, () => ({ follow }), [follow]);
 
+  useKeptPlace(list, translations);
   const lastRead = useLastRead(opened);
   const actions = useAyahActions(translations, follow);
   const [menuAyah, setMenuAyah] = useState<Ayah | null>(null);

@@ -1,0 +1,124 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+import { reciterPackRow, startDownload, storedFiles } from './support/downloads';
+import { startServer } from './support/server';
+
+const OFFLINE_MESSAGE = 'Download this reciter to listen offline';
+
+let server;
+test.beforeAll(async () => {
+  server = await startServer({ library: { sets: [{ id: 'tones' }, { id: 'other' }] } });
+});
+test.afterAll(() => server.stop());
+
+const served = async (name) =>
+  Buffer.from(await (await fetch(`${server.url}/media/audio/tones/${name}`)).arrayBuffer());
+const scrollToLastSurahs = (page) =>
+  expect(async () => {
+    await page
+      .getByTestId(/^surah-/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    expect(await page.getByTestId('surah-114').count()).toBe(1);
+  }).toPass({ intervals: [100] });
+const marker = (page, row) => page.getByTestId(row).getByTestId('playing-marker');
+
+test('the badge downloads one surah, with its basmala, for the current reciter', async ({
+  page,
+  context,
+}) => {
+  await page.goto(`${server.url}/reciters`);
+  await page.getByTestId('reciter-other').click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByTestId('download-2')).toBeDisabled();
+  await scrollToLastSurahs(page);
+  await page.getByTestId('download-112').click();
+  await expect(page.getByTestId('download-112')).toHaveAccessibleName(/^Downloaded/);
+  expect(await storedFiles(page)).toEqual(
+    '001.json 001001.mp3 112.json 112001.mp3 112002.mp3 112003.mp3 112004.mp3'.split(' '),
+  );
+
+  await page.getByTestId('surah-112').click();
+  await page.getByTestId('ayah-112-1').waitFor();
+  await context.setOffline(true);
+  await page.getByTestId('play-pause').click();
+  for (const row of ['basmala-112', 'ayah-112-4']) await marker(page, row).waitFor();
+
+  await context.setOffline(false);
+  await page.goto(`${server.url}/reciters`);
+  await page.getByTestId('reciter-tones').click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await scrollToLastSurahs(page);
+  await expect(page.getByTestId('download-112')).toHaveAccessibleName(/^Download /);
+});
+
+test('an unfinished download goes on after a restart, and can be deleted', async ({ page }) => {
+  await page.route('**/113002.mp3', () => {}, { times: 1 });
+  await page.goto(`${server.url}/downloads`);
+  const stalled = page.waitForRequest('**/113002.mp3');
+  await startDownload(page, 'tones');
+  await stalled;
+  await page.reload();
+  const row = reciterPackRow(page, 'tones');
+  await expect(row).toContainText('Downloaded');
+  await expect(page.getByTestId('storage-used')).toContainText('kB');
+
+  await row.getByRole('button', { name: /^Delete/ }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByTestId('storage-used')).toHaveText('Storage used: 0 B');
+  expect(await storedFiles(page)).toEqual([]);
+});
+
+test('a truncated file, or a web page sent with status 200, is fetched again', async ({ page }) => {
+  const spoil = (name, body) =>
+    page.route(`**/${name}`, (route) => route.fulfill({ body }), { times: 1 });
+  await spoil('001002.mp3', (await served('001002.mp3')).subarray(0, 500));
+  await spoil('001003.mp3', '<html>Sign in</html>'.padEnd((await served('001003.mp3')).length));
+  const requested = [];
+  page.on('request', (request) => requested.push(request.url().slice(-10)));
+  await page.goto(`${server.url}/downloads`);
+  await startDownload(page, 'tones');
+  await expect(reciterPackRow(page, 'tones')).toContainText('Downloaded');
+  const twice = requested.filter((name, at) => /mp3/.test(name) && requested.indexOf(name) < at);
+  expect(twice.sort()).toEqual(['001002.mp3', '001003.mp3']);
+});
+
+test('an ayah that is only partly downloaded gives the offline message, or streams', async ({
+  page,
+  context,
+}) => {
+  const body = (await served('001001.mp3')).subarray(0, 2000);
+  await page.route('**/001001.mp3', (route) => route.fulfill({ body }));
+  await page.goto(`${server.url}/downloads`);
+  const lastOfSurah = page.waitForResponse('**/001007.mp3');
+  await startDownload(page, 'tones');
+  await lastOfSurah;
+  await page.getByRole('button', { name: /^Pause/ }).click();
+  expect(await storedFiles(page)).not.toContain('001001.mp3');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByTestId('surah-1').click();
+  await page.getByTestId('ayah-1-1').waitFor();
+  await context.setOffline(true);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.getByTestId('play-pause').click();
+  await expect(page.getByText(OFFLINE_MESSAGE)).toBeVisible();
+
+  await context.setOffline(false);
+  await page.getByTestId('play-pause').click();
+  await marker(page, 'ayah-1-2').waitFor();
+});
+
+test('the pickers and Downloads break no accessibility rule', async ({ page }) => {
+  const screens = {
+    reciters: 'reciter-tones',
+    translations: 'edition-en.sahih',
+    downloads: 'pack-reciter:tones',
+  };
+  for (const [path, row] of Object.entries(screens)) {
+    await page.goto(`${server.url}/${path}`);
+    await page.getByTestId(row).waitFor();
+    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+    expect(violations.map(({ id, nodes }) => `${path} ${id} ${nodes[0].html}`)).toEqual([]);
+  }
+});

@@ -1,0 +1,94 @@
+import { mkdirSync } from 'node:fs';
+import { expect, test } from '@playwright/test';
+import { writeSampleEditions } from './support/sampleEditions';
+import { startServer } from './support/server';
+
+const URDU = { id: 'ur.sample', language: 'ur', words: 'یہ ایک نمونہ ہے '.repeat(12) };
+const GERMAN = { id: 'de.sample', language: 'de', words: 'Ein Beispiel '.repeat(20) };
+
+let server;
+test.beforeEach(async () => {
+  server = await startServer();
+  await importEditions(URDU, GERMAN);
+});
+test.afterEach(() => server.stop());
+
+async function importEditions(...editions) {
+  const folder = test.info().outputPath();
+  mkdirSync(folder, { recursive: true });
+  const { code, stderr } = await server.cli('import', writeSampleEditions(folder, editions));
+  expect(code, stderr).toBe(0);
+}
+
+async function show(page, ...editions) {
+  for (const { id } of editions) {
+    await page.getByTestId(`edition-${id}`).click();
+    await expect(page.getByTestId(`edition-${id}`)).toContainText('On this device');
+  }
+}
+
+const distanceFromTop = async (page) => {
+  const list = await page.getByTestId('ayah-list').boundingBox();
+  const row = await page.getByTestId('ayah-2-255').boundingBox();
+  return Math.abs(row.y - list.y);
+};
+
+test('2:255 opens cold at the top with three translations, and stays as fonts arrive', async ({
+  page,
+}) => {
+  await page.goto(`${server.url}/translations`);
+  await show(page, URDU, GERMAN);
+  await page.route('**/*.{ttf,wasm}', (route) => void setTimeout(() => route.continue(), 1000));
+  await page.goto(`${server.url}/read/2/255`);
+  const row = page.getByTestId('ayah-2-255');
+  await expect(row.locator('[lang=ur][dir=rtl]')).toContainText('2:255.');
+  await expect(row.locator('[lang=de][dir=ltr]')).toContainText('2:255.');
+  await expect(row.locator('[lang=en]')).toContainText('there is no deity except Him');
+  await expect.poll(() => distanceFromTop(page)).toBeLessThan(3);
+  await page.waitForLoadState('networkidle');
+  expect(await distanceFromTop(page)).toBeLessThan(3);
+});
+
+test('2:255 stays at the top when translations arrive while it is open', async ({ page }) => {
+  let arrive;
+  const arrival = new Promise((resolve) => (arrive = resolve));
+  await page.route('**/media/text/*', (route) => arrival.then(() => route.continue()));
+  await page.goto(`${server.url}/read/2/255`);
+  await page.getByRole('button', { name: 'Translations' }).click();
+  for (const { id } of [URDU, GERMAN]) await page.getByTestId(`edition-${id}`).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByTestId('ayah-2-255')).toBeVisible();
+  arrive();
+  await expect(page.getByTestId('ayah-2-255').locator('[lang=de]')).toBeAttached();
+  await expect.poll(() => distanceFromTop(page)).toBeLessThan(3);
+});
+
+test('the bundled English opens no database, until a newer version replaces it', async ({
+  page,
+}) => {
+  const requested = [];
+  page.on('request', (request) => requested.push(request.url()));
+  await page.goto(`${server.url}/read/112/1`);
+  await expect(page.getByTestId('ayah-112-1')).toContainText('He is Allah');
+  expect(requested.filter((url) => /\.wasm|Database|downloadManager/.test(url))).toEqual([]);
+
+  await importEditions({ id: 'en.sahih', language: 'en', words: 'A newer sample' });
+  await page.reload();
+  await expect(page.getByTestId('ayah-112-1')).toContainText('A newer sample 112:1.');
+});
+
+test('a second tab still reads, and says why a translation is missing', async ({
+  page,
+  context,
+}) => {
+  await page.goto(`${server.url}/translations`);
+  await show(page, URDU);
+  const second = await context.newPage();
+  await second.goto(`${server.url}/read/112/1`);
+  await expect(second.getByRole('alert')).toContainText('open in another tab');
+  await expect(second.getByTestId('ayah-112-1')).toContainText('He is Allah');
+
+  await page.close();
+  await second.reload();
+  await expect(second.getByTestId('ayah-112-1').locator('[lang=ur]')).toBeVisible();
+});
