@@ -40,11 +40,10 @@ interface Props {
 }
 
 export function AyahSlider({ current: { surah, ayah }, onMove }: Props) {
-  const [dragged, setDragged] = useState<AyahRef | null>(null);
   const status = useAppSelector(selectStatus);
   // While the thumb is held, playback moving on must not move it.
-  const [heldAt, setHeldAt] = useState<AyahRef | null>(null);
-  const base = heldAt ?? { surah, ayah };
+  const [drag, setDrag] = useState<{ from: AyahRef; ayah: number } | null>(null);
+  const base = drag?.from ?? { surah, ayah };
   const { ayahCount } = getSurah(base.surah);
   return (
     <View>
@@ -55,15 +54,12 @@ export function AyahSlider({ current: { surah, ayah }, onMove }: Props) {
         min={1}
         max={ayahCount}
         value={base.ayah}
-        onDrag={(value) => {
-          setHeldAt(value === null ? null : base);
-          setDragged(value === null ? null : { surah: base.surah, ayah: value });
-        }}
+        onDrag={(value) => setDrag(value === null ? null : { from: base, ayah: value })}
         onChange={(value) => value !== base.ayah && onMove({ surah: base.surah, ayah: value })}
       />
       <View style={styles.captions}>
         <AppText testID="player-ayah" variant="caption" tone="accent">
-          {nameRef(dragged ?? base)}
+          {nameRef({ surah: base.surah, ayah: drag?.ayah ?? ayah })}
         </AppText>
         <AppText variant="caption" tone="accent" numberOfLines={1} style={styles.status}>
           {status}

@@ -37,6 +37,7 @@ export function ProblemNotice() {
     <View style={[styles.notice, { backgroundColor }]}>
       <AppText role="alert" aria-live="polite" tone="ink" style={styles.message}>
         {SERVER_URL_FAULT ?? problemMessage(problem, ref)}
+        {problem === 'notRecorded' && !standIn && ' No other reciter here has it either.'}
       </AppText>
       {standIn && (
         <Button

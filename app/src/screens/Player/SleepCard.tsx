@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { listeningChanged } from '@/store/listening';
 
 const MINUTE_MS = 60_000;
-const CHOICES = [0, 5, 15, 30, 45, 60].map((value) => ({
+const CHOICES = [0, 5, 15, 30, 60].map((value) => ({
   value,
   label: value ? `${value} min` : 'Off',
 }));

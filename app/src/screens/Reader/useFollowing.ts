@@ -1,7 +1,6 @@
 // Runs the Follower while the Reader is on screen, and keeps the screen awake while it follows.
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { AppState, type Text } from 'react-native';
 import { sameRef, type AyahRef } from '@core/reference';
@@ -11,6 +10,7 @@ import { store } from '@/store';
 import { useAppSelector } from '@/store/hooks';
 import type { Row } from './AyahList';
 import { Follower } from './Follower';
+import { useStayAwake } from './useStayAwake';
 
 interface Options {
   list: RefObject<FlashListRef<Row> | null>;
@@ -22,7 +22,8 @@ interface Options {
 
 /** How often the voice's place inside a tall ayah is checked. */
 const TICK_MS = 250;
-const AWAKE_TAG = 'reader';
+/** Scrolling waits until the highlight has been drawn, so that it never delays it. */
+const AFTER_HIGHLIGHT_MS = 40;
 
 function opensElsewhere(opened: AyahRef): boolean {
   const { step } = store.getState().nowPlaying;
@@ -60,32 +61,29 @@ export function useFollowing({ list, rows, opened, marksPlace, onOpen }: Options
       else follower.checkView();
     };
     let { step } = store.getState().nowPlaying;
-    let frame = 0;
+    let scrollTimer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = store.subscribe(() => {
-      if (step === (step = store.getState().nowPlaying.step)) return;
-      // After the highlight has been drawn, so that scrolling never delays it.
-      clearTimeout(frame);
-      frame = setTimeout(update, 40, true) as unknown as number;
+      if (step === store.getState().nowPlaying.step) return;
+      step = store.getState().nowPlaying.step;
+      clearTimeout(scrollTimer);
+      scrollTimer = setTimeout(() => update(), AFTER_HIGHLIGHT_MS);
     });
     const foreground = AppState.addEventListener('change', () => update(false));
-    const ticker = playing ? setInterval(update, TICK_MS, true) : undefined;
+    const ticker = playing ? setInterval(() => update(), TICK_MS) : undefined;
     update(false);
     return () => {
       unsubscribe();
       foreground.remove();
       clearInterval(ticker);
-      clearTimeout(frame);
+      clearTimeout(scrollTimer);
     };
   }, [watching, autoScroll, playing, follower]);
 
   const follows = watching && playing && !away;
+  useStayAwake(follows);
   useEffect(() => {
-    if (!follows) return;
     // The next surah's text is then ready when playback crosses into it.
-    if (opened.surah < SURAHS.length) loadSurah(opened.surah + 1).catch(() => {});
-    const awake = activateKeepAwakeAsync(AWAKE_TAG);
-    awake.catch(() => {});
-    return () => void awake.then(() => deactivateKeepAwake(AWAKE_TAG)).catch(() => {});
+    if (follows && opened.surah < SURAHS.length) loadSurah(opened.surah + 1).catch(() => {});
   }, [follows, opened.surah]);
 
   const props = useMemo(() => {
