@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { communityScreen } from './community';
+import { CoverableScreen } from './CoverableScreen';
 import type { TabParams } from './routes';
 import { studyScreen } from './study';
 import { TabBar } from './TabBar';
@@ -15,7 +16,11 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <CoverableScreen>{children}</CoverableScreen>}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Quran" component={HomeScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Memorize" component={MemorizeScreen} />

@@ -1,17 +1,16 @@
 // The player with its commands in single file, and a memory of whether we told it to play.
+import { createQueue } from '@/device/createQueue';
 import type { Player, PlayerStatus } from '@/device/player/Player';
 
 export class Deck {
-  private last: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createQueue();
   private toldToPlay = false;
 
   constructor(readonly player: Player) {}
 
   /** Runs the task once every earlier one has finished. */
   use<Result>(task: (player: Player) => Promise<Result>): Promise<Result> {
-    const result = this.last.then(() => task(this.player));
-    this.last = result.catch(() => {});
-    return result;
+    return this.inTurn(() => task(this.player));
   }
 
   /** Call it inside `use`. */

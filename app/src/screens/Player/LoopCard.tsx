@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatRange, formatRef, parseRange, type AyahRange } from '@core/reference';
+import { formatRange, formatRef, inPlainDigits, parseRange, type AyahRange } from '@core/reference';
 import { getSurah } from '@core/surahs';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -39,9 +39,7 @@ export function LoopCard() {
   function submit() {
     // A bare number is an ayah of the playing surah here, not a surah as in quick-jump.
     const full = (text: string) =>
-      /^\s*[\d\u0660-\u0669\u06f0-\u06f9]+\s*$/.test(text)
-        ? `${presentAyah().surah}:${text}`
-        : text;
+      /^\d+$/.test(inPlainDigits(text)) ? `${presentAyah().surah}:${text}` : text;
     const parsed = parseRange(full(typed!.from), full(typed!.to));
     if ('range' in parsed) setRange(parsed.range);
     else setRefusal(parsed);

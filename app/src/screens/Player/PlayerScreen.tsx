@@ -7,6 +7,7 @@ import { LabelCard } from '@/components/LabelCard';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { Sheet } from '@/components/Sheet';
 import { ValueSlider } from '@/components/ValueSlider';
+import type { ScreenProps } from '@/navigation/routes';
 import { MAX_REPEATS, RECITE_BACK_FACTORS, REPEAT_FOREVER, SPEED } from '@/playback/options';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { listeningChanged, type Listening } from '@/store/listening';
@@ -36,7 +37,7 @@ const PAUSES = RECITE_BACK_FACTORS.map((value) => ({ value, label: value ? `${va
 const describeRepeat = (count: number) =>
   count === REPEAT_FOREVER ? 'Until Next' : count === 1 ? 'Once' : `${count} times`;
 
-export function PlayerScreen() {
+export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
   const dispatch = useAppDispatch();
   const { mode, speed, repeatCount, reciteBack } = useAppSelector(({ listening }) => listening);
   const reciter = useAppSelector(selectPlayingReciter);
@@ -55,18 +56,13 @@ export function PlayerScreen() {
               A passage is playing once. Mode, repeat and loop apply after it.
             </AppText>
           )}
-          <LabelCard icon="mic-outline" label="Reciter" value={reciter?.name ?? 'None yet'} />
           <LabelCard
-            icon="language-outline"
-            label="Listen to"
-            value={
-              mode === 'recitation'
-                ? undefined
-                : edition?.hasAudio
-                  ? edition.name
-                  : 'No translation audio'
-            }
-          >
+            icon="mic-outline"
+            label="Reciter"
+            value={reciter?.name ?? 'None yet'}
+            onPress={() => navigation.navigate('Reciters')}
+          />
+          <LabelCard icon="headset-outline" label="Listen to">
             <ChoiceChips
               label="Play mode"
               choices={MODES}
@@ -74,6 +70,14 @@ export function PlayerScreen() {
               onChange={(mode) => change({ mode })}
             />
           </LabelCard>
+          {mode !== 'recitation' && (
+            <LabelCard
+              icon="language-outline"
+              label="Translation audio"
+              value={edition?.hasAudio ? edition.name : 'None'}
+              onPress={() => navigation.navigate('Translations')}
+            />
+          )}
           <LabelCard icon="speedometer-outline" label="Speed" value={`${speed}×`}>
             <ValueSlider
               label="Speed"
