@@ -58,7 +58,7 @@ for (const [look, { fontSize, ...options }] of Object.entries(LOOKS)) {
     });
     await check('home', 'Al-Baqarah');
     await page.getByTestId('surah-1').click();
-    await press(page, 'Bookmark 1:1');
+    await page.getByRole('checkbox', { name: 'Bookmark 1:1' }).click();
     await press(page, 'Play');
     await check('reader', 'In the name of Allah');
     await press(page, 'Listening options');
@@ -78,8 +78,11 @@ for (const [look, { fontSize, ...options }] of Object.entries(LOOKS)) {
     await back();
     await press(page, 'More for 1:1');
     await press(page, 'Add to memorization');
-    await check('new-plan', /plan/i);
-    await press(page, /^(Save|Create)/);
+    await check('add-to-plan', 'New plan');
+ await press(page, 'New plan');
+ await check('new-plan', 'Create plan');
+    await press(page, 'Create plan');
+ await check('reader-marked', 'In the name of Allah');
 
     await page.goto(server.url);
     await openTab(page, 'Bookmarks');
@@ -89,11 +92,11 @@ for (const [look, { fontSize, ...options }] of Object.entries(LOOKS)) {
     await page.keyboard.press('Enter');
     await check('search', /\d+ results/);
     await openTab(page, 'Memorize');
-    await check('memorize', /1:1/);
-    await page.getByRole('button', { name: /1:1/ }).first().click();
+    await check('memorize', /recalled/i);
+    await press(page, /^Al-Fatiha/);
     await check('plan', /Start/);
     await press(page, /^Start/);
-    await check('session', /Recalled|Reveal|Show/);
+    await check('session', 'A new ayah');
 
     await page.goto(`${server.url}/settings`);
     await check('settings', 'Font size');
