@@ -1,11 +1,13 @@
 import { createServer } from 'node:http';
 import { expect, test } from '@playwright/test';
 import {
+  inProfile,
   reciterPackRow,
   startDownload,
   storedFiles,
   waitUntilOfflineReady,
 } from './support/downloads';
+import { openApp, playPause, untilHighlighted } from './support/listening';
 import { startServer } from './support/server';
 
 test.use({ serviceWorkers: 'allow' });
@@ -14,29 +16,31 @@ for (const [layout, mp3Count] of [
   ['per-ayah', 6236],
   ['per-surah', 114],
 ]) {
-  test(`Acceptance 6: Offline download, ${layout}`, async ({ page, context }) => {
+  test(`Acceptance 6: Offline download, ${layout}`, async () => {
     test.setTimeout(900_000);
     const durationMs = ({ surah }) => (surah === 114 ? 1200 : 240);
     const server = await startServer({
       library: { sets: [{ id: 'whole', layout, ayahs: 'all', durationMs }] },
     });
-    await page.goto(`${server.url}/downloads`);
-    await startDownload(page, 'whole');
-    await expect(reciterPackRow(page, 'whole')).toContainText('Downloaded', { timeout: 780_000 });
-    expect(await storedFiles(page)).toHaveLength(mp3Count + 114);
-    await waitUntilOfflineReady(page);
+    await inProfile(async (page) => {
+      await page.goto(`${server.url}/downloads`);
+      await startDownload(page, 'whole');
+      await expect(reciterPackRow(page, 'whole')).toContainText('Downloaded', { timeout: 780_000 });
+      expect(await storedFiles(page)).toHaveLength(mp3Count + 114);
+      await waitUntilOfflineReady(page);
 
-    await server.stop();
-    await context.setOffline(true);
-    const errors = [];
-    page.on('pageerror', (error) => errors.push(error));
-    await page.goto(`${server.url}/read/114/1`);
-    await page.getByTestId('play-pause').click();
-    for (const row of ['basmala-114', ...[1, 2, 3, 4, 5, 6].map((ayah) => `ayah-114-${ayah}`)]) {
-      await page.getByTestId(row).getByTestId('playing-marker').waitFor({ timeout: 15_000 });
-    }
-    await expect(page.getByText('Download this reciter to listen offline')).toHaveCount(0);
-    expect(errors).toEqual([]);
+      await server.stop();
+      await page.context().setOffline(true);
+      const errors = [];
+      page.on('pageerror', (error) => errors.push(error));
+      await openApp(page, `${server.url}/read/114/1`);
+      await playPause(page);
+      for (const row of ['basmala-114', ...[1, 2, 3, 4, 5, 6].map((ayah) => `ayah-114-${ayah}`)]) {
+        await untilHighlighted(page, row);
+      }
+      await expect(page.getByText('Download this reciter to listen offline')).toHaveCount(0);
+      expect(errors).toEqual([]);
+    });
   });
 }
 

@@ -1,5 +1,25 @@
 // Steps for tests and benchmarks that download.
-import type { Page } from '@playwright/test';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { chromium, type Page } from '@playwright/test';
+import { launchOptions, phoneViewport } from './browser';
+
+/**
+ * Runs the work in a browser profile on disk, as a listener has. Playwright's usual contexts are
+ * private windows, where storage is in memory and each stored blob slows the next.
+ */
+export async function inProfile<Result>(work: (page: Page) => Promise<Result>): Promise<Result> {
+  const folder = await mkdtemp(join(tmpdir(), 'quran-audio-profile-'));
+  const options = { ...launchOptions, viewport: phoneViewport, serviceWorkers: 'allow' } as const;
+  const context = await chromium.launchPersistentContext(folder, options);
+  try {
+    return await work(await context.newPage());
+  } finally {
+    await context.close();
+    await rm(folder, { recursive: true, force: true });
+  }
+}
 
 export const reciterPackRow = (page: Page, id: string) => page.getByTestId(`pack-reciter:${id}`);
 

@@ -15,10 +15,10 @@ const ONCE_SETTLED_MS = 2_000;
 function needsRefresh(state: RootState, offer: DownloadPack): boolean {
   const stored = selectPacks(state)[offer.id];
   if (stored || offer.kind !== 'translationText') return isOutdated(stored, offer);
-  // The bundled edition is installed without a pack.
-  return state.translations.installed.some(
-    ({ id, version }) => id === offer.refId && version < offer.source.version,
-  );
+  // With no pack, an edition is the bundled one, or was ticked when its download could not start.
+  const { installed, shownIds } = state.translations;
+  const version = installed.find(({ id }) => id === offer.refId)?.version;
+  return version === undefined ? shownIds.includes(offer.refId) : version < offer.source.version;
 }
 
 async function catchUp(catalog: Catalog): Promise<void> {
