@@ -71,3 +71,18 @@ test('the worker serves the app, but no media, no API and no stale page', async 
   await expect(page.getByText('A new build')).toBeVisible();
   newBuild.close().closeAllConnections();
 });
+
+test('an installed translation reads after an offline reload', async ({ page, context }) => {
+  const server = await startServer();
+  await page.goto(`${server.url}/translations`);
+  const french = page.getByRole('checkbox', { name: /French/, disabled: false });
+  await french.click();
+  await expect(french).toContainText('On this device');
+  await waitUntilOfflineReady(page);
+
+  await server.stop();
+  await context.setOffline(true);
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.goto(`${server.url}/read/18/10`);
+  await expect(page.getByTestId('ayah-18-10').locator('[lang=fr]')).toContainText('Seigneur');
+});
