@@ -79,10 +79,10 @@ for (const [look, { fontSize, ...options }] of Object.entries(LOOKS)) {
     await press(page, 'More for 1:1');
     await press(page, 'Add to memorization');
     await check('add-to-plan', 'New plan');
- await press(page, 'New plan');
- await check('new-plan', 'Create plan');
+    await press(page, 'New plan');
+    await check('new-plan', 'Create plan');
     await press(page, 'Create plan');
- await check('reader-marked', 'In the name of Allah');
+    await check('reader-marked', 'In the name of Allah');
 
     await page.goto(server.url);
     await openTab(page, 'Bookmarks');

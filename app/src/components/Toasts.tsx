@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
     overflow: 'hidden',
+    pointerEvents: 'none',
     textAlign: 'center',
   },
 });
