@@ -57,6 +57,7 @@ export class Cursor {
     this.word = word && [word[1], word[2]];
     this.readMs = offsetMs;
     this.readAt = Date.now();
+    if (speed === 0) this.hold();
     this.speed = speed;
     if (!this.moving || (this.heard && this.readAt - this.savedAt < SAVE_EVERY_MS)) return;
     this.heard = true;

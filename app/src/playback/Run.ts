@@ -38,6 +38,8 @@ export const RETRY_MS = 1000;
 const CUT_LEAD_MS = 20;
 /** The highlight aims this early, since it shows only with the next frame. */
 const FRAME_LEAD_MS = 12;
+/** How often to look whether a file that was told to play has begun to sound. */
+const START_CHECK_MS = 10;
 /** A stream this much shorter than its index says has been cut off. */
 const LENGTH_TOLERANCE_MS = 1500;
 
@@ -144,6 +146,8 @@ export class Run {
     const { index, word } = this.moment(clip);
     const segment = clip.segments[index]!;
     this.segmentIndex = index;
+    // A file's clock stands still until its sound reaches the speaker, and the highlight waits too.
+    if (sounding && this.positionMs === 0) return;
     if (clip.passedTranslation) this.host.onTranslationPassed();
     clip.passedTranslation = false;
     this.host.onReading({
@@ -175,7 +179,7 @@ export class Run {
     // The end of the file needs no timer: the player reports it.
     const untilChangeMs =
       nextChangeMs < endMs ? (nextChangeMs - this.positionMs) / speed - FRAME_LEAD_MS : Infinity;
-    const waitMs = Math.min(untilCutMs, untilChangeMs);
+    const waitMs = this.positionMs === 0 ? START_CHECK_MS : Math.min(untilCutMs, untilChangeMs);
     if (waitMs < Infinity) this.boundaryTimer = setTimeout(() => this.read(), Math.ceil(waitMs));
     return false;
   }

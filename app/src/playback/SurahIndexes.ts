@@ -70,7 +70,8 @@ export class SurahIndexes {
     const name = surahIndexName(surah);
     const bytes = await fetchBytes(this.request, { url: `${set.baseUrl}/${name}` });
     const index = parse(bytes);
-    if (!index) throw new Problem('damaged');
+    // It comes compressed, with no length to check, so this is how a broken connection shows.
+    if (!index) throw new Problem('offline');
     this.cache.write(`indexes/${set.id}-${name}`, bytes).catch(() => {});
     return index;
   }

@@ -14,13 +14,20 @@ export interface Wanted {
   range?: { startByte: number; endByte: number };
 }
 
+/** When the connection breaks in mid-body, Android's fetch resolves with the part that came. */
+async function readWhole(response: Response): Promise<Uint8Array> {
+  const body = new Uint8Array(await response.arrayBuffer());
+  if (body.length < Number(response.headers.get('content-length'))) throw new Problem('offline');
+  return body;
+}
+
 export async function fetchBytes(
   request: RequestMedia,
   { url, bytes, range }: Wanted,
 ): Promise<Uint8Array> {
   const timeoutMs = ANSWER_TIMEOUT_MS + (bytes ?? 0) / SLOWEST_BYTES_PER_MS;
   const body = await request(url, { range, timeoutMs })
-    .then(async (response) => new Uint8Array(await response.arrayBuffer()))
+    .then(readWhole)
     .catch((error: unknown) => {
       throw new Problem(error instanceof BadAnswer ? 'damaged' : 'offline');
     });

@@ -41,6 +41,18 @@ describe.each(['per-ayah', 'per-surah'])('%s files', (layout) => {
     expect(Math.abs(totalMs(await world.wait(18_000), '2:2') - 20_000)).toBeLessThan(300);
   });
 
+  test.each(['.mp3', '.json'])(
+    'a connection that breaks in mid-%s is waited out, not taken for damage',
+    async (ending) => {
+      const world = await new World({ reciter, repeatCount: 2 }).playFrom('8:75', 100);
+      world.breaksOff = (url) => url.includes('/009') && url.endsWith(ending);
+      (await world.wait(30_000)).breaksOff = () => false;
+      // By now the next ayah has been fetched again, so it plays through a tunnel.
+      (await world.wait(5000)).setOnline(false);
+      expect((await world.wait(10_000)).sounding).toBe('9:1');
+    },
+  );
+
   test('Play offline with no local file gives the message at once', async () => {
     const world = new World({ reciter });
     world.setOnline(false);
@@ -173,4 +185,13 @@ test('a full disk still streams each ayah', async () => {
   const world = new World();
   world.cache.write = () => Promise.reject(new Error('No space'));
   expect((await world.playFrom('2:2', 9000)).heard).toEqual(['2:2', '2:3', '2:4']);
+});
+
+test('the highlight waits for a file whose sound is slow to reach the speaker', async () => {
+  const world = new World();
+  world.player.startUpMs = 200;
+  await world.playFrom('2:2');
+  while (world.sounding !== '2:3') await world.wait(1);
+  expect((await world.wait(190)).highlighted).toBe('2:2');
+  expect((await world.wait(25)).highlighted).toBe('2:3');
 });

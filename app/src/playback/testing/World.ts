@@ -43,6 +43,8 @@ export class World {
   latencyMs: (url: string) => number = () => 40;
   /** Replaces a file's bytes; null is a 404. */
   tamper: (url: string, bytes: Uint8Array) => Uint8Array | null = (_, bytes) => bytes;
+  /** Delivers half of the body and no error, as Android's fetch does when the connection breaks. */
+  breaksOff: (url: string) => boolean = () => false;
   private readonly log: { label: string; loading: number; ms: number; wallMs: number }[] = [];
   private readonly sets = new Map<string, FakeSet>();
 
@@ -154,7 +156,11 @@ export class World {
 
   private readonly request = async (url, { range } = { range: undefined }) => {
     const bytes = (await this.serve(url)).slice(range?.startByte, range?.endByte);
-    return { arrayBuffer: async () => bytes.buffer } as Response;
+    const headers = new Headers(
+      url.endsWith('.mp3') ? { 'content-length': `${bytes.length}` } : {},
+    );
+    const arrived = this.breaksOff(url) ? bytes.slice(0, bytes.length / 2) : bytes;
+    return { headers, arrayBuffer: async () => arrived.buffer } as Response;
   };
 
   private async open(url: string): Promise<FakeSound> {

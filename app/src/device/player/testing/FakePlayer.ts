@@ -7,6 +7,8 @@ export class FakePlayer<S extends Sound = Sound> implements Player {
   /** Events overtake one another when this varies. */
   eventDelayMs = () => 0;
   commandDelayMs = () => 0;
+  /** A browser reports a file as playing this long before its clock moves. */
+  startUpMs = 0;
   /** Commands that began before the one before had finished. */
   overlaps = 0;
   private busy = false;
@@ -59,7 +61,7 @@ export class FakePlayer<S extends Sound = Sound> implements Player {
       trackId: track.id,
       state,
       playWhenReady,
-      positionMs,
+      positionMs: Math.max(0, positionMs - this.startUpMs),
       durationMs: sound?.durationMs ?? 0,
     } as const;
   }
