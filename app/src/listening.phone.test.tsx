@@ -1,5 +1,6 @@
 // The real store, session and track-player JavaScript, over stand-ins for the phone and the server.
 import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { nativeTrackPlayer as native } from '@/device/player/testing/nativeTrackPlayer';
 import { decode, fakeSet, fileOf } from '@/playback/testing/fakeMedia';
 
@@ -78,6 +79,14 @@ describe('with no screen mounted', () => {
     native.engine.setPlayWhenReady(false);
     await wait(60_000);
     expect([sounding(), store.getState().nowPlaying.playing]).toEqual([null, false]);
+  });
+
+  test('a permanent pause is another app’s sound on Android, and the end of a call on iOS', async () => {
+    playback.playFrom({ surah: 2, ayah: 2 });
+    await wait(1000);
+    expect(await after('remote-duck', { paused: true, permanent: true })).toBe(
+      Platform.OS === 'ios' ? '2:2' : null,
+    );
   });
 
   test('a loop goes on until the sleep timer ends it', async () => {

@@ -1,4 +1,5 @@
 // The player on phones, over react-native-track-player.
+import { Platform } from 'react-native';
 import TrackPlayer, {
   Capability,
   Event,
@@ -126,11 +127,11 @@ export function createPlayer(): Player {
     onEvent(listener) {
       for (const [native, ours] of EVENTS)
         TrackPlayer.addEventListener(native, () => listener(ours));
-      // The end of an interruption is ignored: playback stays paused.
-      TrackPlayer.addEventListener(
-        Event.RemoteDuck,
-        ({ paused }) => paused && listener('interrupted'),
-      );
+      // The end of an interruption is ignored. iOS can report it as a permanent pause, which would
+      // stop a listener who has already pressed Play again.
+      TrackPlayer.addEventListener(Event.RemoteDuck, ({ paused, permanent }) => {
+        if (paused && !(permanent && Platform.OS === 'ios')) listener('interrupted');
+      });
     },
   };
 }
