@@ -18,10 +18,23 @@
       #root {
         display: flex;
       }
+      /* The app's own fonts, so that the browser finds them while it waits for the script. */
+      #splash {
+        margin: auto;
+        color: white;
+        font:
+          700 21px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+      }
     </style>
   </head>
   <body>
     <noscript>Quran Audio needs JavaScript.</noscript>
-    <main id="root"></main>
+    <main id="root"><p id="splash">Quran Audio</p></main>
   </body>
 </html>

@@ -3,7 +3,7 @@ import { useFontFamily } from '@/theme/fonts';
 import { usePalette } from '@/theme/usePalette';
 import { inLanguage } from './inLanguage';
 
-/** A name in calligraphy. Its height is fixed, so nothing moves when the font arrives. */
+/** A name in calligraphy. Until its font arrives it is a blank line, so nothing moves or flashes. */
 export function ArabicTitle({ children, size }: { children: string; size: number }) {
   const fontFamily = useFontFamily('ArefRuqaa');
   const color = usePalette().onColor;
@@ -13,7 +13,7 @@ export function ArabicTitle({ children, size }: { children: string; size: number
       maxFontSizeMultiplier={1.2}
       style={{ fontFamily, color, fontSize: size, lineHeight: size * 1.8 }}
     >
-      {children}
+      {fontFamily ? children : ' '}
     </Text>
   );
 }

@@ -13,5 +13,6 @@ export function CoverableScreen({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { visibility: 'hidden' } as ViewStyle,
+  // The second spares the browser from restyling everything in it.
+  hidden: { visibility: 'hidden', contentVisibility: 'hidden' } as ViewStyle,
 });

@@ -1,7 +1,7 @@
 // The download packs. Only the download manager changes them.
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { ayahNumber } from '@core/reference';
-import { getSurah } from '@core/surahs';
+import { SURAHS } from '@core/surahs';
 import { packId, type AudioPack, type DownloadPack } from '@/downloads/pack';
 import type { RootState } from '.';
 import { selectReciter } from './catalog';
@@ -36,14 +36,14 @@ export const selectPacks = (state: RootState) => state.downloads.packs;
 
 export type SurahDownload = 'done' | 'queued' | 'offered' | 'lacking';
 
-/** How a surah stands for the current reciter. */
-export function selectSurahDownload(state: RootState, surah: number): SurahDownload {
-  const reciter = selectReciter(state);
-  if (!reciter) return 'lacking';
-  const pack = selectPacks(state)[packId('reciter', reciter.id)] as AudioPack | undefined;
-  if (pack?.surahsDone.includes(surah)) return 'done';
-  const start = ayahNumber({ surah, ayah: 1 });
-  const end = start + getSurah(surah).ayahCount - 1;
-  if (!reciter.coverage.some(([first, last]) => first <= end && start <= last)) return 'lacking';
-  return pack?.surahsQueued.includes(surah) ? 'queued' : 'offered';
-}
+/** How each surah stands for the current reciter. */
+export const selectSurahDownloads = createSelector(selectReciter, selectPacks, (reciter, packs) => {
+  const pack = reciter && (packs[packId('reciter', reciter.id)] as AudioPack | undefined);
+  return SURAHS.map(({ number: surah, ayahCount }): SurahDownload => {
+    if (pack?.surahsDone.includes(surah)) return 'done';
+    const start = ayahNumber({ surah, ayah: 1 });
+    const end = start + ayahCount - 1;
+    if (!reciter?.coverage.some(([first, last]) => first <= end && start <= last)) return 'lacking';
+    return pack?.surahsQueued.includes(surah) ? 'queued' : 'offered';
+  });
+});

@@ -10,21 +10,21 @@ const FONT_FILES = {
 
 export type FontName = keyof typeof FONT_FILES;
 
-const ready = new Set<FontName>();
+const settled = new Set<FontName>();
 
 /** Settles even if the font cannot be had, since the system's Arabic font still reads. */
 export async function loadFont(name: FontName): Promise<void> {
-  if (ready.has(name)) return;
+  if (isLoaded(name) && settled.has(name)) return;
   await loadAsync(name, FONT_FILES[name]).catch(() => {});
   // On the web the face is declared at once, and arrives later.
   if (typeof document !== 'undefined') await document.fonts.load(`1em ${name}`).catch(() => {});
-  if (isLoaded(name)) ready.add(name);
+  settled.add(name);
 }
 
-/** The family to draw with: undefined until the font has loaded. */
+/** The family to draw with: undefined until the font has loaded, or failed to. */
 export function useFontFamily(name: FontName): string | undefined {
   const [, redraw] = useReducer((count: number) => count + 1, 0);
-  const family = ready.has(name) ? name : undefined;
+  const family = settled.has(name) ? name : undefined;
   useEffect(() => {
     if (!family) void loadFont(name).then(redraw);
   }, [name, family]);

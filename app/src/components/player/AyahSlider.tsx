@@ -35,15 +35,18 @@ function selectStatus(state: RootState): string {
 }
 
 interface Props {
-  current: AyahRef;
+  /** Shown instead of the session's place. Needed while the session has none. */
+  cue?: AyahRef;
   onMove(ref: AyahRef): void;
 }
 
-export function AyahSlider({ current: { surah, ayah }, onMove }: Props) {
+export function AyahSlider({ cue, onMove }: Props) {
+  const current = useAppSelector(({ nowPlaying }) => cue ?? nowPlaying.step?.ref);
   const status = useAppSelector(selectStatus);
   // While the thumb is held, playback moving on must not move it.
   const [drag, setDrag] = useState<{ from: AyahRef; ayah: number } | null>(null);
-  const base = drag?.from ?? { surah, ayah };
+  if (!current) return null;
+  const base = drag?.from ?? current;
   const { ayahCount } = getSurah(base.surah);
   return (
     <View>
@@ -59,7 +62,7 @@ export function AyahSlider({ current: { surah, ayah }, onMove }: Props) {
       />
       <View style={styles.captions}>
         <AppText testID="player-ayah" variant="caption" tone="accent">
-          {nameRef({ surah: base.surah, ayah: drag?.ayah ?? ayah })}
+          {nameRef({ surah: base.surah, ayah: drag?.ayah ?? current.ayah })}
         </AppText>
         <AppText variant="caption" tone="accent" numberOfLines={1} style={styles.status}>
           {status}

@@ -27,16 +27,16 @@ interface Props {
 const FIRST_AYAH = { surah: 1, ayah: 1 };
 
 export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
-  const place = useAppSelector(({ nowPlaying }) => nowPlaying.step?.ref);
+  const hasPlace = useAppSelector(({ nowPlaying }) => nowPlaying.step !== null);
   const playing = useAppSelector(({ nowPlaying }) => nowPlaying.playing);
   const reciter = useAppSelector((state) => selectPlayingReciter(state)?.name ?? 'Reciter');
   const speed = useAppSelector(({ listening }) => listening.speed);
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
-  const current = cue ?? place ?? FIRST_AYAH;
+  const waiting = cue ?? (hasPlace ? undefined : FIRST_AYAH);
 
   const command = (act: () => void) => () => {
-    if (current !== place) playback.cue(current);
+    if (waiting) playback.cue(waiting);
     act();
     onCommand?.();
   };
@@ -45,7 +45,7 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
     command(playback.next),
     command(playback.previous),
   ];
-  const expand = onExpand && (current === place ? onExpand : command(onExpand));
+  const expand = onExpand && (waiting ? command(onExpand) : onExpand);
   usePlayerKeys(focused, {
     ' ': playing ? playback.pause : play,
     ArrowRight: next,
@@ -54,7 +54,7 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
 
   return (
     <PlayerPanel bottomInset={bottom + space.xs}>
-      <AyahSlider current={current} onMove={(ref) => command(() => playback.moveTo(ref))()} />
+      <AyahSlider cue={waiting} onMove={(ref) => command(() => playback.moveTo(ref))()} />
       <View style={styles.row}>
         <View style={styles.side}>
           {expand && (

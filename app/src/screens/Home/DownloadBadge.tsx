@@ -1,16 +1,14 @@
 // Whether a surah plays offline with the current reciter; a tap downloads it.
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'react-redux';
 import type { Surah } from '@core/surahs';
 import { commandDownloads } from '@/components/commandDownloads';
 import { IconButton } from '@/components/IconButton';
 import { showToast } from '@/components/Toasts';
 import { network } from '@/device/network';
 import { holdReason, reciterPack } from '@/downloads/pack';
-import type { RootState } from '@/store';
+import { store } from '@/store';
 import { selectReciter } from '@/store/catalog';
-import { selectSurahDownload } from '@/store/downloads';
-import { useAppSelector } from '@/store/hooks';
+import type { SurahDownload } from '@/store/downloads';
 
 const LOOKS = {
   offered: { icon: 'cloud-download-outline', label: 'Download' },
@@ -19,10 +17,8 @@ const LOOKS = {
   lacking: { icon: 'cloud-offline-outline', label: 'No recording of' },
 } as const;
 
-export function DownloadBadge({ surah }: { surah: Surah }) {
+export function DownloadBadge({ surah, status }: { surah: Surah; status: SurahDownload }) {
   const navigation = useNavigation();
-  const store = useStore<RootState>();
-  const status = useAppSelector((state) => selectSurahDownload(state, surah.number));
 
   function download(): void {
     const state = store.getState();

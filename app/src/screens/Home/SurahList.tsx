@@ -5,12 +5,19 @@ import { SURAHS, type Surah } from '@core/surahs';
 import { ArabicTitle } from '@/components/ArabicTitle';
 import { RuledRow } from '@/components/RuledRow';
 import { StarNumber } from '@/components/StarNumber';
+import { selectSurahDownloads, type SurahDownload } from '@/store/downloads';
+import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 import { DownloadBadge } from './DownloadBadge';
 
 const REVELATION = { meccan: 'Meccan', medinan: 'Medinan' };
 
-const SurahRow = memo(function SurahRow({ surah }: { surah: Surah }) {
+interface RowProps {
+  surah: Surah;
+  download: SurahDownload;
+}
+
+const SurahRow = memo(function SurahRow({ surah, download }: RowProps) {
   const navigation = useNavigation();
   return (
     <RuledRow
@@ -19,18 +26,20 @@ const SurahRow = memo(function SurahRow({ surah }: { surah: Surah }) {
       detail={`${surah.ayahCount} ayahs · ${REVELATION[surah.revelation]}`}
       leading={<StarNumber number={surah.number} />}
       trailing={<ArabicTitle size={23}>{surah.nameArabic}</ArabicTitle>}
-      actions={<DownloadBadge surah={surah} />}
+      actions={<DownloadBadge surah={surah} status={download} />}
       onPress={() => navigation.navigate('Reader', { surah: surah.number, ayah: 1 })}
     />
   );
 });
 
 export function SurahList() {
+  // Read once here: with a subscription per row, each word recited would run 114 selectors.
+  const downloads = useAppSelector(selectSurahDownloads);
   return (
     <FlatList
       data={SURAHS}
       keyExtractor={({ number }) => String(number)}
-      renderItem={({ item }) => <SurahRow surah={item} />}
+      renderItem={({ item, index }) => <SurahRow surah={item} download={downloads[index]!} />}
       initialNumToRender={8}
       windowSize={41}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AyahRef } from '@core/reference';
 import { hasBasmalaHeader } from '@core/surahs';
@@ -33,7 +33,7 @@ export type Row = Ayah | 'basmala';
 const rowKey = (row: Row) => (row === 'basmala' ? row : String(row.ayah));
 const rowType = (row: Row) => typeof row;
 
-export function AyahList({ content, marksPlace, onOpen, ref }: Props) {
+export const AyahList = memo(function AyahList({ content, marksPlace, onOpen, ref }: Props) {
   const { opened, ayahs, translations } = content;
   const { surah } = opened;
   const rows = useMemo<Row[]>(
@@ -76,6 +76,8 @@ export function AyahList({ content, marksPlace, onOpen, ref }: Props) {
         renderItem={renderRow}
         keyExtractor={rowKey}
         getItemType={rowType}
+        // Rows beyond the screen wait until those on it have been painted.
+        drawDistance={following.laidOut ? undefined : 0}
         initialScrollIndex={opened.ayah > 1 ? rows.indexOf(ayahs[opened.ayah - 1]!) : undefined}
         ListFooterComponent={<SurahEnd surah={surah} tall={opened.ayah > 1} onOpen={onOpen} />}
         {...following.listProps}
@@ -86,6 +88,6 @@ export function AyahList({ content, marksPlace, onOpen, ref }: Props) {
       {menuAyah && <AyahMenu ayah={menuAyah} actions={actions} onClose={() => setMenuAyah(null)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

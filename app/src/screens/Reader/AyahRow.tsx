@@ -1,17 +1,14 @@
 // One ayah: its Arabic, its translations and its bar.
 import { memo, type Ref } from 'react';
 import { Pressable, StyleSheet, type Text } from 'react-native';
-import { formatRef, sameRef } from '@core/reference';
-import { AyahBar } from '@/components/AyahBar';
-import { IconButton } from '@/components/IconButton';
+import { sameRef } from '@core/reference';
 import type { Ayah } from '@/quran/surahText';
 import type { SurahTranslation } from '@/quran/translations';
 import { useAppSelector } from '@/store/hooks';
 import { column, space } from '@/theme/metrics';
-import { BookmarkButton } from './BookmarkButton';
 import { Highlight } from './Highlight';
-import { NoteMark } from './NoteMark';
 import { RecitedText } from './RecitedText';
+import { RowBar } from './RowBar';
 import { TranslationBox } from './TranslationBox';
 import type { AyahActions } from './useAyahActions';
 
@@ -37,7 +34,6 @@ export const AyahRow = memo(function AyahRow({
     ({ nowPlaying: { step } }) =>
       marksPlace && step !== null && step.kind !== 'basmala' && sameRef(step.ref, ayah),
   );
-  const name = formatRef(ayah);
   return (
     <Pressable
       testID={`ayah-${ayah.surah}-${ayah.ayah}`}
@@ -58,26 +54,7 @@ export const AyahRow = memo(function AyahRow({
         }
       />
       <TranslationBox translations={translations} ayah={ayah.ayah} />
-      <AyahBar number={String(ayah.ayah)} aside={<NoteMark surah={ayah.surah} ayah={ayah.ayah} />}>
-        <IconButton
-          icon="play-circle-outline"
-          size={24}
-          label={`Play from ${name}`}
-          onPress={() => actions.play.run(ayah)}
-        />
-        <BookmarkButton surah={ayah.surah} ayah={ayah.ayah} />
-        <IconButton
-          icon="copy-outline"
-          size={20}
-          label={`Copy ${name}`}
-          onPress={() => actions.copy.run(ayah)}
-        />
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={`More for ${name}`}
-          onPress={() => onMenu(ayah)}
-        />
-      </AyahBar>
+      <RowBar ayah={ayah} actions={actions} onMenu={onMenu} />
     </Pressable>
   );
 });

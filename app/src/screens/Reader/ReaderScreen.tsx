@@ -1,7 +1,7 @@
 // A surah, one ayah per row, over the mini player.
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isValidRef, type AyahRef } from '@core/reference';
+import { isValidRef } from '@core/reference';
 import { getSurah } from '@core/surahs';
 import { ArabicTitle } from '@/components/ArabicTitle';
 import { ErrorNote } from '@/components/ErrorNote';
@@ -57,7 +57,7 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
             ref={list}
             content={content}
             marksPlace={!cue}
-            onOpen={(ref: AyahRef) => navigation.setParams(ref)}
+            onOpen={navigation.setParams}
           />
         ) : (
           <StatusView

@@ -16,5 +16,5 @@ export function useCue(opened: AyahRef): { cue: AyahRef | null; takeUp(): void }
   const [met, setMet] = useState({ visit, yet: false });
   const yet = meets || (met.visit === visit && met.yet);
   if (met.visit !== visit || met.yet !== yet) setMet({ visit, yet });
-  return { cue: yet ? null : opened, takeUp: () => setMet({ visit, yet: true }) };
+  return { cue: yet ? null : opened, takeUp: () => void (yet || setMet({ visit, yet: true })) };
 }

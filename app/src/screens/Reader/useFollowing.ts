@@ -99,5 +99,5 @@ export function useFollowing({ list, rows, opened, marksPlace, onOpen }: Options
   }, [follower]);
 
   const follow = useCallback(() => follower.resume(), [follower]);
-  return { ...props, follow, arabicRef, away: away && laidOut };
+  return { ...props, follow, arabicRef, laidOut, away: away && laidOut };
 }

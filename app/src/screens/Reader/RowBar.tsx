@@ -1,0 +1,41 @@
+// The bar under an ayah in the Reader.
+import { memo } from 'react';
+import { formatRef } from '@core/reference';
+import { AyahBar } from '@/components/AyahBar';
+import { IconButton } from '@/components/IconButton';
+import type { Ayah } from '@/quran/surahText';
+import { BookmarkButton } from './BookmarkButton';
+import { NoteMark } from './NoteMark';
+import type { AyahActions } from './useAyahActions';
+
+interface Props {
+  ayah: Ayah;
+  actions: AyahActions;
+  onMenu(ayah: Ayah): void;
+}
+
+export const RowBar = memo(function RowBar({ ayah, actions, onMenu }: Props) {
+  const name = formatRef(ayah);
+  return (
+    <AyahBar number={String(ayah.ayah)} aside={<NoteMark surah={ayah.surah} ayah={ayah.ayah} />}>
+      <IconButton
+        icon="play-circle-outline"
+        size={24}
+        label={`Play from ${name}`}
+        onPress={() => actions.play.run(ayah)}
+      />
+      <BookmarkButton surah={ayah.surah} ayah={ayah.ayah} />
+      <IconButton
+        icon="copy-outline"
+        size={20}
+        label={`Copy ${name}`}
+        onPress={() => actions.copy.run(ayah)}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`More for ${name}`}
+        onPress={() => onMenu(ayah)}
+      />
+    </AyahBar>
+  );
+});
