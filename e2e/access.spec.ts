@@ -2,9 +2,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { signUpMany } from '../server/community/testing/client';
-import { field, openTab, press, submitSignIn } from './support/community';
+import { submitSignIn } from './support/community';
 import { openApp } from './support/listening';
 import { startServer } from './support/server';
+import { field, openTab, press } from './support/steps';
 
 let server;
 test.beforeAll(async () => void (server = await startServer({ library: {} })));

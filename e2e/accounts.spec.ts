@@ -1,8 +1,9 @@
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 import { PASSWORD, signUp, signUpMany } from '../server/community/testing/client';
-import { field, openAs, openTab, press, submitSignIn } from './support/community';
+import { openAs, submitSignIn } from './support/community';
 import { startServer } from './support/server';
+import { field, openTab, press } from './support/steps';
 
 let server;
 test.beforeAll(async () => (server = await startServer({ library: {} })));

@@ -2,8 +2,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { signUp, signUpMany } from '../server/community/testing/client';
-import { cardOf, field, openAs, openTab, press, submitSignIn } from './support/community';
+import { cardOf, openAs, submitSignIn } from './support/community';
 import { startServer } from './support/server';
+import { field, openTab, press } from './support/steps';
 
 let server;
 test.beforeAll(async () => {

@@ -5,11 +5,11 @@ import {
   openApp,
   placeInList,
   playPause,
-  pressButton,
   soundingAtMs,
   untilHighlighted,
 } from './support/listening';
 import { startServer } from './support/server';
+import { press } from './support/steps';
 
 const durationMs = ({ ayah }) => (ayah === 282 ? 24_000 : 3000);
 const ayahs = '1,2:1-60,2:282,19:26,28:45';
@@ -75,7 +75,7 @@ test('the slider takes the list to a far ayah', async ({ page }) => {
 test('the Reader stays on surah 18 while surah 2 plays', async ({ page }) => {
   await openApp(page, `${server.url}/read/2/2`);
   await playPause(page);
-  await pressButton(page, 'Back');
+  await press(page, 'Back');
   await page.getByTestId('surah-18').click();
   await expect(page.getByRole('button', { name: 'Back to 2:4' })).toBeVisible();
   await expect(page.getByTestId('ayah-18-1')).toBeInViewport();

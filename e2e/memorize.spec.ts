@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { startServer } from './support/server';
-import { openTab, press } from './support/study';
+import { openTab, press } from './support/steps';
 
 let server;
 test.beforeAll(async () => (server = await startServer({ library: {} })));

@@ -5,11 +5,11 @@ import {
   highlightedRow,
   openApp,
   playPause,
-  pressButton,
   soundingAtMs,
   untilHighlighted,
 } from './support/listening';
 import { startServer } from './support/server';
+import { press } from './support/steps';
 
 // Each ayah has a length of its own, which tells the test what is sounding.
 const lengthOf = ({ ayah }) => 1200 + ayah * 240;
@@ -103,9 +103,9 @@ test('Acceptance 4: Background playback', async ({ page }) => {
 
 test('Acceptance 5: Both mode', async ({ page }) => {
   await openApp(page, `${server.url}/read/1/1`);
-  await pressButton(page, 'Listening options');
+  await press(page, 'Listening options');
   await page.getByRole('radio', { name: 'Both' }).click();
-  await pressButton(page, 'Back');
+  await press(page, 'Back');
   await playPause(page);
   expect(await firstPlayed(page, 3)).toMatchObject([
     heard('ayah-1-1', 1440),
@@ -157,7 +157,7 @@ test('where a set runs out, another reciter carries on, and the Reader crosses w
   await openApp(page, `${server.url}/read/1/7`);
   await playPause(page);
   await expect(page.getByText('This server does not have 2:1 by this reciter')).toBeVisible();
-  await pressButton(page, 'Continue with Tones B');
+  await press(page, 'Continue with Tones B');
   expect((await firstPlayed(page, 2))[1]).toMatchObject(heard('basmala-2', 12_000));
 });
 
@@ -176,26 +176,26 @@ test('the expanded player loops a range of a per-surah file, with repeats and a 
   page,
 }) => {
   await openApp(page, `${server.url}/read/112/1`, { listening: { reciterId: 'surahs' } });
-  await pressButton(page, 'Listening options');
+  await press(page, 'Listening options');
   await page.getByRole('radio', { name: '2', exact: true }).click();
   await page.getByRole('radio', { name: '0.5×' }).click();
   await page.getByRole('slider', { name: 'Speed' }).press('ArrowRight');
-  await pressButton(page, 'Choose ayahs');
+  await press(page, 'Choose ayahs');
   await page.getByRole('textbox', { name: 'From' }).fill('112:3');
   await page.getByRole('textbox', { name: 'To', exact: true }).fill('2');
-  await pressButton(page, 'Loop');
+  await press(page, 'Loop');
   await expect(page.getByText('The range ends before it starts')).toBeVisible();
   await page.getByRole('textbox', { name: 'To', exact: true }).fill('3');
-  await pressButton(page, 'Loop');
+  await press(page, 'Loop');
   await page.getByRole('radio', { name: '15 min' }).click();
   await expect(page.getByText('Pauses in 15 min')).toBeVisible();
-  await pressButton(page, 'Back');
+  await press(page, 'Back');
   await playPause(page);
   expect(await firstPlayed(page, 5)).toMatchObject(
     [1920, 960, 1920, 960, 1920].map((ms) => ({ ...heard('ayah-112-3', ms), speed: 1.05 })),
   );
 
-  await pressButton(page, 'Play from 112:4');
+  await press(page, 'Play from 112:4');
   await expect(page.getByText('Loop 112:3')).toHaveCount(0);
   await untilHighlighted(page, 'ayah-112-4');
 });
@@ -207,7 +207,7 @@ test('Continue restores the position after a reload, paused, whatever was looked
   await playPause(page);
   await untilSounding(page, 4500);
   await page.goto(`${server.url}/read/18/10`);
-  await pressButton(page, 'Back');
+  await press(page, 'Back');
   await expect(page.getByTestId('continue')).toContainText(/Tones B.*Al-Baqarah 2:3/);
   await page.getByTestId('continue').click();
   await untilHighlighted(page, 'ayah-2-3');

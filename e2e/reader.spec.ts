@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { readSourceAyahs } from '../tools/text/source';
-import { openApp, placeInList, playPause, pressButton } from './support/listening';
+import { openApp, placeInList, playPause } from './support/listening';
 import { startServer } from './support/server';
+import { press } from './support/steps';
 
 let server;
 test.beforeAll(async () => void (server = await startServer()));
@@ -53,7 +54,7 @@ test('an address with no ayah says so, and leads home', async ({ page }) => {
     await page.goto(server.url + path);
     await expect(page.getByText('No such ayah')).toBeVisible();
   }
-  await pressButton(page, 'See all surahs');
+  await press(page, 'See all surahs');
   await expect(page.getByTestId('surah-2')).toBeVisible();
 });
 
@@ -74,7 +75,7 @@ test('a juz opens at its first ayah, which Continue then offers', async ({ page 
   await page.getByRole('tab', { name: 'Juz' }).click();
   await page.getByTestId('juz-3').click();
   await expectAtTop(page, 'ayah-2-253');
-  await pressButton(page, 'Back');
+  await press(page, 'Back');
   await expect(page.getByTestId('continue')).toContainText('Al-Baqarah 2:253');
 });
 
@@ -85,7 +86,7 @@ test('a long press copies the ayah exactly as the source has it', async ({ page,
   const arabic = page.getByTestId('ayah-2-26').locator('[lang=ar]');
   expect(await arabic.textContent()).toBe(text);
   await arabic.click({ delay: 900 });
-  await pressButton(page, 'Copy');
+  await press(page, 'Copy');
   await expect(page.getByText('Copied Al-Baqarah 2:26')).toBeVisible();
   expect((await page.evaluate(() => navigator.clipboard.readText())).split('\n')[0]).toBe(text);
 });

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { startServer } from './support/server';
-import { openTab, plantStudyDatabase, press } from './support/study';
+import { openTab, press } from './support/steps';
+import { plantStudyDatabase } from './support/study';
 
 let server;
 test.beforeAll(async () => (server = await startServer()));

@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { writeSampleEditions } from './support/sampleEditions';
 import { startServer } from './support/server';
+import { showEditions } from './support/steps';
 
 const URDU = { id: 'ur.sample', language: 'ur', words: 'یہ ایک نمونہ ہے '.repeat(12) };
 const GERMAN = { id: 'de.sample', language: 'de', words: 'Ein Beispiel '.repeat(20) };
@@ -20,12 +21,7 @@ async function importEditions(...editions) {
   expect(code, stderr).toBe(0);
 }
 
-async function show(page, ...editions) {
-  for (const { id } of editions) {
-    await page.getByTestId(`edition-${id}`).click();
-    await expect(page.getByTestId(`edition-${id}`)).toContainText('On this device');
-  }
-}
+const show = (page, ...editions) => showEditions(page, ...editions.map(({ id }) => id));
 
 const distanceFromTop = async (page) => {
   const list = await page.getByTestId('ayah-list').boundingBox();

@@ -1,17 +1,11 @@
 // Drives the community's screens.
 import type { Browser, Page } from '@playwright/test';
 import { PASSWORD, type Member } from '../../server/community/testing/client';
+import { field, press } from './steps';
 
 /** Screens lower in the stack stay in the page, out of sight. */
 export const cardOf = (page: Page, postId: string) =>
   page.getByTestId(`post-${postId}`).filter({ visible: true });
-
-export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 export async function submitSignIn(page: Page, { username }: Pick<Member, 'username'>) {
   await field(page, 'Username').fill(username);

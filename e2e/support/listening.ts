@@ -66,9 +66,6 @@ export async function openApp(page: Page, url: string, saved: Record<string, obj
 
 export const playPause = (page: Page) => page.getByTestId('play-pause').click();
 
-export const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 export const highlightedRow = (page: Page) => page.evaluate(() => window.highlightedRow());
 
 export const untilHighlighted = (page: Page, row: string) =>

@@ -2,12 +2,6 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
-export const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name, exact: true }).click();
-
-export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 export async function searchFor(page: Page, query: string): Promise<void> {
   await page.getByTestId('search-input').fill(query);
   await page.getByTestId('search-input').press('Enter');
