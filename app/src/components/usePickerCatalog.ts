@@ -1,8 +1,7 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import type { Catalog } from '@core/media';
 import { refreshCatalog, selectCatalog } from '@/store/catalog';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { useLoaded } from './useLoaded';
 
 /**
  * The catalogue, asked for afresh. Until the server has been reached once it holds the bundled
@@ -13,13 +12,8 @@ export function usePickerCatalog(): Catalog & { lacking: string } {
   const catalog = useAppSelector(selectCatalog);
   const reached = useAppSelector((state) => state.catalog.seen !== null);
   useEffect(() => void dispatch(refreshCatalog()), [dispatch]);
-  const { value: listed } = useLoaded(
-    useCallback(
-      async () => (reached ? undefined : (await import('@core/listedCatalog')).listedCatalog()),
-      [reached],
-    ),
-  );
-  return reached
-    ? { ...catalog, lacking: 'Not on this server' }
-    : { ...(listed ?? catalog), lacking: 'Needs a connection to the server' };
+  return {
+    ...catalog,
+    lacking: reached ? 'Not on this server' : 'Needs a connection to the server',
+  };
 }

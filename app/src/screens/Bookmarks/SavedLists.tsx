@@ -2,19 +2,19 @@
 import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ChoiceChips } from '@/components/ChoiceChips';
+import { Ribbon } from '@/components/Ribbon';
 import { StatusView } from '@/components/StatusView';
 import { StudyStatus } from '@/components/study/StudyStatus';
 import { useStudy } from '@/components/study/useStudy';
 import { useGrowingLimit } from '@/components/useGrowingLimit';
 import { withArabic } from '@/quran/withArabic';
-import type { Bookmark } from '@/study/bookmarks';
+import { folderName, type Bookmark } from '@/study/bookmarks';
 import type { Note } from '@/study/notes';
 import type { Study } from '@/study/Study';
 import { space } from '@/theme/metrics';
 import { BookmarkRow, type ShownBookmark } from './BookmarkRow';
 import { MoveDialog } from './MoveDialog';
 import { NoteRow } from './NoteRow';
-import { Ribbon } from './Ribbon';
 
 const KINDS = [
   { value: 'bookmarks', label: 'Bookmarks' },
@@ -46,7 +46,7 @@ export function SavedLists() {
     const opensFolder = item.folder !== (rows[index - 1] as Bookmark | undefined)?.folder;
     return (
       <>
-        {opensFolder && <Ribbon folder={item.folder} />}
+        {opensFolder && <Ribbon>{folderName(item.folder)}</Ribbon>}
         <BookmarkRow bookmark={item} onMove={setMoving} />
       </>
     );

@@ -2,6 +2,7 @@
 import { useEffect, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { Ribbon } from '@/components/Ribbon';
 import { SheetScreen } from '@/components/SheetScreen';
 import { formatBytes } from '@/downloads/describe';
 import { offeredPacks } from '@/downloads/offers';
@@ -11,7 +12,6 @@ import { selectPacks } from '@/store/downloads';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 import { PackRow } from './PackRow';
-import { SectionTitle } from './SectionTitle';
 
 const SECTIONS: [DownloadPack['kind'], string][] = [
   ['reciter', 'Reciters'],
@@ -57,7 +57,7 @@ export function DownloadsScreen() {
           const own = rows.filter((pack) => pack.kind === kind);
           if (own.length === 0) return [];
           return [
-            <SectionTitle key={kind}>{title}</SectionTitle>,
+            <Ribbon key={kind}>{title}</Ribbon>,
             ...own.map((pack) => <PackRow key={pack.id} pack={pack} offer={offerOf(pack.id)} />),
           ];
         })}

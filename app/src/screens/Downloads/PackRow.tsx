@@ -8,6 +8,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ErrorNote } from '@/components/ErrorNote';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { ProgressBar } from '@/components/ProgressBar';
 import { useDownloadHold } from '@/components/useDownloadHold';
 import { describePack, formatBytes } from '@/downloads/describe';
 import type { DownloadManager } from '@/downloads/manager';
@@ -15,7 +16,6 @@ import { isActive, type DownloadPack } from '@/downloads/pack';
 import { BUNDLED_EDITION } from '@/quran/translations';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-import { ProgressBar } from './ProgressBar';
 
 interface Props {
   pack: DownloadPack;

@@ -1,15 +1,14 @@
-// A folder's name, on a ribbon attached to the screen's edge.
+// A group's name, on a ribbon attached to the screen's edge.
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { folderName } from '@/study/bookmarks';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
+import { AppText } from './AppText';
 
-export function Ribbon({ folder }: { folder: string }) {
+export function Ribbon({ children }: { children: string }) {
   return (
     <View style={[styles.ribbon, { backgroundColor: usePalette().lifted }]}>
       <AppText role="heading" variant="label" tone="accent">
-        {folderName(folder)}
+        {children}
       </AppText>
     </View>
   );
