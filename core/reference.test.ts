@@ -81,6 +81,18 @@ test('numbering and stepping agree across all 6,236 ayahs', () => {
   expect([formatRef(ref), nextRef(ref)]).toEqual(['114:6', null]);
 });
 
+test.each([
+  ['2:1', '5', undefined, '2:1–5'],
+  ['67:1', ' ٣٠ ', undefined, '67:1–30'],
+  ['112', '112', undefined, '112:1–4'],
+  ['112', '114', undefined, '112:1–114:6'],
+  ['2', '2:5', undefined, '2:1–5'],
+  ['3', '5', 36, '36:3–5'],
+  ['2:1', '5', 36, '2:1–5'],
+])('%s to %s, in surah %s, is %s', (from, to, surah, range) => {
+  expect(formatRange(parseRange(from, to, surah).range)).toBe(range);
+});
+
 test('a range may cross surahs, and is refused when reversed or unreal', () => {
   expect(formatRange(parseRange('113:1', '114:6').range)).toBe('113:1–114:6');
   expect(formatRange(parseRange('36:1', '36:5').range)).toBe('36:1–5');

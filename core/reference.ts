@@ -38,6 +38,11 @@ export const compareRefs = (a: AyahRef, b: AyahRef) => a.surah - b.surah || a.ay
 export const inRange = (ref: AyahRef, { from, to }: AyahRange) =>
   compareRefs(from, ref) <= 0 && compareRefs(ref, to) <= 0;
 
+export const wholeSurah = (surah: number): AyahRange => ({
+  from: { surah, ayah: 1 },
+  to: { surah, ayah: getSurah(surah).ayahCount },
+});
+
 /** The ayah's number in the whole Quran, 1 to 6,236. */
 export const ayahNumber = ({ surah, ayah }: AyahRef) => (AYAHS_BEFORE[surah - 1] ?? NaN) + ayah;
 
@@ -85,14 +90,26 @@ export function parseRef(typed: string): AyahRef | null {
   return isValidRef(ref) ? ref : null;
 }
 
-/** Reads the two fields of a range form. A refusal names the field and the cause. */
+const isBareNumber = (typed: string) => /^\d+$/.test(inPlainDigits(typed));
+
+const parseWithin = (typed: string, surah?: number) =>
+  parseRef(surah && isBareNumber(typed) ? `${surah}:${typed}` : typed);
+
+const endOfSurah = (ref: AyahRef | null) => ref && wholeSurah(ref.surah).to;
+
+/**
+ * Reads the two fields of a range form: "67:1" to "30" ends at 67:30. Two bare numbers are ayahs of
+ * `surah` if it is given, and otherwise whole surahs. A refusal names the field and the cause.
+ */
 export function parseRange(
   typedFrom: string,
   typedTo: string,
+  surah?: number,
 ): { range: AyahRange } | { field: 'from' | 'to'; error: string } {
-  const from = parseRef(typedFrom);
+  const from = parseWithin(typedFrom, surah);
   if (!from) return { field: 'from', error: NO_SUCH_AYAH };
-  const to = parseRef(typedTo);
+  const wholeSurahs = !surah && isBareNumber(typedFrom) && isBareNumber(typedTo);
+  const to = wholeSurahs ? endOfSurah(parseRef(typedTo)) : parseWithin(typedTo, from.surah);
   if (!to) return { field: 'to', error: NO_SUCH_AYAH };
   if (compareRefs(from, to) > 0) return { field: 'to', error: 'The range ends before it starts' };
   return { range: { from, to } };

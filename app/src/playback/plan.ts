@@ -4,10 +4,11 @@ import {
   nextRef,
   previousRef,
   sameRef,
+  wholeSurah,
   type AyahRange,
   type AyahRef,
 } from '@core/reference';
-import { getSurah, hasBasmalaHeader } from '@core/surahs';
+import { hasBasmalaHeader } from '@core/surahs';
 import { REPEAT_FOREVER, type ListeningOptions } from './options';
 
 export interface Step {
@@ -44,9 +45,8 @@ export function enterAyah(options: PlanOptions, ref: AyahRef): Step {
 }
 
 function wrapTo(options: PlanOptions, range: AyahRange): Step {
-  const { surah } = range.from;
-  const wholeSurah = inRange({ surah, ayah: getSurah(surah).ayahCount }, range);
-  return (wholeSurah ? enterAyah : restartAyah)(options, range.from);
+  const reachesSurahEnd = inRange(wholeSurah(range.from.surah).to, range);
+  return (reachesSurahEnd ? enterAyah : restartAyah)(options, range.from);
 }
 
 /** The first step of the following ayah; null when playback ends. */

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatRange, formatRef, inPlainDigits, parseRange, type AyahRange } from '@core/reference';
-import { getSurah } from '@core/surahs';
+import { formatRange, formatRef, parseRange, wholeSurah, type AyahRange } from '@core/reference';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { LabelCard } from '@/components/LabelCard';
@@ -13,10 +12,7 @@ import { space } from '@/theme/metrics';
 
 const presentAyah = () => store.getState().nowPlaying.step?.ref ?? { surah: 1, ayah: 1 };
 
-function wholeSurah(): AyahRange {
-  const { surah } = presentAyah();
-  return { from: { surah, ayah: 1 }, to: { surah, ayah: getSurah(surah).ayahCount } };
-}
+const presentSurah = () => wholeSurah(presentAyah().surah);
 
 export function LoopCard() {
   const dispatch = useAppDispatch();
@@ -33,14 +29,11 @@ export function LoopCard() {
     setRefusal(null);
   }
   function edit() {
-    const { from, to } = range ?? { from: presentAyah(), to: wholeSurah().to };
+    const { from, to } = range ?? { from: presentAyah(), to: presentSurah().to };
     setTyped({ from: formatRef(from), to: formatRef(to) });
   }
   function submit() {
-    // A bare number is an ayah of the playing surah here, not a surah as in quick-jump.
-    const full = (text: string) =>
-      /^\d+$/.test(inPlainDigits(text)) ? `${presentAyah().surah}:${text}` : text;
-    const parsed = parseRange(full(typed!.from), full(typed!.to));
+    const parsed = parseRange(typed!.from, typed!.to, presentAyah().surah);
     if ('range' in parsed) setRange(parsed.range);
     else setRefusal(parsed);
   }
@@ -52,7 +45,11 @@ export function LoopCard() {
         {range ? (
           <Button label="Stop looping" onPress={() => setRange(null)} style={styles.button} />
         ) : (
-          <Button label="This surah" onPress={() => setRange(wholeSurah())} style={styles.button} />
+          <Button
+            label="This surah"
+            onPress={() => setRange(presentSurah())}
+            style={styles.button}
+          />
         )}
       </View>
       {typed && (
