@@ -1,6 +1,6 @@
 // One call to the community's API.
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
-import { SERVER_URL } from '@/device/serverUrl';
+import { SERVER_URL, SERVER_URL_FAULT } from '@/device/serverUrl';
 import type { Failure } from './Failure';
 
 export type Call = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data' | 'timeout'>;
@@ -13,6 +13,7 @@ const UNREACHABLE = "Couldn't reach the community. Check your connection and try
 const server = axios.create({ baseURL: SERVER_URL, allowAbsoluteUrls: false, timeout: 15_000 });
 
 export async function callServer(call: Call, token?: string): Promise<Answer> {
+  if (SERVER_URL_FAULT) return { error: { message: SERVER_URL_FAULT } };
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   try {
     const { status, data } = await server.request({ ...call, headers });

@@ -5,7 +5,7 @@ import type { PostContent } from '@core/community';
 import { joinFeed } from '@/community/liveFeed';
 import { createOutbox } from '@/community/outbox';
 import { network } from '@/device/network';
-import { SERVER_URL } from '@/device/serverUrl';
+import { SERVER_URL_FAULT } from '@/device/serverUrl';
 import { lateMiddleware, rootReducer, store } from '..';
 import { postQueued, postRefused, postUnqueued, selectNextToSend } from '../account';
 import { feedEvents, reloadAll } from './cache';
@@ -50,7 +50,7 @@ let leaveFeed: (() => void) | undefined;
 function reconnect(): void {
   leaveFeed?.();
   leaveFeed = undefined;
-  if (!uid || !SERVER_URL || !network.current().online) return;
+  if (!uid || SERVER_URL_FAULT || !network.current().online) return;
   void outbox.flush();
   if (AppState.currentState === 'background') return;
   leaveFeed = joinFeed(uid, { events: feedEvents, onJoined: refresh, onRejected: refreshAccount });
