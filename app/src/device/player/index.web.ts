@@ -1,4 +1,5 @@
 // The player on the web: two audio elements, one sounding while the other loads the next track.
+import { ElementClock } from './ElementClock';
 import {
   NOTHING_LOADED,
   type Caption,
@@ -29,6 +30,7 @@ function seek(element: HTMLAudioElement, positionMs: number): void {
 }
 
 export function createPlayer(): Player {
+  const clock = new ElementClock();
   let [active, spare] = [createElement(), createElement()];
   let queue: Track[] = [];
   let wantsSound = false;
@@ -38,6 +40,7 @@ export function createPlayer(): Player {
   function createElement(): HTMLAudioElement {
     const element = new Audio();
     element.preload = 'auto';
+    element.addEventListener('playing', () => clock.start(element));
     for (const name of CHANGES)
       element.addEventListener(name, () => element === active && notify('changed'));
     element.addEventListener('ended', () => element === active && advance());
@@ -117,7 +120,7 @@ export function createPlayer(): Player {
         trackId: queue[0].id,
         state: state(),
         playWhenReady: wantsSound && state() !== 'paused',
-        positionMs: active.currentTime * 1000,
+        positionMs: clock.positionMs(active),
         durationMs: Number.isFinite(active.duration) ? active.duration * 1000 : 0,
       };
     },
