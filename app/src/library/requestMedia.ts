@@ -6,20 +6,22 @@ export type RequestMedia = (
   url: string,
   options?: {
     range?: { startByte: number; endByte: number };
+    /** The time allowed for the body, once the server has answered. */
     timeoutMs?: number;
     signal?: AbortSignal;
   },
 ) => Promise<Response>;
 
+const ANSWER_TIMEOUT_MS = 10_000;
+
 /** Any error other than BadAnswer means that the server could not be reached. */
 export const requestMedia: RequestMedia = async (
   url,
-  { range, timeoutMs = 10_000, signal } = {},
+  { range, timeoutMs = ANSWER_TIMEOUT_MS, signal } = {},
 ) => {
   if (SERVER_URL_FAULT) throw new Error(SERVER_URL_FAULT);
   const timeout = new AbortController();
-  // Left running, so that it bounds the reading of the body too.
-  setTimeout(() => timeout.abort(), timeoutMs);
+  const unanswered = setTimeout(() => timeout.abort(), ANSWER_TIMEOUT_MS);
   signal?.addEventListener('abort', () => timeout.abort());
   const response = await fetch(onServer(url), {
     signal: timeout.signal,
@@ -27,6 +29,8 @@ export const requestMedia: RequestMedia = async (
     cache: url.endsWith('.mp3') ? 'reload' : undefined,
     headers: range && { Range: `bytes=${range.startByte}-${range.endByte - 1}` },
   });
+  clearTimeout(unanswered);
+  setTimeout(() => timeout.abort(), timeoutMs);
   // A web page here is a hotspot's sign-in or a proxy's apology.
   const isPage = response.headers.get('content-type')?.includes('html');
   if (response.ok && !isPage) return response;

@@ -19,7 +19,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const palette = usePalette();
   return (
     <View style={{ backgroundColor: palette.card, paddingBottom: insets.bottom }}>
-      <SlimPlayer />
+      <View style={{ backgroundColor: palette.base }}>
+        <SlimPlayer />
+      </View>
       <View role="tablist" style={styles.bar}>
         {state.routes.map(({ key, name }, index) => {
           const active = index === state.index;

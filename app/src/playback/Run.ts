@@ -2,6 +2,7 @@
 // A jump or a failure ends the run, and the session starts another.
 import type { WordMark } from '@core/media';
 import type { PlayerStatus } from '@/device/player/Player';
+import { Alarm } from './Alarm';
 import { ClipQueue, endsEarly, lastSegment, type Queued } from './ClipQueue';
 import { captionOf, type PlaybackConfig } from './config';
 import type { Deck } from './Deck';
@@ -29,11 +30,14 @@ export interface RunHost {
   /** The player fell silent after this step, with nothing queued. */
   onRanOut(step: Step): void;
   onStreamBroke(): void;
+  onStreamStalled(): void;
   onProblem(kind: ProblemKind): void;
   onPausedItself(): void;
 }
 
 export const RETRY_MS = 1000;
+/** A connection can die with no error, as between two masts, and the player would wait for ever. */
+const STALL_MS = 8000;
 /** A cut aims this early, so that the command's own delay lets none of the next ayah through. */
 const CUT_LEAD_MS = 20;
 /** The highlight aims this early, since it shows only with the next frame. */
@@ -45,6 +49,7 @@ const LENGTH_TOLERANCE_MS = 1500;
 
 export class Run {
   private readonly queue = new ClipQueue();
+  private readonly stall = new Alarm(() => this.host.onStreamStalled());
   private stopped = false;
   private segmentIndex = 0;
   private positionMs = 0;
@@ -77,6 +82,7 @@ export class Run {
 
   stop(): void {
     this.stopped = true;
+    this.stall.setFor(null);
     clearTimeout(this.boundaryTimer);
     void this.host.deck.use(async () => this.queue.dropFrom(0));
   }
@@ -127,6 +133,7 @@ export class Run {
     const clip = this.queue.advanceTo(status.trackId) ? this.queue.active : undefined;
     if (clip) this.report(clip, status, clip !== before);
     if (this.stopped) return false;
+    this.stall.ringIfLasting(Boolean(clip?.streamed) && status.state === 'loading', STALL_MS);
 
     if (this.host.deck.pausedItself(status)) this.host.onPausedItself();
     else if (!clip) return false;

@@ -79,6 +79,7 @@ export class Session {
       onTranslationPassed: owner.onTranslationPassed,
       onRanOut: (step) => this.goOn(nextStep(this.config, step)),
       onStreamBroke: () => this.launch({ mayStream: false }),
+      onStreamStalled: () => this.launch(),
       onProblem: (kind) => this.halt(kind),
       onPausedItself: () => this.halt(null),
     };
@@ -262,8 +263,7 @@ export class Session {
     const { playing, problem } = this;
     const { step, word, moving } = this.cursor;
     const loading = playing && !moving;
-    if (!loading) this.patience.setFor(null);
-    else if (!this.patience.isSet) this.patience.setFor(Date.now() + PATIENCE_MS);
+    this.patience.ringIfLasting(loading, PATIENCE_MS);
 
     if (step) this.caption(step);
     const state = { step, word, playing, loading, problem };

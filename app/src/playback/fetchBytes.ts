@@ -5,7 +5,7 @@ import { Problem } from './problem';
 
 /** A connection slower than this counts as lost. */
 const SLOWEST_BYTES_PER_MS = 4;
-const ANSWER_TIMEOUT_MS = 10_000;
+const LEAST_TIMEOUT_MS = 10_000;
 
 export interface Wanted {
   url: string;
@@ -25,7 +25,7 @@ export async function fetchBytes(
   request: RequestMedia,
   { url, bytes, range }: Wanted,
 ): Promise<Uint8Array> {
-  const timeoutMs = ANSWER_TIMEOUT_MS + (bytes ?? 0) / SLOWEST_BYTES_PER_MS;
+  const timeoutMs = LEAST_TIMEOUT_MS + (bytes ?? 0) / SLOWEST_BYTES_PER_MS;
   const body = await request(url, { range, timeoutMs })
     .then(readWhole)
     .catch((error: unknown) => {

@@ -53,6 +53,14 @@ describe.each(['per-ayah', 'per-surah'])('%s files', (layout) => {
     },
   );
 
+  test('a stream whose connection dies with no error is opened again where it stopped', async () => {
+    const world = await new World({ reciter }).playFrom('2:2', 5000);
+    const { engine } = world.player;
+    engine.change(() => (engine.phase = 'loading'));
+    expect((await world.wait(9000)).sounding).toBe('2:2');
+    expect(Math.abs(totalMs(await world.wait(20_000), '2:2') - 20_000)).toBeLessThan(300);
+  });
+
   test('Play offline with no local file gives the message at once', async () => {
     const world = new World({ reciter });
     world.setOnline(false);

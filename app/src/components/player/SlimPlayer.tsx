@@ -5,7 +5,7 @@ import { nameRef } from '@core/reference';
 import { useAppSelector } from '@/store/hooks';
 import { playback } from '@/store/playback';
 import { selectPlayingReciter } from '@/store/playbackConfig';
-import { space } from '@/theme/metrics';
+import { column, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -23,7 +23,7 @@ export function SlimPlayer() {
   const backgroundColor = usePalette().sheet;
   if (!ref) return null;
   return (
-    <View style={{ backgroundColor }}>
+    <View style={[column, { backgroundColor }]}>
       <PlayerPanel>
         <View style={styles.row}>
           <Tappable

@@ -80,19 +80,21 @@ export function createPlayer(): Player {
     else active.pause();
   }
 
+  const hasAudio = () => active.readyState >= active.HAVE_FUTURE_DATA;
+
   function state(): PlayerStatus['state'] {
     if (active.error) return 'failed';
     if (ranOut) return 'ended';
     if (active.paused && !active.ended) return 'paused';
-    const flowing = active.ended || active.readyState >= active.HAVE_FUTURE_DATA;
+    const flowing = active.ended || hasAudio();
     return flowing && !active.seeking ? 'playing' : 'loading';
   }
 
   return {
     async load(track, startMs) {
       setWantsSound(false);
-      // Within one surah's file, a seek keeps what is already buffered.
-      if (queue[0]?.url !== track.url || active.error) active.src = track.url;
+      // Within one surah's file, a seek keeps what is buffered. A starved one needs a new connection.
+      if (queue[0]?.url !== track.url || active.error || !hasAudio()) active.src = track.url;
       seek(active, startMs);
       queue = [track];
       ranOut = false;
