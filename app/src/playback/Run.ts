@@ -38,6 +38,8 @@ export interface RunHost {
 export const RETRY_MS = 1000;
 /** A connection can die with no error, as between two masts, and the player would wait for ever. */
 const STALL_MS = 8000;
+/** Opened again, a stream may play this much from its old buffer with no connection at all. */
+const LEFTOVER_MS = 1000;
 /** A cut aims this early, so that the command's own delay lets none of the next ayah through. */
 const CUT_LEAD_MS = 20;
 /** The highlight aims this early, since it shows only with the next frame. */
@@ -53,6 +55,10 @@ export class Run {
   private stopped = false;
   private segmentIndex = 0;
   private positionMs = 0;
+  /** The active clip has played, so the player's position is its own even while it waits. */
+  private begun = false;
+  /** Sound up to here does not show that a stall is over. */
+  private doubtedUntilMs = 0;
   private readPending = false;
   private boundaryTimer?: ReturnType<typeof setTimeout>;
   /** Identifies the filling under way. A failed one stays here, so it is not tried on every event. */
@@ -64,13 +70,14 @@ export class Run {
     return this.queue.active !== undefined;
   }
 
-  begin(clip: Clip, offsetMs: number): void {
+  begin(clip: Clip, offsetMs: number, afterStall: boolean): void {
     const { startMs, endMs } = clip.segments[0]!;
     this.host.deck
       .use(async (player) => {
         if (this.stopped) return clip.release();
         const queued = this.queue.add(clip);
         this.positionMs = startMs + (startMs + offsetMs < endMs ? offsetMs : 0);
+        if (afterStall) this.doubtedUntilMs = this.positionMs + LEFTOVER_MS;
         this.queue.fitActive(this.host.config(), 0);
         await player.load(this.trackOf(queued), this.positionMs);
         await player.setSpeed(this.host.config().speed);
@@ -144,12 +151,13 @@ export class Run {
   }
 
   private report(clip: Queued, status: PlayerStatus, isNew: boolean): void {
+    const sounding = status.state === 'playing';
+    if (isNew) this.positionMs = this.doubtedUntilMs = 0;
+    this.begun = sounding || (this.begun && !isNew);
     // The position never goes back within a clip, which holds the target while a seek settles.
-    if (isNew) this.positionMs = 0;
-    if (status.state === 'playing' || status.state === 'paused') {
+    if (this.begun || status.state === 'paused') {
       this.positionMs = Math.max(this.positionMs, status.positionMs);
     }
-    const sounding = status.state === 'playing';
     const { index, word } = this.moment(clip);
     const segment = clip.segments[index]!;
     this.segmentIndex = index;
@@ -160,7 +168,7 @@ export class Run {
     this.host.onReading({
       segment,
       word,
-      sounding,
+      sounding: sounding && this.positionMs > this.doubtedUntilMs,
       offsetMs: Math.max(0, this.positionMs - segment.startMs),
     });
   }

@@ -42,6 +42,11 @@ export interface SessionOwner {
   onFinished(): void;
 }
 
+interface Start {
+  mayStream?: boolean;
+  afterStall?: boolean;
+}
+
 /** How long sound may be wanted and not come. */
 const PATIENCE_MS = 30_000;
 const RESTART_AFTER_MS = 1500;
@@ -79,7 +84,7 @@ export class Session {
       onTranslationPassed: owner.onTranslationPassed,
       onRanOut: (step) => this.goOn(nextStep(this.config, step)),
       onStreamBroke: () => this.launch({ mayStream: false }),
-      onStreamStalled: () => this.launch(),
+      onStreamStalled: () => this.launch({ afterStall: true }),
       onProblem: (kind) => this.halt(kind),
       onPausedItself: () => this.halt(null),
     };
@@ -207,14 +212,14 @@ export class Session {
   }
 
   /** Starts a run at the cursor, if sound is wanted. */
-  private launch({ mayStream = true } = {}): void {
+  private launch(start: Start = {}): void {
     this.endRun();
     this.cursor.hold();
-    if (this.playing) void this.feed((this.run = new Run(this.runHost)), mayStream);
+    if (this.playing) void this.feed((this.run = new Run(this.runHost)), start);
     this.publish();
   }
 
-  private async feed(run: Run, mayStream: boolean): Promise<void> {
+  private async feed(run: Run, { mayStream = true, afterStall = false }: Start): Promise<void> {
     try {
       if (!this.config.hasRecordings && !(await this.owner.refreshCatalog()))
         throw new Problem('offline');
@@ -222,7 +227,7 @@ export class Session {
       const need = { now: true, mayStream: mayStream && this.network.current().online };
       const { step, offsetMs } = this.cursor;
       const clip = await this.sources.prepare(this.config, step, need);
-      if (clip) run.begin(clip, clip.segments[0]!.step === step ? offsetMs : 0);
+      if (clip) run.begin(clip, clip.segments[0]!.step === step ? offsetMs : 0, afterStall);
       else if (run === this.run) this.goOn(null);
     } catch (error) {
       if (run !== this.run) return;
@@ -230,7 +235,7 @@ export class Session {
       const step = error instanceof Problem && error.step;
       if (step && step !== this.cursor.step) this.cursor.moveTo(step, 0);
       if (kindOf(error) !== 'offline' || !this.midPlay) return this.halt(kindOf(error));
-      setTimeout(() => run === this.run && void this.feed(run, false), RETRY_MS);
+      setTimeout(() => run === this.run && void this.feed(run, { mayStream: false }), RETRY_MS);
     }
   }
 
