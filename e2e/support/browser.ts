@@ -9,7 +9,7 @@ const onPath = (process.env.PATH ?? '')
   )
   .find((path) => existsSync(path));
 
-export const chromiumPath = process.env.CHROMIUM ?? onPath;
+const chromiumPath = process.env.CHROMIUM ?? onPath;
 
 export const phoneViewport = { width: 390, height: 844 };
 

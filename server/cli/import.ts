@@ -24,7 +24,7 @@ function listOf(option: string, values: string[]): string[] {
 }
 
 /** "1,112-114" */
-export function parseSurahs(values: string[]): number[] {
+function parseSurahs(values: string[]): number[] {
   const ranges = listOf('surahs', values).map((item) => {
     const [, first, last = first] = /^(\d+)(?:\s*[-–]\s*(\d+))?$/.exec(item) ?? [];
     const [from, to] = [Number(first), Number(last)];

@@ -36,13 +36,13 @@ export interface ToneLibrary {
   translationAudio?: ToneAudio;
 }
 
-export const FRAME_MS = 24;
-export const BASMALA_MS = 1920;
+const FRAME_MS = 24;
+const BASMALA_MS = 1920;
 const SAMPLE_RATE = 48_000;
 const BASMALA_HZ = 262;
 
 /** Neighbouring ayahs differ in pitch, so that a test can hear which one is sounding. */
-export const pitchOf = (ref: AyahRef) => 440 + 110 * (ayahNumber(ref) % 6);
+const pitchOf = (ref: AyahRef) => 440 + 110 * (ayahNumber(ref) % 6);
 
 const encoded = new Map<string, Buffer>();
 

@@ -45,7 +45,7 @@ export interface Palette {
 }
 
 const WHITE = '#ffffff';
-export const TEXT_CONTRAST = 4.5;
+const TEXT_CONTRAST = 4.5;
 
 function darkenToContrast(color: string, ground: string, contrast: number): string {
   let shade = colord(color);

@@ -30,7 +30,7 @@ const describe = (name: string, content: Uint8Array | string): MediaFile => ({
   md5: md5(content),
 });
 
-export function coverageOf(ayahNumbers: number[]): Coverage {
+function coverageOf(ayahNumbers: number[]): Coverage {
   const runs: Coverage = [];
   for (const number of ayahNumbers) {
     const run = runs.at(-1);

@@ -12,7 +12,7 @@ import { openZip } from './zip';
 
 const ZIP_MEMBER = /^(.+\.zip)#(.+)$/i;
 
-export const isPattern = (location: string) => isUrl(location) && /\{\w+\}/.test(location);
+const isPattern = (location: string) => isUrl(location) && /\{\w+\}/.test(location);
 
 export const isPerAyahPattern = (pattern: string) => /\{(AAA|N)\}/.test(pattern);
 

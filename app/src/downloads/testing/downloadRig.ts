@@ -7,7 +7,7 @@ import { reciterPack } from '../pack';
 import { sampleEdition, sampleEditionText, sampleReciter } from './samples';
 
 export const MP3_BYTES = 100;
-export const INDEX_BYTES = 10;
+const INDEX_BYTES = 10;
 export const LATENCY_MS = 10;
 
 export function manifestFiles(layout, surahs: number[]) {

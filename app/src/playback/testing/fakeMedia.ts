@@ -35,7 +35,7 @@ export const fakeSet = (id: string, fields: Partial<FakeSet> = {}): FakeSet => (
 
 const toBytes = (ms: number) => (ms / FRAME_MS) * FRAME_BYTES;
 
-export function indexOf(set: FakeSet, surah: number): SurahIndex {
+function indexOf(set: FakeSet, surah: number): SurahIndex {
   const span = (startMs: number, endMs: number) => ({
     startMs,
     endMs,

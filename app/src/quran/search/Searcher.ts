@@ -4,7 +4,7 @@ import { refOfNumber, type AyahRef } from '@core/reference';
 import type { InstalledEdition } from '../translations';
 import { findArabic, parseArabicIndex, type ArabicIndex, type ArabicMatch } from './arabicIndex';
 
-export const MAX_RESULTS = 500;
+const MAX_RESULTS = 500;
 export const QUERY_LENGTH = { min: 2, max: 3000 };
 
 export type Scope = 'both' | 'arabic' | 'translations';

@@ -28,7 +28,7 @@ function editLists(edit: (pages: PostPage[]) => void, lists?: string[]): void {
   }
 }
 
-export const reload = (...tags: Parameters<typeof util.invalidateTags>[0]) =>
+const reload = (...tags: Parameters<typeof util.invalidateTags>[0]) =>
   void dispatch(util.invalidateTags(tags));
 
 export const reloadAll = () => reload(...TAGS);

@@ -12,7 +12,7 @@ import { feedEvents, reloadAll } from './cache';
 import { communityApi, refreshAccount } from './mutations';
 import { currentUid } from './session';
 
-export { communityApi, reloadAll };
+export { communityApi };
 export { authorList, feedList } from './queries';
 export { deleteAccount, signIn, signOut } from './session';
 

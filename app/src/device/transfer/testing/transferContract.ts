@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { createServer, type RequestListener } from 'node:http';
 
-export const AUDIO = Buffer.from(Array.from({ length: 4_000 }, (_, at) => at % 251));
+const AUDIO = Buffer.from(Array.from({ length: 4_000 }, (_, at) => at % 251));
 export const HALF = AUDIO.length / 2;
 const PATH = 'set/001001.mp3';
 
