@@ -1,4 +1,5 @@
 // Interface text. White by default, as on the coloured browsing screens.
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
 
@@ -9,10 +10,15 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function AppText({ variant = 'body', tone = 'onColor', style, ...rest }: Props) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone = 'onColor',
+  style,
+  ...rest
+}: Props) {
   const palette = usePalette();
   return <Text {...rest} style={[styles[variant], { color: palette[tone] }, style]} />;
-}
+});
 
 const styles = StyleSheet.create({
   title: { fontSize: 21, fontWeight: '700' },
