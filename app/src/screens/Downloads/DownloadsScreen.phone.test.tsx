@@ -6,6 +6,8 @@ import { network } from '@/device/network';
 import { transfer } from '@/device/transfer';
 import { sampleReciter } from '@/downloads/testing/samples';
 import { store } from '@/store';
+import { selectSurahDownloads } from '@/store/downloads';
+import { useAppSelector } from '@/store/hooks';
 import { settingsChanged } from '@/store/settings';
 import { DownloadBadge } from '../Home/DownloadBadge';
 import { DownloadsScreen } from './DownloadsScreen';
@@ -14,10 +16,14 @@ configure({ asyncUtilTimeout: 30_000 });
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
+const IkhlasBadge = () => (
+  <DownloadBadge surah={getSurah(112)} status={useAppSelector(selectSurahDownloads)[111]} />
+);
+
 beforeEach(() =>
   renderWithServer(
     <>
-      <DownloadBadge surah={getSurah(112)} />
+      <IkhlasBadge />
       <DownloadsScreen />
     </>,
     { reciters: [sampleReciter()], editions: [] },
