@@ -49,6 +49,12 @@ test('the Reader opens exactly at the asked ayah, the last ones too', async ({ p
   }
 });
 
+test('rows below the screen are ready before any scrolling', async ({ page }) => {
+  await page.goto(`${server.url}/read/2/1`);
+  await expect(page.getByTestId('ayah-2-5')).toBeAttached();
+  await expect(page.getByTestId('ayah-2-5')).not.toBeInViewport();
+});
+
 test('an address with no ayah says so, and leads home', async ({ page }) => {
   for (const path of ['/read/1/8', '/read/115/1', '/read/2/1e2', '/read/x/y', '/read/2']) {
     await page.goto(server.url + path);

@@ -30,6 +30,8 @@ interface Props {
 
 export type Row = Ayah | 'basmala';
 
+const DRAW_DISTANCE = 500;
+
 const rowKey = (row: Row) => (row === 'basmala' ? row : String(row.ayah));
 const rowType = (row: Row) => typeof row;
 
@@ -77,7 +79,7 @@ export const AyahList = memo(function AyahList({ content, marksPlace, onOpen, re
         keyExtractor={rowKey}
         getItemType={rowType}
         // Rows beyond the screen wait until those on it have been painted.
-        drawDistance={following.laidOut ? undefined : 0}
+        drawDistance={following.laidOut ? DRAW_DISTANCE : 0}
         initialScrollIndex={opened.ayah > 1 ? rows.indexOf(ayahs[opened.ayah - 1]!) : undefined}
         ListFooterComponent={<SurahEnd surah={surah} tall={opened.ayah > 1} onOpen={onOpen} />}
         {...following.listProps}
