@@ -4,7 +4,7 @@ import { passwordCommand, roleCommand } from './accounts/commands';
 import type { Command } from './cli/Command';
 import { importCommand } from './cli/import';
 import { serveCommand } from './cli/serve';
-import { isSystemError, Refusal } from './Refusal';
+import { isSystemError, OperatorError } from './OperatorError';
 import { readSettings } from './settings';
 
 const commands: Record<string, Command> = {
@@ -29,7 +29,9 @@ function prepareDataDir(dataDir: string): void {
     accessSync(dataDir, constants.W_OK);
   } catch (error) {
     if (!isSystemError(error)) throw error;
-    throw new Refusal(`DATA_DIR must be a writable folder, and ${dataDir} is not (${error.code}).`);
+    throw new OperatorError(
+      `DATA_DIR must be a writable folder, and ${dataDir} is not (${error.code}).`,
+    );
   }
 }
 
@@ -39,7 +41,9 @@ async function main([name = 'serve', ...args]: string[]): Promise<void> {
   }
   const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
   if (!command) {
-    throw new Refusal(`No such command: ${name}. Try ${Object.keys(commands).join(', ')} or help.`);
+    throw new OperatorError(
+      `No such command: ${name}. Try ${Object.keys(commands).join(', ')} or help.`,
+    );
   }
   const settings = readSettings();
   prepareDataDir(settings.dataDir);
@@ -52,7 +56,7 @@ const isBadArgument = (error: unknown): error is Error =>
 try {
   await main(process.argv.slice(2));
 } catch (error) {
-  const expected = error instanceof Refusal || isSystemError(error) || isBadArgument(error);
+  const expected = error instanceof OperatorError || isSystemError(error) || isBadArgument(error);
   console.error(expected ? error.message : error);
   process.exit(1);
 }

@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { readTrustedProxies } from './community/trustedProxies';
 import { packagePath } from './paths';
-import { Refusal } from './Refusal';
+import { OperatorError } from './OperatorError';
 
 export interface Settings {
   port: number;
@@ -25,12 +25,14 @@ const NAME = 'quran-audio';
 
 function readPort(typed = '3000'): number {
   if (/^\d+$/.test(typed) && Number(typed) <= 65535) return Number(typed);
-  throw new Refusal(`PORT must be a whole number from 0 to 65535, not "${typed}".`);
+  throw new OperatorError(`PORT must be a whole number from 0 to 65535, not "${typed}".`);
 }
 
 function readHost(typed = '127.0.0.1'): string {
   if (isIP(typed) || /^[\w.-]+$/.test(typed)) return typed;
-  throw new Refusal(`HOST must be a bare address, such as 127.0.0.1 or 0.0.0.0, not "${typed}".`);
+  throw new OperatorError(
+    `HOST must be a bare address, such as 127.0.0.1 or 0.0.0.0, not "${typed}".`,
+  );
 }
 
 export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {

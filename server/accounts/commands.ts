@@ -8,7 +8,7 @@ import { foldUsername, passwordSchema } from '@core/communitySchemas';
 import type { Command } from '../cli/Command';
 import { databasePath, openDatabase } from '../database/openDatabase';
 import type { Database } from '../database/tables';
-import { Refusal } from '../Refusal';
+import { OperatorError } from '../OperatorError';
 import { hashPassword } from './credentials';
 
 async function changeMember(
@@ -16,7 +16,8 @@ async function changeMember(
   username: string,
   change: (db: Database, uid: string) => Promise<unknown>,
 ): Promise<void> {
-  const unknown = () => new Refusal(`No member has the username "${username}" in ${dataDir}.`);
+  const unknown = () =>
+    new OperatorError(`No member has the username "${username}" in ${dataDir}.`);
   if (!existsSync(databasePath(dataDir))) throw unknown();
   const db = await openDatabase(dataDir);
   try {
@@ -40,7 +41,7 @@ export const roleCommand: Command = {
     const [username, typed, ...extra] = parseArgs({ args, allowPositionals: true }).positionals;
     const role = ROLES.find((name) => name === typed?.toLowerCase());
     if (!username || !role || extra.length > 0) {
-      throw new Refusal(`Usage: ${command} role ${this.usage}`);
+      throw new OperatorError(`Usage: ${command} role ${this.usage}`);
     }
     await changeMember(dataDir, username, (db, uid) =>
       db.updateTable('users').set({ role }).where('uid', '=', uid).execute(),
@@ -58,14 +59,14 @@ export const passwordCommand: Command = {
     const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
     const [username, ...extra] = positionals;
     if (!username || extra.length > 0)
-      throw new Refusal(`Usage: ${command} password ${this.usage}`);
+      throw new OperatorError(`Usage: ${command} password ${this.usage}`);
 
     const { data: password, error } = passwordSchema.safeParse(
       values.stdin
         ? (await text(process.stdin)).replace(/\r?\n$/, '')
         : randomBytes(12).toString('base64url'),
     );
-    if (error) throw new Refusal(`${error.issues[0]?.message}.`);
+    if (error) throw new OperatorError(`${error.issues[0]?.message}.`);
     const passwordHash = await hashPassword(password);
     await changeMember(dataDir, username, async (db, uid) => {
       await db.updateTable('users').set({ passwordHash }).where('uid', '=', uid).execute();

@@ -6,7 +6,7 @@ import { parseLibrary, type Library } from '../media/formats/libraryFile';
 import { decodeJson } from '../media/formats/text';
 import { importLibrary } from '../media/importer/importLibrary';
 import { readLocalFile } from '../media/sources/Sources';
-import { about, Refusal } from '../Refusal';
+import { about, OperatorError } from '../OperatorError';
 import type { Command } from './Command';
 import { ConsoleReporter } from './ConsoleReporter';
 
@@ -19,7 +19,7 @@ export const readLibrary = (path: string): Promise<Library> =>
 
 function listOf(option: string, values: string[]): string[] {
   const items = values.flatMap((value) => value.split(',')).map((item) => item.trim());
-  if (!items.some(Boolean)) throw new Refusal(`--${option} is empty.`);
+  if (!items.some(Boolean)) throw new OperatorError(`--${option} is empty.`);
   return items.filter(Boolean);
 }
 
@@ -29,7 +29,9 @@ function parseSurahs(values: string[]): number[] {
     const [, first, last = first] = /^(\d+)(?:\s*[-–]\s*(\d+))?$/.exec(item) ?? [];
     const [from, to] = [Number(first), Number(last)];
     if (from >= 1 && from <= to && to <= SURAHS.length) return { from, to };
-    throw new Refusal(`--surahs takes numbers from 1 to 114, such as 1,112-114, not "${item}".`);
+    throw new OperatorError(
+      `--surahs takes numbers from 1 to 114, such as 1,112-114, not "${item}".`,
+    );
   });
   return SURAHS.map(({ number }) => number).filter((number) =>
     ranges.some(({ from, to }) => from <= number && number <= to),
@@ -48,7 +50,9 @@ export const importCommand: Command = {
     });
     const [path, extra] = positionals;
     if (extra !== undefined) {
-      throw new Refusal(`Unexpected "${extra}". Name one library, and join lists with commas.`);
+      throw new OperatorError(
+        `Unexpected "${extra}". Name one library, and join lists with commas.`,
+      );
     }
     const only = values.only && listOf('only', values.only);
     const surahs = values.surahs && parseSurahs(values.surahs);
@@ -58,7 +62,7 @@ export const importCommand: Command = {
     const report = new ConsoleReporter();
     await importLibrary(library, { dataDir, only, surahs, report });
     if (report.refusals > 0) {
-      throw new Refusal(`Refused: ${report.refusals}. Everything else is in ${dataDir}`);
+      throw new OperatorError(`Refused: ${report.refusals}. Everything else is in ${dataDir}`);
     }
     console.log(`Imported into ${dataDir}`);
   },

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, isIPv6, type AddressInfo } from 'node:net';
 import { parseArgs } from 'node:util';
 import { buildApp } from '../app';
-import { isSystemError, Refusal } from '../Refusal';
+import { isSystemError, OperatorError } from '../OperatorError';
 import type { Settings } from '../settings';
 import type { Command } from './Command';
 import { firstImport } from './firstImport';
@@ -17,12 +17,18 @@ async function checkAddress({ port, host }: Settings): Promise<void> {
   } catch (error) {
     if (!isSystemError(error)) throw error;
     if (error.code === 'EADDRINUSE') {
-      throw new Refusal(`Port ${port} is in use. Stop what is using it, or set PORT to another.`);
+      throw new OperatorError(
+        `Port ${port} is in use. Stop what is using it, or set PORT to another.`,
+      );
     }
     if (error.code === 'EACCES') {
-      throw new Refusal(`This user may not listen on port ${port}. Set PORT to 1024 or above.`);
+      throw new OperatorError(
+        `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
+      );
     }
-    throw new Refusal(`HOST must be an address of this machine, not "${host}" (${error.code}).`);
+    throw new OperatorError(
+      `HOST must be an address of this machine, not "${host}" (${error.code}).`,
+    );
   }
   await once(probe.close(), 'close');
 }

@@ -1,5 +1,5 @@
 import { isIP } from 'node:net';
-import { Refusal } from '../Refusal';
+import { OperatorError } from '../OperatorError';
 
 function isAddressOrRange(typed: string): boolean {
   const [, address = '', bits = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(typed) ?? [];
@@ -12,5 +12,7 @@ export function readTrustedProxies(typed?: string): string[] | undefined {
   const proxies = typed?.split(/[\s,]+/).filter(Boolean);
   const wrong = proxies?.find((proxy) => !isAddressOrRange(proxy));
   if (wrong === undefined) return proxies;
-  throw new Refusal(`TRUST_PROXY must list addresses or ranges such as 127.0.0.1, not "${wrong}".`);
+  throw new OperatorError(
+    `TRUST_PROXY must list addresses or ranges such as 127.0.0.1, not "${wrong}".`,
+  );
 }

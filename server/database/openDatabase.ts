@@ -13,7 +13,7 @@ import {
   type SqliteDatabase,
 } from 'kysely';
 import Libsql from 'libsql';
-import { Refusal } from '../Refusal';
+import { OperatorError } from '../OperatorError';
 import * as community from './migrations/001-community';
 import type { Database, Tables } from './tables';
 
@@ -70,6 +70,6 @@ export async function openDatabase(dataDir: string): Promise<Database> {
     await migrate(db);
     return db;
   } catch (cause) {
-    throw new Refusal(`Cannot open ${path}: ${(cause as Error).message}`, { cause });
+    throw new OperatorError(`Cannot open ${path}: ${(cause as Error).message}`, { cause });
   }
 }

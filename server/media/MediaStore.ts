@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { MEDIA_FORMAT_VERSION, type AudioSet, type Edition, type Reciter } from '@core/media';
-import { isSystemError, Refusal } from '../Refusal';
+import { isSystemError, OperatorError } from '../OperatorError';
 
 export interface Credits {
   credit?: string;
@@ -82,10 +82,10 @@ export class MediaStore {
     try {
       value = JSON.parse(json) as T;
     } catch {
-      throw new Refusal(`${path} is damaged. Delete it and import again.`);
+      throw new OperatorError(`${path} is damaged. Delete it and import again.`);
     }
     if (value.formatVersion > MEDIA_FORMAT_VERSION) {
-      throw new Refusal(
+      throw new OperatorError(
         `${path} was written by a newer release of Quran Audio. Upgrade to use it.`,
       );
     }

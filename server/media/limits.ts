@@ -1,4 +1,4 @@
-import { Refusal } from '../Refusal';
+import { OperatorError } from '../OperatorError';
 
 const MB = 2 ** 20;
 
@@ -12,4 +12,5 @@ export const MAX_AYAH_CHARACTERS = 20_000;
 /** Files in hand at once, and so requests at once: archives throttle more. */
 export const FILES_AT_ONCE = 4;
 
-export const tooLarge = (limit: number) => new Refusal(`it is over the limit of ${limit / MB} MB`);
+export const tooLarge = (limit: number) =>
+  new OperatorError(`it is over the limit of ${limit / MB} MB`);

@@ -1,7 +1,7 @@
 // Timing lists for per-surah files: AyahTiming rows, or a Quran.com response.
 import { z } from 'zod';
 import { getSurah } from '@core/surahs';
-import { Refusal } from '../../Refusal';
+import { OperatorError } from '../../OperatorError';
 import { numberedTimings, type WordTimings } from './wordTimings';
 
 export interface TimedAyah {
@@ -48,7 +48,7 @@ function readRows(json: unknown, surah: number) {
   }));
   const verses = quranCom.safeParse(json).data?.audio_files[0].verse_timings;
   const found = own ?? (verses && readVerses(verses));
-  if (!found) throw new Refusal('it is neither AyahTiming rows nor a Quran.com response');
+  if (!found) throw new OperatorError('it is neither AyahTiming rows nor a Quran.com response');
   return found;
 }
 
@@ -62,19 +62,22 @@ export function parseAyahTimings(json: unknown, surah: number): TimedAyah[] {
     const row = found[ayah - 1];
     if (row?.key !== key) {
       const listed = found.some((other) => other.key === key);
-      throw new Refusal(`${key} is ${listed ? `out of order, after ${row?.key}` : 'missing'}`);
+      throw new OperatorError(
+        `${key} is ${listed ? `out of order, after ${row?.key}` : 'missing'}`,
+      );
     }
     const startMs = Math.round(numberOf(row.start));
-    if (!(startMs >= 0)) throw new Refusal(`${key} has no start time in milliseconds`);
+    if (!(startMs >= 0)) throw new OperatorError(`${key} has no start time in milliseconds`);
     const previous = timed.at(-1);
     if (previous && startMs < previous.startMs + SHORTEST_AYAH_MS) {
       const before = `${surah}:${previous.ayah} at ${previous.startMs} ms`;
-      throw new Refusal(`${key} is out of order: it starts at ${startMs} ms, and ${before}`);
+      throw new OperatorError(`${key} is out of order: it starts at ${startMs} ms, and ${before}`);
     }
     timed.push({ ayah, startMs, words: row.words });
   }
   const extra = found[ayahCount];
-  if (extra) throw new Refusal(`${extra.key} follows the surah's last ayah, ${surah}:${ayahCount}`);
+  if (extra)
+    throw new OperatorError(`${extra.key} follows the surah's last ayah, ${surah}:${ayahCount}`);
   return timed;
 }
 
@@ -83,7 +86,7 @@ export function normaliseTimings(timed: TimedAyah[], surah: number, durationMs: 
   const late = timed.find(({ startMs }) => startMs >= durationMs);
   if (late) {
     const times = `starts at ${late.startMs} ms, and the audio ends at ${durationMs} ms`;
-    throw new Refusal(`${surah}:${late.ayah} ${times}`);
+    throw new OperatorError(`${surah}:${late.ayah} ${times}`);
   }
   return timed.map((ayah, index) => ({
     ...ayah,

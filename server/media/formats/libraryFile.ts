@@ -1,6 +1,6 @@
 // The library file: what to import, and from where.
 import { z } from 'zod';
-import { Refusal } from '../../Refusal';
+import { OperatorError } from '../../OperatorError';
 import { ID_PATTERN, TRANSLATION_SET_PREFIX } from '../ids';
 import { checked } from './text';
 
@@ -78,7 +78,7 @@ export interface Library extends z.infer<typeof libraryFile> {
 export function parseLibrary(json: unknown, folder: string): Library {
   const library = checked(libraryFile, json);
   if (library.recordings.length + library.translations.length === 0) {
-    throw new Refusal('it lists no "recordings" and no "translations"');
+    throw new OperatorError('it lists no "recordings" and no "translations"');
   }
   return { ...library, folder };
 }

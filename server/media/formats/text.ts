@@ -2,7 +2,7 @@
 import { isUtf8 } from 'node:buffer';
 import { gunzipSync } from 'node:zlib';
 import type { z } from 'zod';
-import { Refusal } from '../../Refusal';
+import { OperatorError } from '../../OperatorError';
 import { MAX_TEXT_BYTES, tooLarge } from '../limits';
 
 function unzipped(content: Buffer): Buffer {
@@ -11,14 +11,14 @@ function unzipped(content: Buffer): Buffer {
     return gunzipSync(content, { maxOutputLength: MAX_TEXT_BYTES });
   } catch (error) {
     if (error instanceof RangeError) throw tooLarge(MAX_TEXT_BYTES);
-    throw new Refusal(`its gzip is damaged (${(error as Error).message})`);
+    throw new OperatorError(`its gzip is damaged (${(error as Error).message})`);
   }
 }
 
 export function decodeText(content: Buffer): string {
   const bytes = unzipped(content);
   if (!isUtf8(bytes) || bytes.includes(0)) {
-    throw new Refusal('it is not UTF-8 text; save it as UTF-8');
+    throw new OperatorError('it is not UTF-8 text; save it as UTF-8');
   }
   return new TextDecoder().decode(bytes);
 }
@@ -28,7 +28,7 @@ export function decodeJson(content: Buffer): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new Refusal(`it is not JSON (${(error as Error).message.replace(/\s+/g, ' ')})`);
+    throw new OperatorError(`it is not JSON (${(error as Error).message.replace(/\s+/g, ' ')})`);
   }
 }
 
@@ -39,5 +39,5 @@ export function checked<T>(schema: z.ZodType<T>, value: unknown): T {
   });
   if (result.success) return result.data;
   const { path, message } = result.error.issues[0]!;
-  throw new Refusal(path.length > 0 ? `${path.join('.')}: ${message}` : message);
+  throw new OperatorError(path.length > 0 ? `${path.join('.')}: ${message}` : message);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { Refusal } from '../../Refusal';
+import { OperatorError } from '../../OperatorError';
 import { fitWordMarks } from '../importer/wordMarks';
 import { normaliseTimings, parseAyahTimings } from './ayahTimings';
 import { numberedTimings, parseWordTimings } from './wordTimings';
@@ -115,8 +115,8 @@ describe('word timings', () => {
 test('any other JSON is refused, never crashed on', () => {
   fc.assert(
     fc.property(fc.jsonValue(), (json) => {
-      expect(() => parseAyahTimings(json, 103)).toThrow(Refusal);
-      expect(() => parseWordTimings(json)).toThrow(Refusal);
+      expect(() => parseAyahTimings(json, 103)).toThrow(OperatorError);
+      expect(() => parseWordTimings(json)).toThrow(OperatorError);
     }),
   );
 });

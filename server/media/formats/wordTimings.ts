@@ -1,7 +1,7 @@
 // Word timings, as quran-align, QUL and Quran.com publish them.
 import { z } from 'zod';
 import { ayahNumber, isValidRef } from '@core/reference';
-import { Refusal } from '../../Refusal';
+import { OperatorError } from '../../OperatorError';
 
 /** Words `first` to `last`, one-based. A segment may have no times. */
 export interface Segment {
@@ -70,6 +70,6 @@ export function parseWordTimings(json: unknown): Map<number, WordTimings> {
     const ref = { surah: Number(surah), ayah: Number(ayah) };
     if (isValidRef(ref) && timings.segments.length > 0) byAyah.set(ayahNumber(ref), timings);
   }
-  if (byAyah.size === 0) throw new Refusal('it holds no quran-align or QUL word timings');
+  if (byAyah.size === 0) throw new OperatorError('it holds no quran-align or QUL word timings');
   return byAyah;
 }

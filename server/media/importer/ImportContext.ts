@@ -1,4 +1,4 @@
-import { isDiskFull, isSystemError, Refusal } from '../../Refusal';
+import { isDiskFull, isSystemError, OperatorError } from '../../OperatorError';
 import type { MediaStore } from '../MediaStore';
 import { ArchiveFailure } from '../sources/download';
 import type { Sources } from '../sources/Sources';
@@ -22,7 +22,7 @@ export interface ImportContext {
 
 /** Reports a fault of one entry. A full disk, or a fault of ours, stops everything instead. */
 export const reportTo = (report: Reporter) => (error: unknown) => {
-  if (!(error instanceof Refusal || isSystemError(error)) || isDiskFull(error)) throw error;
+  if (!(error instanceof OperatorError || isSystemError(error)) || isDiskFull(error)) throw error;
   report.refuse(error.message);
   return undefined;
 };

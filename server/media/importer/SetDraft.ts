@@ -15,7 +15,7 @@ import {
 } from '@core/media';
 import { ayahNumber } from '@core/reference';
 import { SURAHS } from '@core/surahs';
-import { Refusal } from '../../Refusal';
+import { OperatorError } from '../../OperatorError';
 import { unlessMissing, type HoldingsChange, type MediaStore } from '../MediaStore';
 import { nearestBitrate } from '../mp3/frameHeader';
 import { readMp3, type Mp3 } from '../mp3/readMp3';
@@ -78,7 +78,9 @@ export class SetDraft {
     const held =
       this.files.get(name)?.md5 ?? (this.has(name) && md5(await readFile(this.path(name))));
     if (held && held !== file.md5) {
-      throw new Refusal('it differs from the published file, which stays; use a new id for it');
+      throw new OperatorError(
+        'it differs from the published file, which stays; use a new id for it',
+      );
     }
     if (!this.has(name)) await this.store.write([[this.path(name), bytes]]);
     this.onDisk.add(name);

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { audioFileName, MEDIA_FORMAT_VERSION, type AyahAudio } from '@core/media';
 import { ayahNumber } from '@core/reference';
 import { getSurah } from '@core/surahs';
-import { about } from '../../Refusal';
+import { about } from '../../OperatorError';
 import type { WordTimings } from '../formats/wordTimings';
 import { FILES_AT_ONCE, MAX_AYAH_BYTES } from '../limits';
 import { readMp3 } from '../mp3/readMp3';

@@ -1,7 +1,7 @@
 // Imports an audio set, a reciter's or a translation's, surah by surah.
 import type { AudioSet } from '@core/media';
 import { getSurah } from '@core/surahs';
-import { Refusal } from '../../Refusal';
+import { OperatorError } from '../../OperatorError';
 import type { RecordingEntry } from '../formats/libraryFile';
 import { decodeJson } from '../formats/text';
 import { parseWordTimings } from '../formats/wordTimings';
@@ -24,15 +24,15 @@ function layoutOf(entry: AudioEntry, { names }: FileSet): AudioSet['layout'] {
   const perAyah = offers(/^\d{6}\.mp3$/) ?? isPerAyahPattern(entry.audio);
   const perSurah = offers(/^\d{3}\.mp3$/) ?? !perAyah;
   if (!perAyah && !perSurah) {
-    throw new Refusal(`${entry.audio} holds no files named SSSAAA.mp3 or SSS.mp3`);
+    throw new OperatorError(`${entry.audio} holds no files named SSSAAA.mp3 or SSS.mp3`);
   }
   if (entry.timings) {
     if (!perSurah)
-      throw new Refusal('"timings" is for per-surah files; word timings go in "words"');
-    if (entry.words) throw new Refusal('"words" is for per-ayah files');
+      throw new OperatorError('"timings" is for per-surah files; word timings go in "words"');
+    if (entry.words) throw new OperatorError('"words" is for per-ayah files');
     return 'per-surah';
   }
-  if (!perAyah) throw new Refusal('per-surah files suit only a recording that has "timings"');
+  if (!perAyah) throw new OperatorError('per-surah files suit only a recording that has "timings"');
   return 'per-ayah';
 }
 
@@ -48,7 +48,9 @@ export async function importAudio(
   try {
     const layout = layoutOf(entry, audio);
     if (held && held.layout !== layout) {
-      throw new Refusal(`this id holds ${held.layout} files; use a new id for ${layout} ones`);
+      throw new OperatorError(
+        `this id holds ${held.layout} files; use a new id for ${layout} ones`,
+      );
     }
     if (entry.timings) timings = await sources.openFiles(entry.timings);
     const words = entry.words
@@ -82,7 +84,7 @@ export async function importAudio(
     const lines = set ? describeSet(set, [...draft.indexes.values()]) : ['Holds nothing.'];
     lines.forEach(report.say);
     // A folder may fairly lack the surahs asked for; an address that yields nothing is wrong.
-    if (!set && !audio.names) throw new Refusal(`nothing could be taken from ${entry.audio}`);
+    if (!set && !audio.names) throw new OperatorError(`nothing could be taken from ${entry.audio}`);
   } finally {
     await audio.close();
     await timings?.close();

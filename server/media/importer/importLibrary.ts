@@ -1,7 +1,7 @@
 // Imports the entries of a library file. A refused entry or file does not stop the rest.
 import type { z } from 'zod';
 import { SURAHS } from '@core/surahs';
-import { isDiskFull, Refusal } from '../../Refusal';
+import { isDiskFull, OperatorError } from '../../OperatorError';
 import { recordingEntry, translationEntry, type Library } from '../formats/libraryFile';
 import { checked } from '../formats/text';
 import { MediaStore } from '../MediaStore';
@@ -27,7 +27,9 @@ export async function importLibrary(library: Library, options: ImportOptions): P
   const ids = [...library.recordings, ...library.translations].map(({ id }) => id);
   const unknown = only?.filter((id) => !ids.includes(id)) ?? [];
   if (unknown.length > 0) {
-    throw new Refusal(`The library has no ${unknown.join(' or ')}. Its ids: ${ids.join(', ')}`);
+    throw new OperatorError(
+      `The library has no ${unknown.join(' or ')}. Its ids: ${ids.join(', ')}`,
+    );
   }
 
   const store = new MediaStore(options.dataDir);
@@ -55,6 +57,8 @@ export async function importLibrary(library: Library, options: ImportOptions): P
     await importEach('translations', translationEntry, importTranslation);
   }).catch((error: unknown) => {
     if (!isDiskFull(error)) throw error;
-    throw new Refusal(`The disk that holds ${store.root} is full. Make room, then import again.`);
+    throw new OperatorError(
+      `The disk that holds ${store.root} is full. Make room, then import again.`,
+    );
   });
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { editionTextUrl, listedCatalog } from '@core/listedCatalog';
 import { MEDIA_FORMAT_VERSION, type Edition, type EditionText } from '@core/media';
-import { Refusal } from '../../Refusal';
+import { OperatorError } from '../../OperatorError';
 import { overlay, readStarterEditions } from '../catalog';
 import type { TranslationEntry } from '../formats/libraryFile';
 import { parseTranslation } from '../formats/tanzil';
@@ -70,7 +70,7 @@ export async function importTranslation(context: ImportContext, entry: Translati
   const { editions, translationAudio } = await store.readHoldings();
   const served = [...editions, ...(await readStarterEditions())];
   if (!served.some(({ id }) => id === editionId)) {
-    if (!text) throw new Refusal('text: it is missing');
+    if (!text) throw new OperatorError('text: it is missing');
     if (audio) report.say('Its audio waits for its text.');
     return;
   }

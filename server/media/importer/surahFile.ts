@@ -2,7 +2,7 @@
 import { audioFileName, MEDIA_FORMAT_VERSION, surahIndexName, type AyahAudio } from '@core/media';
 import { ayahNumber } from '@core/reference';
 import { hasBasmalaHeader } from '@core/surahs';
-import { about, Refusal } from '../../Refusal';
+import { about, OperatorError } from '../../OperatorError';
 import { normaliseTimings, parseAyahTimings } from '../formats/ayahTimings';
 import { decodeJson } from '../formats/text';
 import { MAX_SURAH_BYTES, MAX_TEXT_BYTES } from '../limits';
@@ -28,7 +28,7 @@ export async function importSurahFile(
 
   const timed = await about(listName, async () => {
     const list = await timings.read(listName, MAX_TEXT_BYTES);
-    if (!list && offered) throw new Refusal(`it is missing, and ${name} needs it`);
+    if (!list && offered) throw new OperatorError(`it is missing, and ${name} needs it`);
     return list && parseAyahTimings(decodeJson(list), surah);
   });
   if (!timed) return;

@@ -2,7 +2,7 @@
 import { execFile } from 'node:child_process';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { isSystemError, Refusal } from '../../Refusal';
+import { isSystemError, OperatorError } from '../../OperatorError';
 import { nearestBitrate } from './frameHeader';
 import { readMp3, type Mp3 } from './readMp3';
 
@@ -16,7 +16,7 @@ export async function toConstantBitrate(mp3: Mp3, scratchPath: string): Promise<
   await writeFile(input, mp3.bytes);
   await promisify(execFile)('ffmpeg', ['-nostdin', '-v', 'error', '-i', input, ...encode]).catch(
     (error: Error & { stderr?: string }) => {
-      throw new Refusal(
+      throw new OperatorError(
         isSystemError(error) && error.code === 'ENOENT'
           ? 'its bitrate is variable, and ffmpeg is needed to re-encode it'
           : `ffmpeg could not re-encode it (${error.stderr?.trim().split('\n').at(-1)})`,

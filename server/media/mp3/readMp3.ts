@@ -1,5 +1,5 @@
 // Walks an MP3 frame by frame: the only way to learn its true length, and that it is whole.
-import { Refusal } from '../../Refusal';
+import { OperatorError } from '../../OperatorError';
 import { readFrameHeader, type FrameHeader } from './frameHeader';
 
 export interface Mp3 {
@@ -46,10 +46,11 @@ function walkFrames(file: Buffer) {
     // Out of step, four bytes may look like a header by chance; two headers in a row do not.
     if (header && (inStep || readFrameHeader(file, at + header.bytes))) {
       first ??= header;
-      if (header.sampleRate !== first.sampleRate) throw new Refusal('its sample rate changes');
+      if (header.sampleRate !== first.sampleRate)
+        throw new OperatorError('its sample rate changes');
       if (at + header.bytes > end) {
         if (tagged) break;
-        throw new Refusal('it is cut short');
+        throw new OperatorError('it is cut short');
       }
       if (inStep) run.end += header.bytes;
       else runs.push({ start: at, end: at + header.bytes });
@@ -59,14 +60,15 @@ function walkFrames(file: Buffer) {
     } else if (inStep && CLOSING_TAG.test(textAt(file, at, 11)) && isLastTag(file, at)) {
       break;
     } else {
-      if (inStep && end - at < 4 && file[at] === 0xff) throw new Refusal('it is cut short');
+      if (inStep && end - at < 4 && file[at] === 0xff) throw new OperatorError('it is cut short');
       const tagLength = id3v2Length(file, at);
       if (!tagLength && (first || file[at] !== 0)) strayBytes++;
       at += tagLength || 1;
     }
   }
-  if (!first || bitrates.length < 2) throw new Refusal('it is not MP3 audio');
-  if (strayBytes > MAX_STRAY_BYTES) throw new Refusal('part of it is damaged, or is not MP3 audio');
+  if (!first || bitrates.length < 2) throw new OperatorError('it is not MP3 audio');
+  if (strayBytes > MAX_STRAY_BYTES)
+    throw new OperatorError('part of it is damaged, or is not MP3 audio');
   const parts = runs.map(({ start, end }) => file.subarray(start, end));
   return { bytes: parts.length > 1 ? Buffer.concat(parts) : parts[0]!, offsets, bitrates, first };
 }
@@ -103,7 +105,7 @@ export function readMp3(file: Buffer): Mp3 {
 
   // Some encoders count the summary as a frame.
   const surplus = bitrates.length - (summary?.frames ?? 0);
-  if (surplus < -1) throw new Refusal('it is cut short');
+  if (surplus < -1) throw new OperatorError('it is cut short');
   // Players trust a summary for the length, and seek by its coarse table when it says "Xing".
   const keep = summary && surplus <= 1 && (variableBitrate || summary.kind === 'Info');
   const dropped = summary && !keep ? walked.first.bytes : 0;
@@ -112,7 +114,7 @@ export function readMp3(file: Buffer): Mp3 {
   const skippedSamples = gapless === undefined ? 0 : (gapless >> 12) + DECODER_DELAY_SAMPLES;
   const padding = Math.max(0, ((gapless ?? 0) & 0xfff) - DECODER_DELAY_SAMPLES);
   const samples = bitrates.length * frameSamples - skippedSamples - padding;
-  if (samples <= 0) throw new Refusal('it holds no sound');
+  if (samples <= 0) throw new OperatorError('it holds no sound');
   return {
     bytes: walked.bytes.subarray(dropped),
     offsets: walked.offsets.slice(summary ? 1 : 0).map((offset) => offset - dropped),

@@ -1,4 +1,4 @@
-import { Refusal } from '../../Refusal';
+import { OperatorError } from '../../OperatorError';
 
 /** Files asked for by lower-case name, such as "002255.mp3": a folder, a zip or a URL pattern. */
 export interface FileSet {
@@ -26,7 +26,7 @@ export function listedFiles<Item>(
     names: [...byName.keys()],
     async read(name, limit) {
       const [found, other] = byName.get(name) ?? [];
-      if (found && other) throw new Refusal(`it could be either ${found[0]} or ${other[0]}`);
+      if (found && other) throw new OperatorError(`it could be either ${found[0]} or ${other[0]}`);
       return found && read(found[1], limit);
     },
     close,

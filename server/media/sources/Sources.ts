@@ -3,7 +3,7 @@ import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { ayahNumber } from '@core/reference';
-import { about, Refusal } from '../../Refusal';
+import { about, OperatorError } from '../../OperatorError';
 import { MAX_TEXT_BYTES, MAX_ZIP_DOWNLOAD_BYTES, tooLarge } from '../limits';
 import { unlessMissing } from '../MediaStore';
 import { download, isUrl, USUAL_PATIENCE } from './download';
@@ -25,17 +25,17 @@ function fillPattern(pattern: string, name: string): string {
 
 function checkPattern(pattern: string): void {
   const unknown = /\{(?!(SSS|AAA|S|N)\})\w+\}/.exec(pattern)?.[0];
-  if (unknown) throw new Refusal(`${unknown} is not one of {SSS}, {AAA}, {S} and {N}`);
-  if (!/\{(SSS|S|N)\}/.test(pattern)) throw new Refusal('it needs {SSS}, {S} or {N}');
+  if (unknown) throw new OperatorError(`${unknown} is not one of {SSS}, {AAA}, {S} and {N}`);
+  if (!/\{(SSS|S|N)\}/.test(pattern)) throw new OperatorError('it needs {SSS}, {S} or {N}');
 }
 
 const notThere = (): never => {
-  throw new Refusal('it does not exist');
+  throw new OperatorError('it does not exist');
 };
 
 export async function readLocalFile(path: string, limit = MAX_TEXT_BYTES): Promise<Buffer> {
   const file = (await unlessMissing(stat(path))) ?? notThere();
-  if (!file.isFile()) throw new Refusal('it is not a file');
+  if (!file.isFile()) throw new OperatorError('it is not a file');
   if (file.size > limit) throw tooLarge(limit);
   return readFile(path);
 }

@@ -2,11 +2,11 @@
 import type { ReadableStream } from 'node:stream/web';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pRetry, { AbortError } from 'p-retry';
-import { isSystemError, Refusal } from '../../Refusal';
+import { isSystemError, OperatorError } from '../../OperatorError';
 import { tooLarge } from '../limits';
 
 /** The archive is down or refusing, so asking it for more files would be rude and useless. */
-export class ArchiveFailure extends Refusal {}
+export class ArchiveFailure extends OperatorError {}
 
 export interface Patience {
   /** Doubles with each retry. */
@@ -60,7 +60,7 @@ async function attempt<T>(url: string, limit: number, stallMs: number, consume: 
 }
 
 /** fetch wraps network errors, so a bare system error comes from our own disk. */
-const isFinal = (error: unknown): boolean => error instanceof Refusal || isSystemError(error);
+const isFinal = (error: unknown): boolean => error instanceof OperatorError || isSystemError(error);
 
 /** Resolves to undefined when the archive has no such file. */
 export async function download<T>(

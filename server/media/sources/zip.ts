@@ -2,20 +2,20 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 import { openPromise, type Entry, type ZipFile } from 'yauzl';
-import { isSystemError, Refusal } from '../../Refusal';
+import { isSystemError, OperatorError } from '../../OperatorError';
 import { MAX_ZIP_ENTRIES, tooLarge } from '../limits';
 import { listedFiles, type FileSet } from './FileSet';
 
 function refuseZip(error: Error): never {
-  if (error instanceof Refusal || isSystemError(error)) throw error;
-  throw new Refusal(`the zip cannot be read (${error.message})`);
+  if (error instanceof OperatorError || isSystemError(error)) throw error;
+  throw new OperatorError(`the zip cannot be read (${error.message})`);
 }
 
 async function readEntry(zip: ZipFile, entry: Entry, limit: number): Promise<Buffer> {
   // yauzl stops an entry that unpacks to more than it declares.
   if (entry.uncompressedSize > limit) throw tooLarge(limit);
   const content = await buffer(await zip.openReadStreamPromise(entry));
-  if (crc32(content) !== entry.crc32) throw new Refusal('it is damaged inside the zip');
+  if (crc32(content) !== entry.crc32) throw new OperatorError('it is damaged inside the zip');
   return content;
 }
 
@@ -25,7 +25,7 @@ export async function openZip(path: string): Promise<FileSet> {
   const entries: [string, Entry][] = [];
   try {
     if (zip.entryCount > MAX_ZIP_ENTRIES) {
-      throw new Refusal(`the zip is over the limit of ${MAX_ZIP_ENTRIES} entries`);
+      throw new OperatorError(`the zip is over the limit of ${MAX_ZIP_ENTRIES} entries`);
     }
     for await (const entry of zip.eachEntry()) entries.push([String(entry.fileName), entry]);
   } catch (error) {

@@ -1,5 +1,5 @@
 /** A failure that the operator can put right. It is printed as one line, with no stack. */
-export class Refusal extends Error {}
+export class OperatorError extends Error {}
 
 /** The operating system's errors, such as a missing file or a full disk, name their own cause. */
 export const isSystemError = (
@@ -15,7 +15,7 @@ export async function about<T>(subject: string, work: () => Promise<T>): Promise
   try {
     return await work();
   } catch (error) {
-    if (error instanceof Refusal) error.message = `${subject}: ${error.message}`;
+    if (error instanceof OperatorError) error.message = `${subject}: ${error.message}`;
     throw error;
   }
 }
