@@ -66,11 +66,13 @@ export interface EditionText {
   ayahs: string[];
 }
 
-/** A file under a set's `baseUrl`. An MP3 never changes once it is published. */
+/** A file under a set's `baseUrl`. */
 export interface MediaFile {
   name: string;
   bytes: number;
   md5: string;
+  /** Other audio was once published under this name, and caches may still hold it. */
+  replaced?: true;
 }
 
 /** `{baseUrl}/manifest.json`: every MP3 and every surah index of the set. */
@@ -111,6 +113,8 @@ export interface SurahIndex {
   basmala?: AudioSpan;
   /** The ayahs held, in order. In a per-surah file each ends where the next starts. */
   ayahs: AyahAudio[];
+  /** The MP3s that these timings were made for. Absent from indexes that 0.1.0 wrote. */
+  files?: MediaFile[];
 }
 
 export const MANIFEST_NAME = 'manifest.json';
@@ -121,6 +125,10 @@ export const surahIndexName = (surah: number) => `${pad3(surah)}.json`;
 
 export const audioFileName = (layout: AudioSet['layout'], { surah, ayah }: AyahRef) =>
   layout === 'per-ayah' ? `${pad3(surah)}${pad3(ayah)}.mp3` : `${pad3(surah)}.mp3`;
+
+/** MP3s are cached for ever, so a replacement has an address of its own. */
+export const mediaFileUrl = (baseUrl: string, { name, md5, replaced }: MediaFile) =>
+  `${baseUrl}/${name}${replaced ? `?v=${md5}` : ''}`;
 
 export function covers({ coverage }: Pick<AudioSet, 'coverage'>, ref: AyahRef): boolean {
   const number = ayahNumber(ref);
