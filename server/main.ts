@@ -1,17 +1,16 @@
 // The `quran-audio` command. Bare, it serves.
 import { accessSync, constants, mkdirSync } from 'node:fs';
-import { passwordCommand, roleCommand } from './accounts/commands';
 import type { Command } from './cli/Command';
-import { importCommand } from './cli/import';
+import { communityCommands } from './cli/communityCommands';
+import { mediaCommands } from './cli/mediaCommands';
 import { serveCommand } from './cli/serve';
 import { isSystemError, OperatorError } from './OperatorError';
 import { readSettings } from './settings';
 
 const commands: Record<string, Command> = {
   serve: serveCommand,
-  import: importCommand,
-  role: roleCommand,
-  password: passwordCommand,
+  ...mediaCommands,
+  ...communityCommands,
 };
 
 function help(): string {
