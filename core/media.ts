@@ -95,6 +95,8 @@ export interface AudioSpan {
    */
   startByte: number;
   endByte: number;
+  /** Per-surah: the time of the frame at `startByte`. Absent from indexes that 0.1.0 wrote. */
+  startByteMs?: number;
 }
 
 export interface AyahAudio extends AudioSpan {

@@ -1,6 +1,6 @@
-// The real store, session and track-player JavaScript, over stand-ins for the phone and the server.
+// The real store, playback and track-player JavaScript, over stand-ins for the phone and the server.
 import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { nativeTrackPlayer as native } from '@/device/player/testing/nativeTrackPlayer';
 import { decode, fakeSet, fileOf } from '@/playback/testing/fakeMedia';
 
@@ -11,6 +11,9 @@ jest.mock('@/device/files', () => {
   const { createMemoryFiles } = require('@/device/files/testing/memoryFiles');
   return { cacheFiles: createMemoryFiles(), downloadedFiles: createMemoryFiles() };
 });
+jest.mock('@/device/md5', () => ({
+  md5Of: async (bytes) => require('@/playback/testing/fakeMedia').md5(bytes),
+}));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 650 }),
@@ -26,9 +29,10 @@ const reciter = { ...fakeSet('tones', { name: 'Tones' }), style: 'tones', availa
 const served = (url) => fileOf(reciter, url.split('/').at(-1));
 globalThis.fetch = async (url) => ({
   ok: true,
+  status: 200,
   headers: new Map(),
   json: async () => ({ reciters: [reciter], editions: [] }),
-  arrayBuffer: async () => served(url).buffer,
+  arrayBuffer: async () => new Uint8Array(served(url)).buffer,
 });
 
 const { cacheFiles } = require('@/device/files');
@@ -44,7 +48,10 @@ const soundAt = (url) =>
 native.lengthOf = (url) => soundAt(url).durationMs;
 
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-const sounding = () => (native.engine.running ? soundAt(native.engine.track.url).labelAt(0) : null);
+const sounding = () =>
+  native.engine.running ? soundAt(native.engine.track.url).frameAt(0).label : null;
+
+const phase = () => store.getState().nowPlaying.phase.is;
 
 async function after(event, payload) {
   native.emit(event, payload);
@@ -59,6 +66,34 @@ beforeAll(async () => {
 afterEach(() => act(() => playback.pause()));
 
 describe('with no screen mounted', () => {
+  test('locking the phone during the first load delays the sound at most until it is unlocked', async () => {
+    AppState.currentState = 'background';
+    playback.playFrom({ surah: 2, ayah: 2 });
+    await wait(1000);
+    expect(phase()).toBe(Platform.OS === 'ios' ? 'sounding' : 'loading');
+    AppState.currentState = 'active';
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+    await wait(500);
+    expect([sounding(), phase()]).toEqual(['2:2', 'sounding']);
+  });
+
+  test('a notification’s chime does not stop the recitation', async () => {
+    playback.playFrom({ surah: 2, ayah: 2 });
+    await wait(1000);
+    native.chime();
+    await wait(6000);
+    expect([sounding(), phase()]).toEqual(['2:4', 'sounding']);
+  });
+
+  test('a player that sounds while it reports Ready is not taken for a stalled one', async () => {
+    native.staysReady = true;
+    playback.playFrom({ surah: 3, ayah: 2 });
+    await wait(61_500);
+    native.staysReady = false;
+    expect([sounding(), phase()]).toEqual(['3:22', 'sounding']);
+    expect(store.getState().nowPlaying.step.ref).toEqual({ surah: 3, ayah: 22 });
+  });
+
   test('two locked minutes play on, and the lock screen’s buttons work', async () => {
     playback.playFrom({ surah: 2, ayah: 2 });
     await wait(122_000);
@@ -78,7 +113,7 @@ describe('with no screen mounted', () => {
     expect(await after('remote-play')).toBe('2:2');
     native.engine.setPlayWhenReady(false);
     await wait(60_000);
-    expect([sounding(), store.getState().nowPlaying.playing]).toEqual([null, false]);
+    expect([sounding(), phase()]).toEqual([null, 'paused']);
   });
 
   test('a permanent pause is another app’s sound on Android, and the end of a call on iOS', async () => {
@@ -109,7 +144,7 @@ describe('with no screen mounted', () => {
     const { nowPlaying, place, listening } = store.getState();
     expect({ place, listening }).toEqual({ place: before.place, listening: before.listening });
     expect(nowPlaying).toMatchObject({
-      playing: false,
+      phase: { is: 'paused' },
       passage: null,
       step: before.nowPlaying.step,
     });

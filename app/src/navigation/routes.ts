@@ -15,7 +15,8 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Reader: AyahRef;
-  Player: undefined;
+  /** With where Play would start, when that is not playback's own place. */
+  Player: AyahRef | undefined;
   Reciters: undefined;
   Translations: undefined;
   Downloads: undefined;

@@ -1,6 +1,8 @@
 // Our record of the player's queue: the sounding clip, then those that wait.
-import type { PlanOptions, Step } from './plan';
-import { playsStraight, type Clip } from './Sources';
+import type { Clip } from './clips/Clip';
+import type { PlaybackConfig } from './config';
+import type { Step } from './plan';
+import { playsStraight } from './timeline';
 
 export interface Queued extends Clip {
   id: string;
@@ -26,8 +28,8 @@ export class ClipQueue {
     return this.clips[0];
   }
 
-  get hasUpcoming(): boolean {
-    return this.clips.length > 1;
+  get upcoming(): Queued | undefined {
+    return this.clips[1];
   }
 
   get lastStep(): Step {
@@ -40,12 +42,12 @@ export class ClipQueue {
     return queued;
   }
 
-  /** Drops what has played. False when the track is not one of ours. */
-  advanceTo(trackId: string | null): boolean {
+  /** Drops what has played, and gives the track's clip if it is one of ours. */
+  advanceTo(trackId: string | null): Queued | undefined {
     const index = this.clips.findIndex(({ id }) => id === trackId);
-    if (index < 0) return false;
+    if (index < 0) return undefined;
     this.clips.splice(0, index).forEach((clip) => clip.release());
-    return true;
+    return this.active;
   }
 
   dropFrom(index: number): void {
@@ -53,9 +55,9 @@ export class ClipQueue {
   }
 
   /** Ends the active clip after the segment now sounding, unless the plan still runs along it. */
-  fitActive(options: PlanOptions, soundingIndex: number): void {
+  fitActive(config: PlaybackConfig, soundingIndex: number): void {
     const clip = this.active!;
-    const straight = playsStraight(options, clip.segments.slice(soundingIndex));
+    const straight = playsStraight(config, clip.segments.slice(soundingIndex));
     clip.lastIndex = straight ? clip.segments.length - 1 : soundingIndex;
   }
 

@@ -1,242 +1,266 @@
-// One unbroken stretch of playback: it loads a step, keeps the queue filled, and reads the player.
-// A jump or a failure ends the run, and the session starts another.
-import type { WordMark } from '@core/media';
+// One unbroken stretch of playback: it loads the playhead's step, and follows the player from there
+// until it ends in one outcome.
 import type { PlayerStatus } from '@/device/player/Player';
+import { childOf, wait } from '@/device/signals';
 import { Alarm } from './Alarm';
 import { ClipQueue, endsEarly, lastSegment, type Queued } from './ClipQueue';
-import { captionOf, type PlaybackConfig } from './config';
-import type { Deck } from './Deck';
-import { nextStep, type Step } from './plan';
-import { kindOf, type ProblemKind } from './problem';
-import type { Clip, Sources } from './Sources';
-import { locate, type Segment } from './timeline';
+import type { Clip } from './clips/Clip';
+import { nextStep, sameStep, type Step } from './plan';
+import { kindOf, Problem } from './problem';
+import { QueueFiller } from './QueueFiller';
+import { PATIENCE_MS } from './Recovery';
+import { trackOf, type Attempt, type Outcome, type RunHost } from './RunHost';
+import { locate, wordStartMs } from './timeline';
+import { TrustedPosition } from './TrustedPosition';
 
-export interface Reading {
-  segment: Segment;
-  /** From the segment's start. */
-  offsetMs: number;
-  word: WordMark | null;
-  sounding: boolean;
-}
-
-export interface RunHost {
-  readonly deck: Deck;
-  readonly sources: Sources;
-  config(): PlaybackConfig;
-  wantsSound(): boolean;
-  isOnline(): boolean;
-  onReading(reading: Reading): void;
-  onTranslationPassed(): void;
-  /** The player fell silent after this step, with nothing queued. */
-  onRanOut(step: Step): void;
-  onStreamBroke(): void;
-  onStreamStalled(): void;
-  onProblem(kind: ProblemKind): void;
-  onPausedItself(): void;
-}
-
-export const RETRY_MS = 1000;
 /** A connection can die with no error, as between two masts, and the player would wait for ever. */
 const STALL_MS = 8000;
-/** Opened again, a stream may play this much from its old buffer with no connection at all. */
-const LEFTOVER_MS = 1000;
 /** A cut aims this early, so that the command's own delay lets none of the next ayah through. */
 const CUT_LEAD_MS = 20;
 /** The highlight aims this early, since it shows only with the next frame. */
 const FRAME_LEAD_MS = 12;
 /** How often to look whether a file that was told to play has begun to sound. */
 const START_CHECK_MS = 10;
-/** A stream this much shorter than its index says has been cut off. */
-const LENGTH_TOLERANCE_MS = 1500;
+/** A stream that stops this far short of its end has been cut off. */
+const LENGTH_TOLERANCE_MS = 700;
 
 export class Run {
+  readonly outcome: Promise<Outcome>;
+  private readonly life: AbortController;
   private readonly queue = new ClipQueue();
-  private readonly stall = new Alarm(() => this.host.onStreamStalled());
-  private stopped = false;
-  private segmentIndex = 0;
-  private positionMs = 0;
-  /** The active clip has played, so the player's position is its own even while it waits. */
-  private begun = false;
-  /** Sound up to here does not show that a stall is over. */
-  private doubtedUntilMs = 0;
+  private readonly filler: QueueFiller;
+  private readonly stall = new Alarm(() => this.end({ is: 'broke', streamed: true }));
+  private ending: Outcome = { is: 'cancelled' };
+  private readonly position = new TrustedPosition();
   private readPending = false;
   private boundaryTimer?: ReturnType<typeof setTimeout>;
-  /** Identifies the filling under way. A failed one stays here, so it is not tried on every event. */
-  private filling: object | null = null;
 
-  constructor(private readonly host: RunHost) {}
+  constructor(
+    private readonly host: RunHost,
+    attempt: Attempt,
+    signal: AbortSignal,
+  ) {
+    this.life = childOf(signal);
+    this.filler = new QueueFiller(host, this.queue, this.life.signal);
+    this.outcome = new Promise((resolve) =>
+      this.life.signal.addEventListener('abort', () => {
+        this.stall.setFor(null);
+        clearTimeout(this.boundaryTimer);
+        void host.deck.use(async () => this.queue.dropFrom(0));
+        resolve(this.ending);
+      }),
+    );
+    this.begin(attempt).catch(this.fail);
+  }
 
   get loaded(): boolean {
     return this.queue.active !== undefined;
-  }
-
-  begin(clip: Clip, offsetMs: number, afterStall: boolean): void {
-    const { startMs, endMs } = clip.segments[0]!;
-    this.host.deck
-      .use(async (player) => {
-        if (this.stopped) return clip.release();
-        const queued = this.queue.add(clip);
-        this.positionMs = startMs + (startMs + offsetMs < endMs ? offsetMs : 0);
-        if (afterStall) this.doubtedUntilMs = this.positionMs + LEFTOVER_MS;
-        this.queue.fitActive(this.host.config(), 0);
-        await player.load(this.trackOf(queued), this.positionMs);
-        await player.setSpeed(this.host.config().speed);
-        await this.host.deck.setPlaying(!this.stopped && this.host.wantsSound());
-        this.read();
-      })
-      .catch(this.fail);
-  }
-
-  stop(): void {
-    this.stopped = true;
-    this.stall.setFor(null);
-    clearTimeout(this.boundaryTimer);
-    void this.host.deck.use(async () => this.queue.dropFrom(0));
   }
 
   /** Asks the player where it is. Calls that pile up are answered once. */
   read(): void {
     if (this.readPending) return;
     this.readPending = true;
-    this.host.deck
-      .use(async (player) => {
-        this.readPending = false;
-        if (this.stopped) return;
-        if (this.follow(await player.status())) await this.cut();
-      })
-      .catch(this.fail);
+    this.inTurn(async () => {
+      this.readPending = false;
+      if (this.follow(await this.host.deck.player.status())) await this.cut();
+    });
   }
 
   /** Replaces what is queued, and leaves what is sounding alone. */
   replan(): void {
-    this.host.deck
-      .use(async (player) => {
-        if (this.stopped || !this.loaded) return;
-        this.filling = {};
-        await player.clearUpcoming();
-        // The player may have moved on just before the queue was cleared.
-        this.follow(await player.status());
-        if (this.stopped) return;
-        this.queue.dropFrom(1);
-        this.queue.fitActive(this.host.config(), this.segmentIndex);
-        this.filling = null;
-        this.read();
-      })
-      .catch(this.fail);
+    const { player } = this.host.deck;
+    this.inTurn(async () => {
+      if (!this.loaded) return;
+      await player.clearUpcoming();
+      // The player may have moved on just before the queue was cleared.
+      this.follow(await player.status());
+      if (this.ended) return;
+      this.filler.reset();
+      this.queue.dropFrom(1);
+      await this.fitActive();
+      this.read();
+    });
   }
 
-  private readonly fail = (error: unknown) =>
-    void (this.stopped || this.host.onProblem(kindOf(error)));
+  /** False when the word is not in the clip that the player has. */
+  seekToWord(step: Step, word: number): boolean {
+    const clip = this.queue.active;
+    const segment = clip?.segments.find((one) => sameStep(one.step, step));
+    const startMs = segment && wordStartMs(segment, word);
+    if (startMs === undefined) return false;
+    const { player } = this.host.deck;
+    this.inTurn(async () => {
+      if ((await player.status()).trackId !== clip!.id) return this.read();
+      this.position.seekTo(startMs);
+      await player.seek(startMs);
+      this.read();
+    });
+    return true;
+  }
 
-  private trackOf({ id, url, segments }: Queued) {
-    return { id, url, ...captionOf(this.host.config(), segments[0]!.step) };
+  private get ended(): boolean {
+    return this.life.signal.aborted;
+  }
+
+  private end(outcome: Outcome): void {
+    if (this.ended) return;
+    this.ending = outcome;
+    this.life.abort();
+  }
+
+  private readonly fail = (error: unknown) => {
+    if (this.ended) return;
+    const { playhead } = this.host;
+    // Steps with no audio may have been passed over on the way to it.
+    const step = error instanceof Problem && error.step;
+    if (step && step !== playhead.step) playhead.moveTo(step);
+    this.end({ is: 'failed', problem: kindOf(error) });
+  };
+
+  private inTurn(task: () => Promise<void>): Promise<void> {
+    return this.host.deck.use(async () => (this.ended ? undefined : task())).catch(this.fail);
+  }
+
+  private async begin({ afterTrouble, mayStream, delayMs }: Attempt): Promise<void> {
+    const { deck, clips, playhead } = this.host;
+    const { signal } = this.life;
+    if (afterTrouble) await this.inTurn(() => this.fallSilent());
+    if (delayMs > 0) await wait(delayMs, signal);
+    if (this.ended) return;
+    const need = { now: true, mayStream, checkFirst: afterTrouble, signal };
+    const clip = await clips.prepare(this.host.config(), playhead.step, need);
+    if (!clip) return this.end({ is: 'ranOut', next: null });
+    await deck.use(() => this.load(clip, playhead.startIn(clip.segments[0]!, afterTrouble)));
+  }
+
+  private async fallSilent(): Promise<void> {
+    const { deck, clips, playhead } = this.host;
+    if (deck.playsSilence) return;
+    // With no room to store a silent file, a pause must do.
+    const silence = await clips.silence(2 * PATIENCE_MS).catch(() => null);
+    if (silence) await deck.playSilence(silence, this.host.captionOf(playhead.step!));
+    else await deck.setPlaying(false);
+  }
+
+  private async load(clip: Clip, startMs: number): Promise<void> {
+    const { deck } = this.host;
+    if (this.ended) return clip.release();
+    this.position.seekTo(startMs);
+    await deck.load(trackOf(this.host, this.queue.add(clip)), startMs, this.host.config().speed);
+    await this.fitActive();
+    await deck.setPlaying(!this.ended && this.host.wantsSound());
+    this.read();
+  }
+
+  private async fitActive(): Promise<void> {
+    const clip = this.queue.active!;
+    const { player } = this.host.deck;
+    this.queue.fitActive(this.host.config(), this.moment(clip).index);
+    if (!endsEarly(clip) || !player.endTrackAt) return;
+    clip.segments = clip.segments.slice(0, clip.lastIndex + 1);
+    await player.endTrackAt(lastSegment(clip).endMs);
   }
 
   /** Acts on the player's status. True when the active clip must be cut off now. */
   private follow(status: PlayerStatus): boolean {
-    if (this.stopped) return false;
+    if (this.ended) return false;
     clearTimeout(this.boundaryTimer);
     const before = this.queue.active;
-    const clip = this.queue.advanceTo(status.trackId) ? this.queue.active : undefined;
+    const clip = this.queue.advanceTo(status.trackId);
+    // A phone's player takes a stream that was cut short for one that has ended.
+    if (before && clip && clip !== before && this.isCutOff(before, this.heardToMs(before))) {
+      return (this.giveUp(before), false);
+    }
     if (clip) this.report(clip, status, clip !== before);
-    if (this.stopped) return false;
+    if (this.ended) return false;
     this.stall.ringIfLasting(Boolean(clip?.streamed) && status.state === 'loading', STALL_MS);
 
-    if (this.host.deck.pausedItself(status)) this.host.onPausedItself();
+    const lengthMs = status.state === 'ended' ? status.positionMs : status.durationMs || Infinity;
+    if (this.host.deck.pausedItself(status)) this.end({ is: 'pausedBySystem' });
     else if (!clip) return false;
-    else if (status.state === 'failed' || isCutOff(clip, status)) this.giveUp(clip);
-    else if (status.state === 'ended') this.host.onRanOut(lastSegment(clip).step);
-    else if (status.state === 'playing') return this.keepGoing(clip);
+    else if (status.state === 'failed' || this.isCutOff(clip, lengthMs)) this.giveUp(clip);
+    else if (status.state === 'ended') this.runOut(clip);
+    else if (status.state === 'playing') return this.keepGoing(clip, status);
     return false;
   }
 
   private report(clip: Queued, status: PlayerStatus, isNew: boolean): void {
     const sounding = status.state === 'playing';
-    if (isNew) this.positionMs = this.doubtedUntilMs = 0;
-    this.begun = sounding || (this.begun && !isNew);
-    // The position never goes back within a clip, which holds the target while a seek settles.
-    if (this.begun || status.state === 'paused') {
-      this.positionMs = Math.max(this.positionMs, status.positionMs);
-    }
-    const { index, word } = this.moment(clip);
-    const segment = clip.segments[index]!;
-    this.segmentIndex = index;
+    this.position.take(status, isNew);
     // A file's clock stands still until its sound reaches the speaker, and the highlight waits too.
-    if (sounding && this.positionMs === 0) return;
-    if (clip.passedTranslation) this.host.onTranslationPassed();
-    clip.passedTranslation = false;
-    this.host.onReading({
-      segment,
-      word,
-      sounding: sounding && this.positionMs > this.doubtedUntilMs,
-      offsetMs: Math.max(0, this.positionMs - segment.startMs),
-    });
+    if (sounding && this.position.ms === 0 && !(isNew && this.host.deck.player.seamless)) return;
+
+    const next = sounding && this.untilJoinMs(status) <= 0 && this.queue.upcoming;
+    const shown = next || clip;
+    const { index, word } = next ? locate(next.segments, 0, 0) : this.moment(clip);
+    const speed = sounding && this.host.wantsSound() ? this.host.config().speed : 0;
+    this.host.playhead.follow(shown.segments[index]!, next ? 0 : this.position.ms, word, speed);
+    if (shown.passedTranslation) this.host.onTranslationPassed();
+    shown.passedTranslation = false;
+    this.host.onReading(speed > 0);
   }
 
   private moment({ segments, lastIndex }: Queued) {
-    return locate(segments, lastIndex, this.positionMs + FRAME_LEAD_MS * this.host.config().speed);
+    return locate(segments, lastIndex, this.position.ms + FRAME_LEAD_MS * this.host.config().speed);
   }
 
-  private giveUp(clip: Queued): void {
-    clip.discard?.();
-    if (clip.streamed) this.host.onStreamBroke();
-    else this.host.onProblem('damaged');
+  /** By the clock on the wall, until the highlight must move to show this position in time. */
+  private untilShownMs(positionMs: number): number {
+    return (positionMs - this.position.ms) / this.host.config().speed - FRAME_LEAD_MS;
+  }
+
+  /** Only a seamless player's next track can be foreseen; the others announce theirs. */
+  private untilJoinMs({ durationMs }: PlayerStatus): number {
+    const foreseen = this.host.deck.player.seamless && this.queue.upcoming && durationMs > 0;
+    return foreseen ? this.untilShownMs(durationMs) : Infinity;
   }
 
   /** Tops up the queue, and aims a timer at the next word, ayah or cut. */
-  private keepGoing(clip: Queued): boolean {
-    const { speed } = this.host.config();
-    if (!this.filling) void this.fill();
+  private keepGoing(clip: Queued, status: PlayerStatus): boolean {
+    this.filler.topUp(this.position.ms);
     const { endMs } = lastSegment(clip);
-    const untilCutMs = endsEarly(clip) ? (endMs - this.positionMs) / speed - CUT_LEAD_MS : Infinity;
+    const untilCutMs = endsEarly(clip)
+      ? this.untilShownMs(endMs) + FRAME_LEAD_MS - CUT_LEAD_MS
+      : Infinity;
     if (untilCutMs <= 0) return true;
     const { nextChangeMs } = this.moment(clip);
-    // The end of the file needs no timer: the player reports it.
     const untilChangeMs =
-      nextChangeMs < endMs ? (nextChangeMs - this.positionMs) / speed - FRAME_LEAD_MS : Infinity;
-    const waitMs = this.positionMs === 0 ? START_CHECK_MS : Math.min(untilCutMs, untilChangeMs);
+      nextChangeMs < endMs ? this.untilShownMs(nextChangeMs) : this.untilJoinMs(status);
+    const imminent = this.position.ms === 0 || untilChangeMs <= 0;
+    const waitMs = imminent ? START_CHECK_MS : Math.min(untilCutMs, untilChangeMs);
     if (waitMs < Infinity) this.boundaryTimer = setTimeout(() => this.read(), Math.ceil(waitMs));
     return false;
   }
 
   private async cut(): Promise<void> {
-    if (this.queue.hasUpcoming) {
+    const clip = this.queue.active!;
+    if (this.queue.upcoming) {
       await this.host.deck.player.skip();
       return this.read();
     }
     await this.host.deck.setPlaying(false);
-    if (!this.stopped) this.host.onRanOut(this.queue.lastStep);
+    this.runOut(clip);
   }
 
-  private async fill(): Promise<void> {
-    const filling = (this.filling = {});
-    const outdated = () => this.stopped || this.filling !== filling;
-    try {
-      while (!outdated() && this.queue.wantsMore(this.positionMs, this.host.config().speed)) {
-        const config = this.host.config();
-        const need = { now: false, mayStream: this.host.isOnline() };
-        const clip = await this.host.sources.prepare(
-          config,
-          nextStep(config, this.queue.lastStep),
-          need,
-        );
-        if (!clip) return;
-        await this.host.deck
-          .use(async (player) =>
-            outdated() ? clip.release() : player.append(this.trackOf(this.queue.add(clip))),
-          )
-          .catch(this.fail);
-      }
-    } catch (error) {
-      // Other problems are met again, and shown, when the queue runs out at that step.
-      if (kindOf(error) !== 'offline') return;
-      await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
-    }
-    if (!outdated()) this.filling = null;
+  /** How far the clip can have played by now. */
+  private heardToMs(clip: Queued): number {
+    const { step, offsetMs } = this.host.playhead;
+    return (clip.segments.find((one) => sameStep(one.step, step))?.startMs ?? Infinity) + offsetMs;
   }
-}
 
-function isCutOff(clip: Queued, { state, positionMs, durationMs }: PlayerStatus): boolean {
-  const lengthMs = state === 'ended' ? positionMs : durationMs || Infinity;
-  return Boolean(clip.streamed) && lengthMs < lastSegment(clip).endMs - LENGTH_TOLERANCE_MS;
+  private isCutOff(clip: Queued, lengthMs: number): boolean {
+    return Boolean(clip.streamed) && lengthMs < lastSegment(clip).endMs - LENGTH_TOLERANCE_MS;
+  }
+
+  private giveUp(clip: Queued): void {
+    clip.discard?.();
+    this.end({ is: 'broke', streamed: Boolean(clip.streamed) });
+  }
+
+  private runOut(clip: Queued): void {
+    if (this.ended) return;
+    this.host.playhead.finishStep();
+    this.end({ is: 'ranOut', next: nextStep(this.host.config(), lastSegment(clip).step) });
+  }
 }

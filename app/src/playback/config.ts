@@ -1,34 +1,36 @@
-import type { AudioSet } from '@core/media';
-import { nameRef } from '@core/reference';
-import { getSurah } from '@core/surahs';
-import type { Caption } from '@/device/player/Player';
+import { covers, type AudioSet } from '@core/media';
+import { sameRef, type AyahRef } from '@core/reference';
 import type { PlanOptions, Step } from './plan';
 
-/** Everything that the session plays by. */
+export interface NamedSet extends AudioSet {
+  name: string;
+}
+
+/** Everything that playback goes by. */
 export interface PlaybackConfig extends PlanOptions {
   speed: number;
   sleepAt: number | null;
   /** False until a catalogue with a recording in it has been seen. */
   hasRecordings: boolean;
-  reciter?: AudioSet & { name: string };
-  translationAudio?: AudioSet & { name: string };
+  reciter?: NamedSet;
+  /** Recites what the reciter lacks, and the ayah at which he was called on. */
+  standIn?: { reciter: NamedSet; at: AyahRef };
+  translationAudio?: NamedSet;
 }
 
-export function captionOf(
-  { reciter, translationAudio }: PlaybackConfig,
-  { kind, ref }: Step,
-): Caption {
-  return {
-    title: kind === 'basmala' ? `${getSurah(ref.surah).nameTranslit}, basmala` : nameRef(ref),
-    artist: (kind === 'translation' ? translationAudio : reciter)?.name ?? 'Quran Audio',
-  };
+export function reciterAt({ reciter, standIn }: PlaybackConfig, ref: AyahRef) {
+  if (!standIn || !covers(standIn.reciter, ref)) return reciter;
+  return reciter && covers(reciter, ref) && !sameRef(ref, standIn.at) ? reciter : standIn.reciter;
 }
 
-const planKey = (config: PlaybackConfig) =>
-  JSON.stringify([
-    [config.mode, config.repeatCount, config.range, config.reciteBack, config.once],
-    [config.reciter?.revision, config.translationAudio?.id, config.translationAudio?.revision],
-  ]);
+/** The recording that a step is heard from. */
+export const setOf = (config: PlaybackConfig, { kind, ref }: Step) =>
+  kind === 'translation' ? config.translationAudio : reciterAt(config, ref);
+
+function planKey({ speed, sleepAt, reciter, standIn, translationAudio, ...plan }: PlaybackConfig) {
+  const sets = [reciter, standIn?.reciter, translationAudio];
+  return JSON.stringify([plan, standIn?.at, sets.map((set) => [set?.id, set?.revision])]);
+}
 
 /** Whether what is queued under one config is still right under the other. */
 export const samePlan = (a: PlaybackConfig, b: PlaybackConfig) => planKey(a) === planKey(b);

@@ -1,6 +1,8 @@
 // Maps a position in a track to the step and word that are sounding.
 import type { WordMark } from '@core/media';
-import type { Step } from './plan';
+import { setOf, type PlaybackConfig } from './config';
+import type { Words } from './options';
+import { nextStep, sameStep, type Step } from './plan';
 
 /** The part of a track that one step takes. Times count from the track's start. */
 export interface Segment {
@@ -26,3 +28,31 @@ export function locate(segments: Segment[], lastIndex: number, positionMs: numbe
   const begun = words.filter(([startMs]) => startMs <= positionMs).length;
   return { index, word: words[begun - 1] ?? null, nextChangeMs: words[begun]?.[0] ?? endMs };
 }
+
+const marks = (word: number) => (mark: WordMark) => mark[1] <= word && word <= mark[2];
+
+/** A word with no mark of its own is heard with the one before it. */
+export const wordStartMs = ({ words = [] }: Pick<Segment, 'words'>, word: number) =>
+  (words.find(marks(word)) ?? words.filter((mark) => mark[2] < word).pop())?.[0];
+
+/** When a run of words is heard. Where the reciter goes back, that is its last reading. */
+export function phraseTimes(
+  { words = [], endMs }: Pick<Segment, 'words' | 'endMs'>,
+  [first, last]: Words,
+): { startMs: number; endMs: number } | null {
+  const lastIndex = (upTo: number, fits: (mark: WordMark) => boolean) =>
+    words.slice(0, upTo).map(fits).lastIndexOf(true);
+  const closing = lastIndex(words.length, (mark) => mark[1] <= last);
+  const opening = lastIndex(closing + 1, (mark) => mark[1] <= first);
+  if (closing < 0) return null;
+  return { startMs: words[Math.max(0, opening)]![0], endMs: words[closing + 1]?.[0] ?? endMs };
+}
+
+/** Whether the segments are wanted one after another, just as the file has them. */
+export const playsStraight = (config: PlaybackConfig, segments: Segment[]) =>
+  segments.slice(1).every(({ step }, index) => {
+    const before = segments[index]!.step;
+    return (
+      sameStep(step, nextStep(config, before)) && setOf(config, step) === setOf(config, before)
+    );
+  });

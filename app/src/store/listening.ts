@@ -8,18 +8,37 @@ import {
   RECITE_BACK_FACTORS,
   REPEAT_FOREVER,
   SPEED,
+  STOPS,
   type ListeningOptions,
 } from '@/playback/options';
-import { isBetween, isOneOf, isShape, isString, orNull, persisted, type Check } from './persisted';
+import {
+  isBetween,
+  isBoolean,
+  isOneOf,
+  isShape,
+  isString,
+  orNull,
+  persisted,
+  type Check,
+} from './persisted';
 
 export interface Listening extends ListeningOptions {
   /** Null until the listener picks one. */
   reciterId: string | null;
+  /** What the sleep timer was last set for. */
+  sleepMinutes: number;
+  /** Each word appears only once it has been recited. It lasts until the app is closed. */
+  hideText: boolean;
 }
 
 const slice = createSlice({
   name: 'listening',
-  initialState: { ...DEFAULT_OPTIONS, reciterId: null } as Listening,
+  initialState: {
+    ...DEFAULT_OPTIONS,
+    reciterId: null,
+    sleepMinutes: 0,
+    hideText: false,
+  } as Listening,
   reducers: {
     listeningChanged: (state, { payload }: PayloadAction<Partial<Listening>>) => ({
       ...state,
@@ -36,11 +55,17 @@ const isRange: Check = (value) =>
   isShape({ from: isRef, to: isRef })(value) &&
   compareRefs((value as AyahRange).from, (value as AyahRange).to) <= 0;
 
+const isCount: Check = (value) => value === REPEAT_FOREVER || isBetween(1, MAX_REPEATS)(value);
+
 export const listeningReducer = persisted('listening', slice.reducer, {
   reciterId: orNull(isString),
   mode: isOneOf(PLAY_MODES),
   speed: isBetween(SPEED.min, SPEED.max),
-  repeatCount: (value) => value === REPEAT_FOREVER || isBetween(1, MAX_REPEATS)(value),
+  repeatCount: isCount,
+  loopCount: isCount,
+  buildUp: isBoolean,
+  stopAt: isOneOf(STOPS),
+  sleepMinutes: isBetween(0, Infinity),
   range: orNull(isRange),
   reciteBack: isOneOf(RECITE_BACK_FACTORS),
   // A timer that ran out while the app was closed is dropped.

@@ -1,26 +1,30 @@
-// The session as screens see it. It changes with the ayah or the word, never with the position.
+// Playback as screens see it. It changes with the ayah or the word, never with the position.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Passage } from '@/playback/options';
+import { sameRef, type AyahRef } from '@core/reference';
+import type { Passage, Phrase } from '@/playback/options';
 import { sameStep } from '@/playback/plan';
-import type { SessionState } from '@/playback/Session';
+import { wantsSound, type PlaybackState } from '@/playback/state';
 import { listeningChanged } from './listening';
 
-interface NowPlaying extends SessionState {
+interface NowPlaying extends PlaybackState {
   /** The listener's own place has been played since launch. */
   engaged: boolean;
   passage: Passage | null;
+  phrase: Phrase | null;
+  /** Recites what the chosen reciter lacks, who stays the saved one. */
+  standIn: { reciterId: string; at: AyahRef } | null;
   /** The edition whose missing audio was last passed over. */
   passedEditionId: string | null;
 }
 
 const initialState: NowPlaying = {
+  phase: { is: 'paused' },
   step: null,
   word: null,
-  playing: false,
-  loading: false,
-  problem: null,
   engaged: false,
   passage: null,
+  phrase: null,
+  standIn: null,
   passedEditionId: null,
 };
 
@@ -28,24 +32,35 @@ const slice = createSlice({
   name: 'nowPlaying',
   initialState,
   reducers: {
-    sessionChanged(state, { payload: { step, ...rest } }: PayloadAction<SessionState>) {
-      Object.assign(state, rest);
-      // An unchanged step keeps its identity, so a new word redraws only its own row.
+    playbackChanged(state, { payload: { phase, step, word } }: PayloadAction<PlaybackState>) {
+      state.word = word;
+      // What is unchanged keeps its identity, so a new word redraws only its own row.
+      if (phase.is !== state.phase.is || phase.is === 'stuck') state.phase = phase;
       if (!step || !sameStep(step, state.step)) state.step = step;
-      state.engaged ||= rest.playing && !state.passage;
+      if (state.phrase && !(step && sameRef(step.ref, state.phrase.ref))) state.phrase = null;
+      state.engaged ||= wantsSound(phase) && !state.passage;
     },
     passageSet(state, { payload }: PayloadAction<Passage | null>) {
       state.passage = payload;
+    },
+    phraseSet(state, { payload }: PayloadAction<Phrase | null>) {
+      state.phrase = payload;
+    },
+    standInCalled(state, { payload }: PayloadAction<NowPlaying['standIn']>) {
+      state.standIn = payload;
     },
     translationPassed(state, { payload }: PayloadAction<string>) {
       state.passedEditionId = payload;
     },
   },
   extraReducers: (on) =>
-    on.addCase(listeningChanged, ({ passage }, { payload }) => {
-      if (passage && payload.reciterId) passage.reciterId = payload.reciterId;
+    on.addCase(listeningChanged, (state, { payload: { reciterId } }) => {
+      if (!reciterId) return;
+      state.standIn = null;
+      if (state.passage) state.passage.reciterId = reciterId;
     }),
 });
 
-export const { sessionChanged, passageSet, translationPassed } = slice.actions;
+export const { playbackChanged, passageSet, phraseSet, standInCalled, translationPassed } =
+  slice.actions;
 export const nowPlayingReducer = slice.reducer;

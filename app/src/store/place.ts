@@ -17,6 +17,9 @@ const slice = createSlice({
     placeHeard(state, { payload }: PayloadAction<Place>) {
       state.heard = payload;
     },
+    placeOpened(state, { payload }: PayloadAction<AyahRef>) {
+      state.read ??= payload;
+    },
     placeRead(state, { payload }: PayloadAction<AyahRef>) {
       state.read = payload;
     },
@@ -28,7 +31,7 @@ const slice = createSlice({
     }),
 });
 
-export const { placeHeard, placeRead } = slice.actions;
+export const { placeHeard, placeOpened, placeRead } = slice.actions;
 
 export const placeReducer = persisted('place', slice.reducer, {
   heard: orNull((value) => isRef(value) && isShape({ positionMs: isBetween(0, Infinity) })(value)),

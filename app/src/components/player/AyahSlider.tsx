@@ -6,7 +6,7 @@ import { getSurah } from '@core/surahs';
 import { REPEAT_FOREVER } from '@/playback/options';
 import type { RootState } from '@/store';
 import { useAppSelector } from '@/store/hooks';
-import { selectPlaybackConfig } from '@/store/playbackConfig';
+import { selectPlaybackConfig } from '@/store/playback/selectors';
 import { space } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { ValueSlider } from '../ValueSlider';
@@ -20,15 +20,16 @@ const STEP_NAMES = {
 
 /** "Your turn · 2 of 3 · Loop 112:1–4" */
 function selectStatus(state: RootState): string {
-  const { step, playing } = state.nowPlaying;
-  const { repeatCount, range, once, mode } = selectPlaybackConfig(state);
+  const { step, phase, passage } = state.nowPlaying;
+  if (phase.is === 'reconnecting') return 'Reconnecting…';
+  const { repeatCount, range, mode } = selectPlaybackConfig(state);
   const repeated =
     step && step.kind !== 'basmala' && (step.kind !== 'translation' || mode === 'translation');
   const total = repeatCount === REPEAT_FOREVER ? '∞' : Math.max(repeatCount, step?.play ?? 1);
   return [
-    playing && step && STEP_NAMES[step.kind],
+    phase.is === 'sounding' && step && STEP_NAMES[step.kind],
     repeated && repeatCount !== 1 && `${step.play} of ${total}`,
-    range && `${once ? 'Passage' : 'Loop'} ${formatRange(range)}`,
+    range && `${passage ? 'Passage' : 'Loop'} ${formatRange(range)}`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AyahRef } from '@core/reference';
 import { useAppSelector } from '@/store/hooks';
 import { playback } from '@/store/playback';
-import { selectPlayingReciter } from '@/store/playbackConfig';
+import { selectPlaying, selectPlayingReciter } from '@/store/playback/selectors';
 import { space, TOUCH } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -17,7 +17,7 @@ import { PlayerPanel } from './PlayerPanel';
 import { usePlayerKeys } from './usePlayerKeys';
 
 interface Props {
-  /** Shown instead of the session's place, until a command takes it up. */
+  /** Shown instead of playback's place, until a command takes it up. */
   cue?: AyahRef | null;
   /** The listener moved playback with one of these controls. */
   onCommand?(): void;
@@ -28,7 +28,7 @@ const FIRST_AYAH = { surah: 1, ayah: 1 };
 
 export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
   const hasPlace = useAppSelector(({ nowPlaying }) => nowPlaying.step !== null);
-  const playing = useAppSelector(({ nowPlaying }) => nowPlaying.playing);
+  const playing = useAppSelector(selectPlaying);
   const reciter = useAppSelector((state) => selectPlayingReciter(state)?.name ?? 'Reciter');
   const speed = useAppSelector(({ listening }) => listening.speed);
   const { bottom } = useSafeAreaInsets();
@@ -45,7 +45,6 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
     command(playback.next),
     command(playback.previous),
   ];
-  const expand = onExpand && (waiting ? command(onExpand) : onExpand);
   usePlayerKeys(focused, {
     ' ': playing ? playback.pause : play,
     ArrowRight: next,
@@ -57,10 +56,10 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
       <AyahSlider cue={waiting} onMove={(ref) => command(() => playback.moveTo(ref))()} />
       <View style={styles.row}>
         <View style={styles.side}>
-          {expand && (
+          {onExpand && (
             <Tappable
               aria-label={`${reciter}, open the player`}
-              onPress={expand}
+              onPress={onExpand}
               style={styles.reciter}
             >
               <AppText
@@ -90,8 +89,8 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
           onPress={next}
         />
         <View style={styles.side}>
-          {expand && (
-            <Tappable aria-label="Listening options" onPress={expand} style={styles.options}>
+          {onExpand && (
+            <Tappable aria-label="Listening options" onPress={onExpand} style={styles.options}>
               {speed !== 1 && (
                 <AppText variant="caption" tone="accent">
                   {speed}×

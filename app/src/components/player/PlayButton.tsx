@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAppSelector } from '@/store/hooks';
 import { playback } from '@/store/playback';
+import { selectPlaying } from '@/store/playback/selectors';
 import { usePalette } from '@/theme/usePalette';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -16,8 +17,8 @@ interface Props {
 }
 
 export function PlayButton({ size, testID, onPlay = playback.play }: Props) {
-  const playing = useAppSelector(({ nowPlaying }) => nowPlaying.playing);
-  const loading = useAppSelector(({ nowPlaying }) => nowPlaying.loading);
+  const playing = useAppSelector(selectPlaying);
+  const loading = useAppSelector(({ nowPlaying }) => nowPlaying.phase.is !== 'sounding') && playing;
   const [spinning, setSpinning] = useState(false);
   const color = usePalette().control;
 

@@ -1,33 +1,37 @@
 // Why playback paused by itself, and a reciter who can carry on.
 import { StyleSheet, View } from 'react-native';
 import { covers } from '@core/media';
-import { SERVER_URL_FAULT } from '@/device/serverUrl';
-import { problemMessage } from '@/playback/problem';
 import type { RootState } from '@/store';
 import { selectCatalog } from '@/store/catalog';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { listeningChanged, type Listening } from '@/store/listening';
 import { playback } from '@/store/playback';
-import { selectPlayingReciter } from '@/store/playbackConfig';
+import { selectPlayingReciter, selectProblem } from '@/store/playback/selectors';
+import { problemMessage } from '@/store/playback/wording';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
+const RECITER_PROBLEMS: unknown[] = ['notRecorded', 'missing', 'damaged'];
+
 function selectStandIn(state: RootState) {
-  const { problem, step } = state.nowPlaying;
-  if (!step || (problem !== 'notRecorded' && problem !== 'damaged')) return undefined;
+  const { step } = state.nowPlaying;
+  if (!step || step.kind === 'translation' || !RECITER_PROBLEMS.includes(selectProblem(state)))
+    return;
   const current = selectPlayingReciter(state);
-  return selectCatalog(state).reciters.find((one) => one !== current && covers(one, step.ref));
+  return selectCatalog(state).reciters.find(
+    (one) => one.id !== current?.id && covers(one, step.ref),
+  );
 }
 
 export function ProblemNotice() {
   const dispatch = useAppDispatch();
-  const problem = useAppSelector(({ nowPlaying }) => nowPlaying.problem);
-  const ref = useAppSelector(({ nowPlaying }) => nowPlaying.problem && nowPlaying.step?.ref);
+  const problem = useAppSelector(selectProblem);
+  const step = useAppSelector(({ nowPlaying }) => problem && nowPlaying.step);
   const standIn = useAppSelector(selectStandIn);
   const backgroundColor = usePalette().note;
-  if (!problem || !ref) return null;
+  if (!problem || !step) return null;
 
   const playWith = (change: Partial<Listening>) => () => {
     dispatch(listeningChanged(change));
@@ -36,13 +40,13 @@ export function ProblemNotice() {
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <AppText role="alert" aria-live="polite" tone="ink" style={styles.message}>
-        {SERVER_URL_FAULT ?? problemMessage(problem, ref)}
+        {problemMessage(problem, step)}
         {problem === 'notRecorded' && !standIn && ' No other reciter here has it either.'}
       </AppText>
       {standIn && (
         <Button
           label={`Continue with ${standIn.name}`}
-          onPress={playWith({ reciterId: standIn.id })}
+          onPress={() => playback.playWithStandIn(standIn.id)}
         />
       )}
       {problem === 'noTranslation' && (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { nameRef } from '@core/reference';
 import { useAppSelector } from '@/store/hooks';
 import { playback } from '@/store/playback';
-import { selectPlayingReciter } from '@/store/playbackConfig';
+import { selectPlayingReciter } from '@/store/playback/selectors';
 import { column, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from '../AppText';

@@ -17,7 +17,7 @@ export interface OpenFile {
 /** Paths are `folder/name` or `name`. A downloaded set lies at `{set id}/{file name}`. */
 export interface Files {
   /** Null when there is no such file. */
-  open(path: string): Promise<OpenFile | null>;
+  open(path: string): Promise<(OpenFile & { bytes: number }) | null>;
   /** Null when there is no such file. `endByte` is exclusive. */
   read(path: string, range?: { startByte: number; endByte: number }): Promise<Uint8Array | null>;
   /** All or nothing: a kill or a full disk leaves no partial file at `path`. */

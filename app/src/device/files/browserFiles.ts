@@ -28,7 +28,7 @@ export function createBrowserFiles(area: FileArea): BrowserFiles {
       const blob = await find(path);
       if (!blob) return null;
       const url = URL.createObjectURL(blob);
-      return { url, release: () => URL.revokeObjectURL(url) };
+      return { url, bytes: blob.size, release: () => URL.revokeObjectURL(url) };
     },
 
     async read(path, range) {

@@ -44,7 +44,7 @@ export function createDiskFiles(area: FileArea): DiskFiles {
 
     async open(path) {
       const file = fileAt(path);
-      return file.exists ? { url: file.uri, release() {} } : null;
+      return file.exists ? { url: file.uri, bytes: file.size, release() {} } : null;
     },
 
     async read(path, range) {

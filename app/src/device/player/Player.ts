@@ -1,4 +1,4 @@
-// The audio player: a queue of whole files that plays through by itself.
+// The audio player: a queue of whole MP3 files that plays through by itself.
 //
 // Native events arrive late and out of order, so an event says only that something changed, and
 // `status()` says what is true. Callers await each command before giving the next.
@@ -9,9 +9,18 @@ export interface Caption {
   artist: string;
 }
 
-export interface Track extends Caption {
-  id: string;
+export interface TrackAudio {
   url: string;
+  /** The size that a streamed file should have. */
+  bytes?: number;
+  /** A frame at or before where play starts, for a player that reads the file itself. */
+  entry?: { byte: number; ms: number };
+  /** Its place in a longer file. Such a player can then join neighbours as the file had them. */
+  cutFrom?: { file: string; startByte: number; endByte: number };
+}
+
+export interface Track extends TrackAudio, Caption {
+  id: string;
 }
 
 export interface PlayerStatus {
@@ -19,20 +28,28 @@ export interface PlayerStatus {
   state: 'loading' | 'playing' | 'paused' | 'ended' | 'failed';
   /** Turns false by itself when the system pauses, as on unplugging headphones. */
   playWhenReady: boolean;
-  /** Can lag behind `load`'s start while the seek settles. */
+  /** Can lag behind a seek, or `load`'s start, while that settles. */
   positionMs: number;
   /** 0 until known. */
   durationMs: number;
 }
 
-/** `interrupted` is a call or another app taking the audio. The rest are lock-screen buttons. */
+/** `interrupted` is a call, or another app or tab taking the audio. The rest are lock-screen buttons. */
 export type PlayerEvent = 'changed' | 'interrupted' | 'play' | 'pause' | 'next' | 'previous';
 
 export interface Player {
+  /** The next track is heard the moment that one ends. */
+  readonly seamless: boolean;
+  /** Readies the player without taking the audio from other apps. It may wait for the foreground. */
+  prepare(): Promise<void>;
   /** Replaces the whole queue with one track, paused at `startMs`. */
   load(track: Track, startMs: number): Promise<void>;
   append(track: Track): Promise<void>;
   clearUpcoming(): Promise<void>;
+  /** Ends the present track early, for good. Nothing may be upcoming. Phones cannot do this. */
+  endTrackAt?(endMs: number): Promise<void>;
+  /** Within the present track. */
+  seek(positionMs: number): Promise<void>;
   /** Leaves the present track for the next one. */
   skip(): Promise<void>;
   play(): Promise<void>;

@@ -1,19 +1,13 @@
 // The player on phones, over react-native-track-player.
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import TrackPlayer, {
   Capability,
   Event,
   IOSCategoryMode,
   PitchAlgorithm,
-  State,
 } from 'react-native-track-player';
-import {
-  NOTHING_LOADED,
-  type Player,
-  type PlayerEvent,
-  type PlayerStatus,
-  type Track,
-} from './Player';
+import { NativeStatusReader } from './NativeStatusReader';
+import { NOTHING_LOADED, type Player, type PlayerEvent, type Track } from './Player';
 
 const BUTTONS = [
   Capability.Play,
@@ -35,25 +29,54 @@ const EVENTS: [Event, PlayerEvent][] = [
   [Event.RemotePrevious, 'previous'],
 ];
 
-async function setUp(): Promise<void> {
+/** How soon to try again when Android's own record of the foreground lags React Native's. */
+const SET_UP_RETRY_MS = 250;
+
+const inForeground = () =>
+  new Promise<void>((resolve) => {
+    if (AppState.currentState === 'active') return void setTimeout(resolve, SET_UP_RETRY_MS);
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      watch.remove();
+      resolve();
+    });
+  });
+
+async function startNativePlayer(): Promise<void> {
   await TrackPlayer.setupPlayer({
     autoHandleInterruptions: false,
     iosCategoryMode: IOSCategoryMode.SpokenAudio,
   }).catch((error: { code?: string }) => {
+    if (error.code === 'android_cannot_setup_player_in_background')
+      return inForeground().then(startNativePlayer);
     // The native player outlives a reload of the JavaScript.
     if (error.code !== 'player_already_initialized') throw error;
   });
+}
+
+async function setUp(): Promise<void> {
+  await startNativePlayer();
   await TrackPlayer.updateOptions({
     capabilities: BUTTONS,
     compactCapabilities: BUTTONS,
     progressUpdateEventInterval: 0.25,
-    // The grace period outlasts the wait for a lost network; Android may refuse to foreground again.
-    android: { alwaysPauseOnInterruption: true, stopForegroundGracePeriod: 40 },
+    android: {
+      // A notification's chime then only lowers the volume; a call still pauses.
+      alwaysPauseOnInterruption: false,
+      // It outlasts the wait for a lost network; Android may refuse to foreground again.
+      stopForegroundGracePeriod: 40,
+    },
   });
 }
 
 // iOS's default algorithm allows only a few fixed speeds.
-const nativeTrack = (track: Track) => ({ ...track, pitchAlgorithm: PitchAlgorithm.Voice });
+const nativeTrack = ({ id, url, title, artist }: Track) => ({
+  id,
+  url,
+  title,
+  artist,
+  pitchAlgorithm: PitchAlgorithm.Voice,
+});
 
 /** Android's cost per command grows with the queue. */
 async function dropPlayedTracks(): Promise<void> {
@@ -61,51 +84,36 @@ async function dropPlayedTracks(): Promise<void> {
   if (played > 0) await TrackPlayer.remove(Array.from({ length: played }, (_, index) => index));
 }
 
-function stateOf(state: State, playWhenReady: boolean, atEnd: boolean): PlayerStatus['state'] {
-  if (state === State.Error) return 'failed';
-  // Pausing an ended queue hides that it ended, and Play would then do nothing.
-  if (state === State.Ended || (state === State.Paused && atEnd)) return 'ended';
-  if (!playWhenReady) return 'paused';
-  return state === State.Playing ? 'playing' : 'loading';
-}
-
-async function readStatus(): Promise<PlayerStatus> {
-  const [track, { position, duration }, { state }, playWhenReady, trackAfter] = await Promise.all([
-    TrackPlayer.getActiveTrack(),
-    TrackPlayer.getProgress(),
-    TrackPlayer.getPlaybackState(),
-    TrackPlayer.getPlayWhenReady(),
-    TrackPlayer.getActiveTrack(),
-  ]);
-  // The track changed between the calls, so the position may be either one's.
-  if (track?.id !== trackAfter?.id) return readStatus();
-  return {
-    trackId: track?.id ?? null,
-    state: stateOf(state, playWhenReady, duration > 0 && position >= duration),
-    playWhenReady,
-    positionMs: position * 1000,
-    durationMs: duration * 1000,
-  };
-}
-
 export function createPlayer(): Player {
-  // Android takes the audio focus on loading, so nothing is set up before the first Play.
+  const statusReader = new NativeStatusReader();
+  let prepared: Promise<void> | undefined;
+  // Android takes the audio focus on loading, so nothing is loaded before the first Play.
   let loaded = false;
   const onceLoaded =
     <Args extends unknown[]>(command: (...args: Args) => Promise<unknown>) =>
     async (...args: Args) =>
       void (loaded && (await command(...args)));
 
+  function seek(positionMs: number): Promise<void> {
+    statusReader.expectPosition(positionMs);
+    return TrackPlayer.seekTo(positionMs / 1000);
+  }
+
   return {
+    seamless: Platform.OS === 'android',
+    prepare: () =>
+      (prepared ??= setUp().catch((error: unknown) => {
+        prepared = undefined;
+        throw error;
+      })),
     async load(track, startMs) {
-      if (!loaded) await setUp();
       await TrackPlayer.pause();
       // Not reset(): it takes 300 ms on Android, and gives up the audio session on iOS.
       await TrackPlayer.removeUpcomingTracks();
       await TrackPlayer.load(nativeTrack(track));
       loaded = true;
       // Also to 0: iOS would otherwise apply a seek that was meant for the track before.
-      await TrackPlayer.seekTo(startMs / 1000);
+      await seek(startMs);
       await dropPlayedTracks();
     },
     async append(track) {
@@ -118,12 +126,13 @@ export function createPlayer(): Player {
       // Skipping can pause on iOS.
       if (playing) await TrackPlayer.play();
     },
+    seek: onceLoaded(seek),
     clearUpcoming: onceLoaded(TrackPlayer.removeUpcomingTracks),
     play: onceLoaded(TrackPlayer.play),
     pause: onceLoaded(TrackPlayer.pause),
     setSpeed: onceLoaded(TrackPlayer.setRate),
     setCaption: onceLoaded(TrackPlayer.updateNowPlayingMetadata),
-    status: async () => (loaded ? readStatus() : NOTHING_LOADED),
+    status: async () => (loaded ? statusReader.read() : NOTHING_LOADED),
     onEvent(listener) {
       for (const [native, ours] of EVENTS)
         TrackPlayer.addEventListener(native, () => listener(ours));

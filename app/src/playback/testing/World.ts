@@ -1,16 +1,18 @@
-// A real session among fakes, on Vitest's fake clock.
+// Real playback among fakes, on Vitest's fake clock.
 import { vi } from 'vitest';
 import { formatRef, parseRef } from '@core/reference';
 import { createMemoryFiles } from '@/device/files/testing/memoryFiles';
-import { createFakeNetwork } from '@/device/network/testing/fakeNetwork';
 import { FakePlayer } from '@/device/player/testing/FakePlayer';
-import { BadAnswer } from '@/library/BadAnswer';
-import type { PlaybackConfig } from '../config';
+import { fetchMedia } from '@/library/fetchMedia';
+import { MediaFailure } from '@/library/MediaFailure';
+import { ClipMaker } from '../clips/ClipMaker';
+import { setOf, type PlaybackConfig } from '../config';
 import { DEFAULT_OPTIONS, type Place } from '../options';
 import type { Step } from '../plan';
-import { Session, type SessionState } from '../Session';
-import { Sources } from '../Sources';
-import { decode, fakeSet, fileOf, type FakeSet, type FakeSound } from './fakeMedia';
+import { Playback } from '../Playback';
+import type { PlaybackState } from '../state';
+import { decode, fakeSet, fileOf, FRAME_MS, md5, type FakeSet, type FakeSound } from './fakeMedia';
+import { FakeServer } from './FakeServer';
 
 export const ref = (text: string) => parseRef(text)!;
 export const range = (from: string, to: string) => ({ from: ref(from), to: ref(to) });
@@ -26,49 +28,60 @@ export const nameStep = ({ kind, ref }: Step) =>
 /** The most of a neighbouring ayah that may be heard at a cut. */
 export const LEAK_MS = 30;
 
+interface Heard {
+  label: string;
+  voice: number;
+  words: number[];
+  loading: number;
+  ms: number;
+  wallMs: number;
+}
+
 export class World {
-  readonly network = createFakeNetwork();
+  readonly server = new FakeServer();
   readonly cache = createMemoryFiles();
   readonly downloads = createMemoryFiles();
   readonly player = new FakePlayer<FakeSound>((url) => this.open(url));
-  readonly session: Session;
+  readonly clips: ClipMaker;
+  readonly playback: Playback;
   config: PlaybackConfig & { reciter?: FakeSet; translationAudio?: FakeSet };
-  state: SessionState = { step: null, word: null, playing: false, loading: false, problem: null };
+  state: PlaybackState = { phase: { is: 'paused' }, step: null, word: null };
   /** Each step as it was highlighted. */
   readonly shown: Step[] = [];
   place: Place | null = null;
   notices = 0;
   finished = 0;
-  reachable = true;
-  latencyMs: (url: string) => number = () => 40;
-  /** Replaces a file's bytes; null is a 404. */
-  tamper: (url: string, bytes: Uint8Array) => Uint8Array | null = (_, bytes) => bytes;
-  /** Delivers half of the body and no error, as Android's fetch does when the connection breaks. */
-  breaksOff: (url: string) => boolean = () => false;
-  private readonly log: { label: string; loading: number; ms: number; wallMs: number }[] = [];
-  private readonly sets = new Map<string, FakeSet>();
+  private online = true;
+  private readonly log: Heard[] = [];
 
   constructor(config: Partial<World['config']> = {}) {
+    vi.stubGlobal('fetch', this.server.fetch);
     this.config = {
       ...DEFAULT_OPTIONS,
-      once: false,
+      phrase: null,
       hasRecordings: true,
       reciter: fakeSet('reciter'),
       translationAudio: fakeSet('english'),
       ...config,
     };
-    const { cache, downloads } = this;
-    const sources = new Sources({
-      cache,
-      downloads,
-      request: this.request,
+    this.clips = new ClipMaker({
+      cache: this.cache,
+      downloads: this.downloads,
+      fetchMedia,
+      isOnline: () => this.online,
       resolveUrl: (url) => url,
+      md5Of: async (bytes) => md5(bytes),
+      refreshCatalog: async () => {
+        if (!this.server.reachable) throw new MediaFailure('offline');
+      },
     });
     const owner = {
-      refreshCatalog: async () => this.reachable,
-      onState: (state: SessionState) => {
-        if (state.step && JSON.stringify(state.step) !== JSON.stringify(this.state.step))
-          this.shown.push(state.step);
+      captionOf: (step, phase) => ({
+        title: nameStep(step),
+        artist: phase.problem ?? setOf(this.config, step)?.name,
+      }),
+      onState: (state: PlaybackState) => {
+        if (state.step && state.step !== this.state.step) this.shown.push(state.step);
         this.state = state;
       },
       onPlace: (place: Place) => void (this.place = place),
@@ -76,31 +89,34 @@ export class World {
       onSleep: () => this.configure({ sleepAt: null }),
       onFinished: () => void this.finished++,
     };
-    this.session = new Session(this.player, sources, this.network, owner, this.config);
+    this.playback = new Playback(this.player, this.clips, owner, this.config);
     this.configure({});
     this.player.engine.onHeard = ({ sound, loading, fromMs, toMs, wallMs }) => {
-      for (let at = fromMs; at < toMs; at = sound.frameEnd(at)) {
-        const label = sound.labelAt(at);
-        const ms = Math.min(toMs, sound.frameEnd(at)) - at;
+      for (let at = fromMs, end; at < toMs; at = end) {
+        end = Math.min(toMs, (Math.floor(at / FRAME_MS) + 1) * FRAME_MS);
+        const { label, word, voice } = sound.frameAt(at);
         const last = this.log.at(-1);
         if (last?.label !== label || last.loading !== loading)
-          this.log.push({ label, loading, ms: 0, wallMs: 0 });
-        this.log.at(-1)!.ms += ms;
-        this.log.at(-1)!.wallMs += (wallMs * ms) / (toMs - fromMs);
+          this.log.push({ label, voice, loading, words: [], ms: 0, wallMs: 0 });
+        const heard = this.log.at(-1)!;
+        if (heard.words.at(-1) !== word) heard.words.push(word);
+        heard.ms += end - at;
+        heard.wallMs += (wallMs * (end - at)) / (toMs - fromMs);
       }
     };
   }
 
   configure(change: Partial<World['config']>): void {
     this.config = { ...this.config, ...change };
-    for (const set of [this.config.reciter, this.config.translationAudio])
-      if (set) this.sets.set(set.id, set);
-    this.session.configure(this.config);
+    const { reciter, translationAudio, standIn } = this.config;
+    for (const set of [reciter, translationAudio, standIn?.reciter])
+      if (set) this.server.sets.set(set.id, set);
+    this.playback.configure(this.config);
   }
 
   async playFrom(text: string, forMs = 0): Promise<this> {
-    this.session.moveTo(ref(text));
-    this.session.play();
+    this.playback.moveTo(ref(text));
+    this.playback.play();
     return this.wait(forMs);
   }
 
@@ -111,11 +127,13 @@ export class World {
 
   /** A stream in progress breaks with the connection. */
   setOnline(online: boolean): void {
-    this.reachable = online;
-    this.network.set({ online });
+    this.online = this.server.reachable = online;
+    if (!online) this.breakStream();
+  }
+
+  breakStream(): void {
     const { engine } = this.player;
-    if (!online && engine.phase === 'ready' && !engine.track!.url.startsWith('memory:'))
-      engine.fail();
+    if (engine.phase === 'ready' && !engine.track!.url.startsWith('memory:')) engine.fail();
   }
 
   download(set: FakeSet, ...names: string[]): void {
@@ -136,35 +154,32 @@ export class World {
     return this.heardInFull.filter(({ wallMs }) => wallMs > LEAK_MS).map(({ label }) => label);
   }
 
+  get spoken(): string[] {
+    return this.heard.filter((label) => label !== 'silence');
+  }
+
+  totalMs(label: string): number {
+    return this.heardInFull.reduce((sum, one) => sum + (one.label === label ? one.ms : 0), 0);
+  }
+
   get sounding(): string | null {
     const { running, sound, positionMs } = this.player.engine;
-    return running ? sound!.labelAt(positionMs) : null;
+    return running ? sound!.frameAt(positionMs).label : null;
   }
 
   get highlighted(): string | null {
     return this.state.step && nameStep(this.state.step);
   }
 
-  private async serve(url: string): Promise<Uint8Array> {
-    if (this.reachable) await new Promise((resolve) => setTimeout(resolve, this.latencyMs(url)));
-    if (!this.reachable) throw new TypeError('Network request failed');
-    const [, id, name] = url.split('/');
-    const bytes = this.tamper(url, fileOf(this.sets.get(id!)!, name!));
-    if (!bytes) throw new BadAnswer('404');
-    return bytes;
+  /** The phase, or the problem that it is stuck on. */
+  get status(): string {
+    const { phase } = this.state;
+    return phase.is === 'stuck' ? phase.problem : phase.is;
   }
 
-  private readonly request = async (url, { range } = { range: undefined }) => {
-    const bytes = (await this.serve(url)).slice(range?.startByte, range?.endByte);
-    const headers = new Headers(
-      url.endsWith('.mp3') ? { 'content-length': `${bytes.length}` } : {},
-    );
-    const arrived = this.breaksOff(url) ? bytes.slice(0, bytes.length / 2) : bytes;
-    return { headers, arrayBuffer: async () => arrived.buffer } as Response;
-  };
-
   private async open(url: string): Promise<FakeSound> {
-    if (!url.startsWith('memory:')) return decode(await this.serve(url));
+    if (!url.startsWith('memory:'))
+      return decode(new Uint8Array(await (await this.server.fetch(url)).arrayBuffer()));
     const files = this.cache.openUrls.has(url) ? this.cache : this.downloads;
     return decode(files.contents.get(files.openUrls.get(url)!)!);
   }

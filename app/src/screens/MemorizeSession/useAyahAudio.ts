@@ -2,11 +2,12 @@ import { useCallback, useEffect } from 'react';
 import type { AyahRef } from '@core/reference';
 import { useAppSelector } from '@/store/hooks';
 import { playback } from '@/store/playback';
+import { selectPlaying } from '@/store/playback/selectors';
 
 /** Plays one ayah through the playback session, and gives the listener's place back afterwards. */
 export function useAyahAudio({ surah, ayah }: AyahRef, repeatCount: number) {
   const engaged = useAppSelector(({ nowPlaying }) => nowPlaying.passage !== null);
-  const playing = useAppSelector(({ nowPlaying }) => nowPlaying.playing) && engaged;
+  const playing = useAppSelector(selectPlaying) && engaged;
   const play = useCallback(() => {
     const ref = { surah, ayah };
     playback.playPassage({ range: { from: ref, to: ref }, repeatCount });

@@ -1,4 +1,5 @@
 // The expanded player: every listening option, over the same docked controls as the Reader's.
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ChoiceChips } from '@/components/ChoiceChips';
@@ -11,7 +12,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { MAX_REPEATS, RECITE_BACK_FACTORS, REPEAT_FOREVER, SPEED } from '@/playback/options';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { listeningChanged, type Listening } from '@/store/listening';
-import { selectAudioEdition, selectPlayingReciter } from '@/store/playbackConfig';
+import { selectAudioEdition, selectPlayingReciter } from '@/store/playback/selectors';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { LoopCard } from './LoopCard';
@@ -37,12 +38,13 @@ const PAUSES = RECITE_BACK_FACTORS.map((value) => ({ value, label: value ? `${va
 const describeRepeat = (count: number) =>
   count === REPEAT_FOREVER ? 'Until Next' : count === 1 ? 'Once' : `${count} times`;
 
-export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
+export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
   const dispatch = useAppDispatch();
   const { mode, speed, repeatCount, reciteBack } = useAppSelector(({ listening }) => listening);
   const reciter = useAppSelector(selectPlayingReciter);
   const edition = useAppSelector(selectAudioEdition);
   const inPassage = useAppSelector(({ nowPlaying }) => nowPlaying.passage !== null);
+  const [cue, setCue] = useState(route.params);
   const { base } = usePalette();
   const change = (options: Partial<Listening>) => dispatch(listeningChanged(options));
 
@@ -115,7 +117,7 @@ export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
           </LabelCard>
           <SleepCard />
         </ScrollView>
-        <MiniPlayer />
+        <MiniPlayer cue={cue} onCommand={() => setCue(undefined)} />
       </Sheet>
     </View>
   );

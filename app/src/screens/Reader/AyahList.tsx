@@ -1,41 +1,36 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View, type Text } from 'react-native';
 import type { AyahRef } from '@core/reference';
 import { hasBasmalaHeader } from '@core/surahs';
 import type { Ayah } from '@/quran/surahText';
 import { AyahMenu } from './AyahMenu';
 import { AyahRow } from './AyahRow';
-import { BackToPlaying } from './BackToPlaying';
 import { BasmalaRow } from './BasmalaRow';
+import { cardsViewport, type Row } from './cardsViewport';
+import type { Follower } from './following/Follower';
+import { useViewport } from './following/useViewport';
+import type { Viewport } from './following/Viewport';
 import { StudyMarks } from './StudyMarks';
 import { SurahEnd } from './SurahEnd';
 import { useAyahActions } from './useAyahActions';
-import { useFollowing } from './useFollowing';
 import { useKeptPlace } from './useKeptPlace';
-import { useLastRead } from './useLastRead';
 import type { ReaderContent } from './useReaderContent';
-
-export interface AyahListHandle {
-  follow(): void;
-}
 
 interface Props {
   content: ReaderContent;
-  /** False while Play would start somewhere other than the session's paused place. */
+  /** False while Play would start somewhere other than playback's paused place. */
   marksPlace: boolean;
   onOpen(ref: AyahRef): void;
-  ref: Ref<AyahListHandle>;
+  follower: Follower;
 }
-
-export type Row = Ayah | 'basmala';
 
 const DRAW_DISTANCE = 500;
 
 const rowKey = (row: Row) => (row === 'basmala' ? row : String(row.ayah));
 const rowType = (row: Row) => typeof row;
 
-export const AyahList = memo(function AyahList({ content, marksPlace, onOpen, ref }: Props) {
+export const AyahList = memo(function AyahList({ content, marksPlace, onOpen, follower }: Props) {
   const { opened, ayahs, translations } = content;
   const { surah } = opened;
   const rows = useMemo<Row[]>(
@@ -43,12 +38,12 @@ export const AyahList = memo(function AyahList({ content, marksPlace, onOpen, re
     [surah, ayahs],
   );
   const list = useRef<FlashListRef<Row>>(null);
-  const following = useFollowing({ list, rows, opened, marksPlace, onOpen });
-  const { follow, arabicRef } = following;
-  useImperativeHandle(ref, () => ({ follow }), [follow]);
+  const arabicRef = useRef<Text>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const { gestureProps, scrollProps } = useViewport(follower, viewport);
+  const follow = useCallback(() => follower.resume(), [follower]);
 
   useKeptPlace(list, translations);
-  const lastRead = useLastRead(opened);
   const actions = useAyahActions(translations, follow);
   const [menuAyah, setMenuAyah] = useState<Ayah | null>(null);
 
@@ -70,7 +65,7 @@ export const AyahList = memo(function AyahList({ content, marksPlace, onOpen, re
   );
 
   return (
-    <View style={styles.fill} {...following.gestureProps}>
+    <View style={styles.fill} {...gestureProps}>
       <FlashList
         ref={list}
         testID="ayah-list"
@@ -79,13 +74,12 @@ export const AyahList = memo(function AyahList({ content, marksPlace, onOpen, re
         keyExtractor={rowKey}
         getItemType={rowType}
         // Rows beyond the screen wait until those on it have been painted.
-        drawDistance={following.laidOut ? DRAW_DISTANCE : 0}
+        drawDistance={viewport ? DRAW_DISTANCE : 0}
         initialScrollIndex={opened.ayah > 1 ? rows.indexOf(ayahs[opened.ayah - 1]!) : undefined}
         ListFooterComponent={<SurahEnd surah={surah} tall={opened.ayah > 1} onOpen={onOpen} />}
-        {...following.listProps}
-        {...lastRead}
+        onLoad={() => setViewport(cardsViewport(list.current!, rows, surah, arabicRef))}
+        {...scrollProps}
       />
-      {following.away && marksPlace && <BackToPlaying onPress={follow} />}
       <StudyMarks surah={surah} />
       {menuAyah && <AyahMenu ayah={menuAyah} actions={actions} onClose={() => setMenuAyah(null)} />}
     </View>

@@ -1,7 +1,7 @@
 // A surah, one ayah per row, over the mini player.
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isValidRef } from '@core/reference';
+import { isValidRef, type AyahRef } from '@core/reference';
 import { getSurah } from '@core/surahs';
 import { ArabicTitle } from '@/components/ArabicTitle';
 import { ErrorNote } from '@/components/ErrorNote';
@@ -15,7 +15,9 @@ import { useAppSelector } from '@/store/hooks';
 import { playback } from '@/store/playback';
 import { usePalette } from '@/theme/usePalette';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
-import { AyahList, type AyahListHandle } from './AyahList';
+import { AyahList } from './AyahList';
+import { BackToPlaying } from './following/BackToPlaying';
+import { useFollowing } from './following/useFollowing';
 import { useCue } from './useCue';
 import { useReaderContent } from './useReaderContent';
 
@@ -28,12 +30,22 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
   const { value: content, error, retry } = useReaderContent(surah, ayah);
   const { cue, takeUp } = useCue(route.params);
   const reciter = useAppSelector(selectReciter);
-  const list = useRef<AyahListHandle>(null);
+  const { follower, away } = useFollowing({
+    opened: route.params,
+    marksPlace: !cue,
+    openedNow: () =>
+      navigation.getState().routes.find(({ key }) => key === route.key)?.params as AyahRef,
+    open: navigation.setParams,
+  });
   const backgroundColor = usePalette().page;
   const { nameTranslit, nameArabic } = getSurah(surah);
 
   const shown = content !== undefined;
-  useEffect(() => void (shown && playback.warm({ surah, ayah })), [shown, surah, ayah, reciter]);
+  useEffect(() => {
+    const wanted = new AbortController();
+    if (shown) void playback.warm({ surah, ayah }, wanted.signal);
+    return () => wanted.abort();
+  }, [shown, surah, ayah, reciter]);
 
   return (
     <View style={[styles.fill, { backgroundColor }]}>
@@ -54,7 +66,7 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
         {content ? (
           <AyahList
             key={`${content.opened.surah}:${content.opened.ayah}`}
-            ref={list}
+            follower={follower}
             content={content}
             marksPlace={!cue}
             onOpen={navigation.setParams}
@@ -66,14 +78,15 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
             action={error && { label: 'Try again', onPress: retry }}
           />
         )}
+        {away && content && <BackToPlaying onPress={() => follower.resume()} />}
       </View>
       <MiniPlayer
         cue={cue}
         onCommand={() => {
           takeUp();
-          list.current?.follow();
+          follower.resume();
         }}
-        onExpand={() => navigation.navigate('Player')}
+        onExpand={() => navigation.navigate('Player', cue ?? undefined)}
       />
     </View>
   );

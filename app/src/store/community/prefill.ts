@@ -3,7 +3,7 @@ import { isValidRef, type AyahRange } from '@core/reference';
 import { rangeToShare } from '@/community/draft';
 import type { RootState } from '..';
 import { selectOwnPending } from '../account';
-import { selectPlaybackConfig } from '../playbackConfig';
+import { selectPlaybackConfig } from '../playback/selectors';
 
 /** What Compose was opened for: an ayah, a refused post to edit, or else whatever is playing. */
 export interface ComposeSource {

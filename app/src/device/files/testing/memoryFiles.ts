@@ -24,7 +24,7 @@ export function createMemoryFiles(): MemoryFiles {
       if (!contents.has(checked(path))) return null;
       const url = `memory://${++urlCount}/${path}`;
       openUrls.set(url, path);
-      return { url, release: () => void openUrls.delete(url) };
+      return { url, bytes: contents.get(path)!.length, release: () => void openUrls.delete(url) };
     },
     read: async (path, range) =>
       contents.get(checked(path))?.slice(range?.startByte, range?.endByte) ?? null,

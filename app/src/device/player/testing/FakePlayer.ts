@@ -3,6 +3,7 @@ import { Engine, type Sound } from './Engine';
 
 export class FakePlayer<S extends Sound = Sound> implements Player {
   readonly engine: Engine<Track, S>;
+  seamless = true;
   caption: Caption | null = null;
   /** Events overtake one another when this varies. */
   eventDelayMs = () => 0;
@@ -41,6 +42,8 @@ export class FakePlayer<S extends Sound = Sound> implements Player {
     });
   }
 
+  prepare = async () => {};
+  seek = (positionMs: number) => this.command((engine) => engine.seek(positionMs));
   clearUpcoming = () => this.command((engine) => engine.tracks.splice(engine.index + 1));
   skip = () =>
     this.command((engine) => engine.tracks[engine.index + 1] && engine.goTo(engine.index + 1));

@@ -1,5 +1,5 @@
 // A stand-in for track-player's native module, with the habits found in its Kotlin and Swift.
-import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { Engine } from './Engine';
 
 const LOAD_MS = 30;
@@ -23,8 +23,17 @@ function installNativeTrackPlayer() {
     metadata: null,
     /** iOS keeps a seek made while loading for whichever track loads next. */
     pendingSeekMs: null,
+    /** iOS reports Ready, with no Playing after it, when a track loads under a rate other than 0. */
+    staysReady: false,
     emit: (name: string, payload = {}) => DeviceEventEmitter.emit(name, payload),
+    /** A notification's sound. Only Android tells the player, which may lower its volume or pause. */
+    chime() {
+      if (Platform.OS !== 'android') return;
+      native.emit('remote-duck', { paused: native.options.android.alwaysPauseOnInterruption });
+      native.emit('remote-duck', { paused: false });
+    },
     reset() {
+      native.staysReady = false;
       native.engine?.setPlayWhenReady(false);
       native.setup = native.options = native.metadata = native.pendingSeekMs = null;
       native.engine = new Engine(open, (kind) =>
@@ -47,6 +56,7 @@ function installNativeTrackPlayer() {
     if (phase === 'idle') return 'none';
     // Pausing overwrites "ended".
     if (!playWhenReady) return 'paused';
+    if (phase === 'ready' && native.staysReady) return 'ready';
     return { loading: 'buffering', ready: 'playing', ended: 'ended' }[phase];
   }
 
@@ -101,6 +111,8 @@ function installNativeTrackPlayer() {
     removeListeners() {},
     async setupPlayer(setup) {
       if (native.setup) throw refuse('player_already_initialized');
+      if (Platform.OS === 'android' && AppState.currentState === 'background')
+        throw refuse('android_cannot_setup_player_in_background');
       native.setup = setup;
     },
     ...Object.fromEntries(

@@ -90,6 +90,32 @@ export const playerContract: Record<string, (kit: ContractKit) => Promise<void>>
     check(after.state === 'paused' && after.positionMs === before.positionMs, 'no movement', after);
   },
 
+  async 'seeks either way within its track, and keeps what is upcoming'(kit) {
+    const { player, urlOf, wait } = kit;
+    const { until } = watch(kit);
+    await player.load(trackAt('a', urlOf(60_000)), 30_000);
+    await player.append(trackAt('b', urlOf(600)));
+    await player.play();
+    await until({ state: 'playing' });
+    await player.seek(5000);
+    await wait(300);
+    const status = await player.status();
+    check(status.positionMs >= 5000 && status.positionMs < 20_000, 'a move to 5 s', status);
+    await player.seek(59_000);
+    await until({ trackId: 'b', state: 'ended' });
+  },
+
+  async 'plays a track that is appended in the last moment'(kit) {
+    const { player, urlOf } = kit;
+    const { until, played } = watch(kit);
+    await player.load(trackAt('a', urlOf(60_000)), 59_600);
+    await kit.wait(300);
+    await player.append(trackAt('b', urlOf(600)));
+    await player.play();
+    await until({ trackId: 'b', state: 'ended' });
+    check(played() === 'a,b', 'a and b', played());
+  },
+
   async 'drops what is upcoming, and skips on request'(kit) {
     const { player, urlOf } = kit;
     const { until, played } = watch(kit);
