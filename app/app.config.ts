@@ -27,6 +27,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withBackgroundAudio',
     './plugins/withoutPush',
+    './plugins/withUnclippedText',
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: TEAL }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -20,3 +20,10 @@ export function wordSpans(text: string): WordSpan[] {
 
 export const splitWords = (text: string) =>
   wordSpans(text).map(({ start, end }) => text.slice(start, end));
+
+/** Each word with its signs, which no line may part from it. Joined by spaces, they are the text. */
+export function signedWords(text: string): string[] {
+  const starts = wordSpans(text).map(({ start }, index) => (index === 0 ? 0 : start));
+  if (starts.length === 0) return [text];
+  return starts.map((start, index) => text.slice(start, (starts[index + 1] ?? Infinity) - 1));
+}

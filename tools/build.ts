@@ -21,7 +21,7 @@ const steps: Record<string, BuildStep> = {
     run: async () => (await import('./buildServer')).buildServer(),
   },
   web: {
-    inputs: ['core', 'app', 'tools/web'],
+    inputs: ['core', 'app', 'patches', 'tools/web'],
     outputs: ['dist/web/index.html'],
     run: async () => (await import('./web/buildWeb')).buildWeb(),
   },

@@ -26,7 +26,14 @@ function checkNativeProjects(): void {
     ['INTERNET', 'VIBRATE'],
   );
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
-  console.log('Native projects: background audio is set, and no needless permission is asked.');
+
+  const styles = read('android/app/src/main/res/values/styles.xml');
+  assert.match(styles, /name="AppTheme"(?:(?!<\/style>).)*textViewStyle">@style\/AppTextView</s);
+  assert.match(styles, /name="AppTextView"[^>]*>\s*<item name="android:useBoundsForWidth">false</);
+  assert.match(styles, /android:shadowRadius">[1-9]/);
+  console.log(
+    'Native projects: background audio and text are set up, with no needless permission.',
+  );
 }
 
 function checkPrebuild(): void {

@@ -15,3 +15,10 @@ export function readReferenceText(name: 'quran-uthmani' | 'quran-simple-clean'):
     ayah === '1' && surah !== '1' && surah !== '9' ? words.split(' ').slice(4).join(' ') : words,
   );
 }
+
+/** The basmala that prefixes each ayah 1 in Tanzil's Uthmani file, by surah. */
+export function readReferenceBasmalas(): Map<number, string> {
+  const text = gunzipSync(readFileSync(sharedPath('data/reference/quran-uthmani.txt.gz')));
+  const openings = [...text.toString().matchAll(/^(\d+)\|1\|(\S+ \S+ \S+ \S+)/gm)];
+  return new Map(openings.map(([, surah, basmala = '']) => [Number(surah), basmala]));
+}

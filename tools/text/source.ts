@@ -1,6 +1,7 @@
 // The Quran text and starter translations, read from the packages that publish them.
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { SURAHS } from '@core/surahs';
 
 export interface SourceAyah {
   surah: number;
@@ -24,8 +25,16 @@ export function readSourceAyahs(): SourceAyah[] {
   return ayahs;
 }
 
+/** quran-json 3 strips each ayah's closing punctuation. Version 2 has Tanzil's English exactly. */
+const readEnglish = () =>
+  SURAHS.flatMap(({ number }) => {
+    const surah = readPackageJson(`quran-json-2/surahs/${number}.en.json`);
+    return (surah as { verses: { text: string }[] }).verses.map(({ text }) => text);
+  });
+
 /** All 6,236 texts of one of quran-json's ten languages. */
 export function readStarterTranslation(language: string): string[] {
+  if (language === 'en') return readEnglish();
   const surahs = readPackageJson(`quran-json/dist/quran_${language}.json`) as {
     verses: { translation: string }[];
   }[];

@@ -1,10 +1,12 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { XMLParser } from 'fast-xml-parser';
 import { afterAll, describe, expect, test } from 'vitest';
 import { pad3 } from '@core/media';
 import { JUZS, SURAHS } from '@core/surahs';
+import { signedWords, splitWords } from '@core/words';
 import { hasSharedData, readReferenceText, sharedPath } from '../testing/sharedData';
 import { readSourceAyahs } from './source';
 import { writeSurahAssets } from './surahAssets';
@@ -34,6 +36,19 @@ test('every surah has its ayahs, each with Arabic and English', () => {
   ).toHaveLength(6236);
 });
 
+test('the English keeps its closing punctuation', () => {
+  expect(surahs[54][12].english).toBe('So which of the favors of your Lord would you deny?');
+});
+
+test('every word is drawn with its signs, and together they are the ayah', () => {
+  for (const { arabic } of ayahs) {
+    const drawn = signedWords(arabic);
+    expect(drawn.join(' ')).toBe(arabic);
+    expect(drawn.map(splitWords)).toEqual(splitWords(arabic).map((word) => [word]));
+    expect(drawn.filter((word) => /^\p{M}|^۩|۞$/u.test(word))).toEqual([]);
+  }
+});
+
 test('the juz list agrees with the ayahs', () => {
   expect(startsOf('juz')).toEqual(JUZS.map((juz) => Object.values(juz)));
 });
@@ -43,6 +58,13 @@ describe.skipIf(!hasSharedData)('against Tanzil’s own files', () => {
     expect(ayahs.map(({ arabic }) => arabic.replace(/^۞ /, ''))).toEqual(
       readReferenceText('quran-uthmani'),
     );
+  });
+
+  test('so is the English', () => {
+    const path = sharedPath('data/translations/txt-2/en.sahih.txt.gz');
+    const file = gunzipSync(readFileSync(path)).toString();
+    const texts = [...file.matchAll(/^\d+\|\d+\|([^\r\n]*)/gm)].map(([, text]) => text);
+    expect(ayahs.map(({ english }) => english)).toEqual(texts);
   });
 
   test('so are the juz, the pages and the surahs’ facts', () => {

@@ -1,45 +1,51 @@
-// Quran text in the listener's font and size. Mark words by nesting a Text in it.
+// Quran text in the listener's font and size. Give it a string, or `Words` to mark some.
 import type { Ref } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Text, useWindowDimensions, type TextProps } from 'react-native';
 import { useAppSelector } from '@/store/hooks';
 import { useFontFamily } from '@/theme/fonts';
 import { usePalette } from '@/theme/usePalette';
+import { useScaledType } from '@/theme/useScaledType';
 import type { Tone } from './AppText';
+import { flush } from './flush';
 import { inLanguage } from './inLanguage';
+import { Words } from './Words';
 
-const LINE_HEIGHT = 2.2;
+const LEADING = 2.2;
+/** How far the marks of either font reach beyond their line, in ems. */
+const OVERHANG = { top: 0.2, side: 0.25, bottom: 0.46 };
+/** A screen this many ems wide has room for the longest word. */
+const NARROWEST_EMS = 7;
 
-interface Props extends TextProps {
+export interface QuranTextProps extends TextProps {
   ref?: Ref<Text>;
   tone?: Tone;
   /** Relative to the listener's font size. */
   scale?: number;
 }
 
-export function QuranText({ tone = 'ink', scale = 1, style, ...rest }: Props) {
-  const fontSize = useAppSelector((state) => state.settings.fontSize) * scale;
-  const fontFamily = useFontFamily(useAppSelector((state) => state.settings.arabicFont));
+export function useQuranType(scale = 1) {
+  const size = useAppSelector(({ settings }) => settings.fontSize) * scale;
+  const type = useScaledType(size, LEADING, useWindowDimensions().width / NARROWEST_EMS);
+  return {
+    ...type,
+    fontFamily: useFontFamily(useAppSelector(({ settings }) => settings.arabicFont)),
+    paddingTop: Math.ceil(type.fontSize * OVERHANG.top),
+    paddingBottom: Math.ceil(type.fontSize * OVERHANG.bottom),
+    paddingHorizontal: Math.ceil(type.fontSize * OVERHANG.side),
+  };
+}
+
+export function QuranText({ tone = 'ink', scale, style, children, ...rest }: QuranTextProps) {
+  const type = useQuranType(scale);
   const color = usePalette()[tone];
   return (
     <Text
       {...inLanguage('ar', 'rtl')}
+      allowFontScaling={false}
       {...rest}
-      style={[
-        styles.arabic,
-        // The padding gives the highest and lowest marks room beyond the line box.
-        {
-          fontSize,
-          fontFamily,
-          color,
-          lineHeight: Math.round(fontSize * LINE_HEIGHT),
-          padding: Math.round(fontSize / 5),
-        },
-        style,
-      ]}
-    />
+      style={[flush.rtl, type, { color }, style]}
+    >
+      {typeof children === 'string' ? <Words text={children} /> : children}
+    </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  arabic: { writingDirection: 'rtl', textAlign: 'right' },
-});

@@ -1,9 +1,15 @@
 // The bundled Arabic and English text, loaded one surah at a time.
 import type { AyahRef } from '@core/reference';
 import { readTextAsset } from '@/device/assets';
-import { SURAH_ASSETS } from '../../assets/generated/surahAssets';
+import { BASMALA, SURAH_ASSETS } from '../../assets/generated/surahAssets';
 
-export { BASMALA } from '../../assets/generated/surahAssets';
+export { BASMALA };
+
+/** Tanzil opens these with a shadda, since the surah before each ends in the same letter. */
+const WITH_SHADDA = [95, 97];
+
+export const basmalaOf = (surah: number) =>
+  WITH_SHADDA.includes(surah) ? BASMALA.replace('\u0628', '\u0628\u0651') : BASMALA;
 
 export interface Ayah extends AyahRef {
   juz: number;

@@ -3,8 +3,9 @@ import { isLoaded, loadAsync } from 'expo-font';
 import { useEffect, useReducer } from 'react';
 
 const FONT_FILES = {
-  AmiriQuran: require('@expo-google-fonts/amiri-quran/400Regular/AmiriQuran_400Regular.ttf'),
-  ScheherazadeNew: require('@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf'),
+  // tools/fonts/mendFonts.py makes these two.
+  AmiriQuran: require('../../assets/fonts/AmiriQuran.ttf'),
+  ScheherazadeNew: require('../../assets/fonts/Naskh.ttf'),
   ArefRuqaa: require('@expo-google-fonts/aref-ruqaa/400Regular/ArefRuqaa_400Regular.ttf'),
 };
 

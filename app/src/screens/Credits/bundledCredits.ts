@@ -27,7 +27,7 @@ export const TEXT_CREDITS: Credit[] = [
 
 export const FONT_CREDITS: Credit[] = [
   { name: 'Amiri Quran', notice: `© The Amiri Quran Project Authors. ${OFL}` },
-  { name: 'Scheherazade New', notice: `© SIL Global. ${OFL}` },
+  { name: 'Naskh', notice: `Derived from Scheherazade New, © SIL Global. ${OFL}` },
   {
     name: 'Aref Ruqaa',
     notice: `© The Aref Ruqaa Project Authors. ${OFL}`,

@@ -65,7 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     paddingTop: space.xs,
     paddingBottom: space.m,
-    gap: space.s,
     cursor: 'auto',
   },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { QuranText } from '@/components/QuranText';
-import { BASMALA } from '@/quran/surahText';
+import { basmalaOf } from '@/quran/surahText';
 import { useAppSelector } from '@/store/hooks';
 import { column, space } from '@/theme/metrics';
 import { Highlight } from './Highlight';
@@ -14,7 +14,7 @@ export function BasmalaRow({ surah, marksPlace }: { surah: number; marksPlace: b
     <View testID={`basmala-${surah}`} aria-current={active} style={styles.row}>
       {active && <Highlight />}
       <QuranText tone="accent" scale={1.1} style={styles.text}>
-        {BASMALA}
+        {basmalaOf(surah)}
       </QuranText>
     </View>
   );

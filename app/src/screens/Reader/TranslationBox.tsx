@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
   box: {
     paddingHorizontal: space.m,
     paddingVertical: space.s,
+    marginBottom: space.s,
     gap: space.s,
     borderRadius: radius.card,
   },

@@ -15,7 +15,7 @@ import { SwitchCard } from './SwitchCard';
 
 const FONTS = [
   { value: 'AmiriQuran', label: 'Amiri Quran' },
-  { value: 'ScheherazadeNew', label: 'Scheherazade' },
+  { value: 'ScheherazadeNew', label: 'Naskh' },
 ] as const;
 
 const MODES = [

@@ -1,0 +1,25 @@
+// A word that no line breaks. It is a bare span: a screen holds hundreds, and a Text costs far more.
+import type { CSSProperties } from 'react';
+import type { WordProps } from './WordProps';
+
+const UNBROKEN: CSSProperties = { whiteSpace: 'nowrap' };
+
+const covered = (cover: string): CSSProperties => ({
+  color: 'transparent',
+  userSelect: 'none',
+  background: `linear-gradient(${cover}, ${cover}) 0 68% / 100% 0.16em no-repeat`,
+});
+
+export function Word({ text, color, cover, testID, onPress }: WordProps) {
+  const style = { ...UNBROKEN, color, cursor: onPress && 'pointer', ...(cover && covered(cover)) };
+  return (
+    <span
+      data-testid={testID}
+      aria-hidden={cover ? true : undefined}
+      onClick={onPress}
+      style={style}
+    >
+      {text}
+    </span>
+  );
+}
