@@ -28,7 +28,7 @@ export async function firstImport(
     await rm(unfinished, { force: true });
   } else if (!(await hasRecordings())) {
     const accepted = await offerStarterSet(catalogue, terminal);
-    if (accepted) await importLibrary(catalogue, { ...options, ...accepted });
+    if (accepted) await importLibrary(accepted.library, { ...options, surahs: accepted.surahs });
   }
 
   if (await hasRecordings()) return;

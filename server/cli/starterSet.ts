@@ -1,7 +1,8 @@
 // The small set that a new server offers to download. Nobody is contacted without a yes.
 import { createInterface } from 'node:readline';
 import { refOfNumber } from '@core/reference';
-import { recordingEntry, type Library } from '../media/formats/libraryFile';
+import { readStarterEditions } from '../media/catalog';
+import { recordingEntry, translationEntry, type Library } from '../media/formats/libraryFile';
 import { formatSize } from '../media/importer/describeSet';
 import { readWordMap, uthmaniCount } from '../media/importer/wordMarks';
 
@@ -30,12 +31,32 @@ function ask({ input, output }: Terminal, question: string): Promise<string> {
   }).finally(() => lines.close());
 }
 
-/** Offers the catalogue's first reciter, and resolves to what to import if the answer is yes. */
+/** The shipped editions whose packaging cut their closing punctuation. The English is whole. */
+async function editionsToReplace({ translations }: Library) {
+  const shipped = (await readStarterEditions()).filter(({ language }) => language !== 'en');
+  return translations
+    .filter(({ id }) => shipped.some((edition) => edition.id === id))
+    .map((fields) => translationEntry.parse(fields))
+    .map(({ audio, audioCredit, audioTerms, ...textOnly }) => textOnly);
+}
+
+function describeEditions(editions: Awaited<ReturnType<typeof editionsToReplace>>): string[] {
+  if (editions.length === 0) return [];
+  const hosts = new Set(editions.flatMap(({ text }) => (text ? [new URL(text).host] : [])));
+  return [
+    `  Whole texts of ${editions.length} translations, which ship without closing punctuation.`,
+    `  Source: ${[...hosts].join(' and ')}.`,
+    `  Terms: ${[...new Set(editions.map(({ terms }) => terms))].join(' ')}`,
+  ];
+}
+
+/** Offers the catalogue's first reciter and whole translations. A yes resolves to what to import. */
 export async function offerStarterSet(catalogue: Library, terminal: Terminal) {
   if (!terminal.input.isTTY || !terminal.output.isTTY) return undefined;
   const entry = recordingEntry.parse(catalogue.recordings[0]);
   const size = formatSize((entry.totalBytes ?? 0) * (await starterShare()));
   const timings = entry.words ? `, and word timings from ${new URL(entry.words).host}` : '';
+  const translations = await editionsToReplace(catalogue);
   const answer = await ask(
     terminal,
     [
@@ -43,8 +64,11 @@ export async function offerStarterSet(catalogue: Library, terminal: Terminal) {
       `  Al-Fatihah and the last ten surahs, by ${entry.name}.`,
       `  Source: about ${size} of audio from ${new URL(entry.audio).host}${timings}.`,
       `  Terms: ${entry.terms}`,
+      ...describeEditions(translations),
       'Download it now? [y/N] ',
     ].join('\n'),
   );
-  return /^y(es)?$/i.test(answer.trim()) ? { only: [entry.id], surahs: STARTER_SURAHS } : undefined;
+  if (!/^y(es)?$/i.test(answer.trim())) return undefined;
+  const library: Library = { ...catalogue, recordings: [entry], translations };
+  return { library, surahs: STARTER_SURAHS };
 }

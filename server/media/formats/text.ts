@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { OperatorError } from '../../OperatorError';
 import { MAX_TEXT_BYTES, tooLarge } from '../limits';
 
-function unzipped(content: Buffer): Buffer {
+export function unzipped(content: Buffer): Buffer {
   if (content[0] !== 0x1f || content[1] !== 0x8b) return content;
   try {
     return gunzipSync(content, { maxOutputLength: MAX_TEXT_BYTES });
@@ -23,14 +23,15 @@ export function decodeText(content: Buffer): string {
   return new TextDecoder().decode(bytes);
 }
 
-export function decodeJson(content: Buffer): unknown {
-  const text = decodeText(content);
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
     throw new OperatorError(`it is not JSON (${(error as Error).message.replace(/\s+/g, ' ')})`);
   }
 }
+
+export const decodeJson = (content: Buffer) => parseJson(decodeText(content));
 
 /** Refuses with the first fault, and where it lies. */
 export function checked<T>(schema: z.ZodType<T>, value: unknown): T {

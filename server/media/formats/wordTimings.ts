@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { ayahNumber, isValidRef } from '@core/reference';
 import { OperatorError } from '../../OperatorError';
+import { decodeText, parseJson } from './text';
 
 /** Words `first` to `last`, one-based. A segment may have no times. */
 export interface Segment {
@@ -72,4 +73,12 @@ export function parseWordTimings(json: unknown): Map<number, WordTimings> {
   }
   if (byAyah.size === 0) throw new OperatorError('it holds no quran-align or QUL word timings');
   return byAyah;
+}
+
+/** quran-align prints its list on one line, and its Sudais file was published with the tool's log. */
+export function readWordTimings(content: Buffer): Map<number, WordTimings> {
+  const text = decodeText(content);
+  const isList = (line: string) => /^\[ ?\{/.test(line) && line.includes('"segments"');
+  const list = text.split('\n').findLast((line) => isList(line) && /\} ?\]$/.test(line.trimEnd()));
+  return parseWordTimings(parseJson(list ?? text));
 }

@@ -3,8 +3,7 @@ import type { AudioSet } from '@core/media';
 import { getSurah } from '@core/surahs';
 import { OperatorError } from '../../OperatorError';
 import type { RecordingEntry } from '../formats/libraryFile';
-import { decodeJson } from '../formats/text';
-import { parseWordTimings } from '../formats/wordTimings';
+import { readWordTimings } from '../formats/wordTimings';
 import type { HoldingsChange } from '../MediaStore';
 import type { FileSet } from '../sources/FileSet';
 import { isPerAyahPattern } from '../sources/Sources';
@@ -54,9 +53,7 @@ export async function importAudio(
     }
     if (entry.timings) timings = await sources.openFiles(entry.timings);
     const words = entry.words
-      ? await sources
-          .readOne(entry.words, (content) => parseWordTimings(decodeJson(content)))
-          .catch(reportTo(report))
+      ? await sources.readOne(entry.words, readWordTimings).catch(reportTo(report))
       : undefined;
     const basmalaIncluded = !timings && (entry.basmalaIncluded ?? held?.basmalaIncluded ?? false);
     const draft = await SetDraft.open(store, { id: entry.id, layout, basmalaIncluded });

@@ -4,12 +4,12 @@ import { MEDIA_FORMAT_VERSION, type Edition, type EditionText } from '@core/medi
 import { OperatorError } from '../../OperatorError';
 import { overlay, readStarterEditions } from '../catalog';
 import type { TranslationEntry } from '../formats/libraryFile';
-import { parseTranslation } from '../formats/tanzil';
-import { decodeText } from '../formats/text';
+import { parseTranslation } from '../formats/translation/parseTranslation';
 import { TRANSLATION_SET_PREFIX } from '../ids';
 import { creditsFor, findSameId } from './entryFacts';
 import { importAudio } from './importAudio';
 import { reportTo, type ImportContext } from './ImportContext';
+import { uthmaniCount } from './wordMarks';
 
 /** Version 1 is the text that ships with the product, now or in any later release. */
 const FIRST_IMPORTED_VERSION = 2;
@@ -35,7 +35,10 @@ async function importText(context: ImportContext, entry: TranslationEntry, locat
   const held = findSameId((await store.readHoldings()).editions, id);
   const listed = listedCatalog().editions.find((edition) => edition.id === id);
   const credits = creditsFor(report, entry, held ?? listed);
-  const ayahs = await sources.readOne(location, (file) => parseTranslation(decodeText(file)));
+  const arabic = context.wordMap.map(uthmaniCount);
+  const { ayahs, remarks } = await sources.readOne(location, (file) =>
+    parseTranslation(file, arabic),
+  );
 
   const stored = await store.readJson<EditionText>(store.textPath(id));
   const newest = Math.max(stored?.version ?? 0, held?.version ?? 0);
@@ -60,6 +63,7 @@ async function importText(context: ImportContext, entry: TranslationEntry, locat
   const empty = ayahs.filter((ayah) => ayah === '').length;
   const untranslated = empty > 0 ? `; untranslated ayahs: ${empty}` : '';
   report.say(`Text version ${version}${unchanged ? ', unchanged' : ''}${untranslated}.`);
+  for (const remark of remarks) report.say(remark);
 }
 
 export async function importTranslation(context: ImportContext, entry: TranslationEntry) {

@@ -1,4 +1,4 @@
-// A made-up translation, in each of Tanzil's formats.
+// A made-up translation, in each format that is published.
 import { ayahNumber, formatRef, refOfNumber, refsInRange } from '@core/reference';
 import { SURAHS, TOTAL_AYAHS } from '@core/surahs';
 
@@ -8,6 +8,26 @@ export const sampleAyahs = (word = 'Text') => REFS.map((ref) => `${word} ${forma
 
 export const asNumbered = (ayahs: string[]) =>
   REFS.map(({ surah, ayah }, index) => `${surah}|${ayah}|${ayahs[index]}`).join('\n');
+
+export const quoted = (text: string) => `"${text.replaceAll('"', '""')}"`;
+
+/** As a spreadsheet saves it: only the cells that need quotes have them. */
+export const asCsv = (ayahs: string[], delimiter = ',') =>
+  ayahs
+    .map((text, index) => {
+      const cell = text.includes(delimiter) || /["\n]/.test(text) ? quoted(text) : text;
+      return [REFS[index]!.surah, REFS[index]!.ayah, cell].join(delimiter);
+    })
+    .join('\n');
+
+export const asQuranEnc = (ayahs: string[]) =>
+  [
+    '"Translation Info:\n# Source: https://quranenc.com\n# ------",,,,',
+    'id,sura,aya,translation,footnotes',
+    ...REFS.map(({ surah, ayah }, index) =>
+      [index + 1, surah, ayah, quoted(ayahs[index]!), index % 3 ? '' : '"A\nnote"'].join(),
+    ),
+  ].join('\n');
 
 export function asXml(ayahs: string[]): string {
   const escape = (text = '') =>
