@@ -8,7 +8,7 @@ const onPhone = (platform) => ({
   moduleNameMapper: { '^@core/(.*)$': '<rootDir>/../core/$1', '^@/(.*)$': '<rootDir>/src/$1' },
   transform: { '\\.txt$': '<rootDir>/src/testing/assetPath.js' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|@?expo|@react-navigation|@shopify|@reduxjs|immer|pretty-bytes|react-redux|standard-navigation))',
+    '/node_modules/(?!(.*react-native|@?expo|@react-navigation|@shopify|@reduxjs|immer|p-limit|yocto-queue|pretty-bytes|react-error-boundary|react-redux|standard-navigation))',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/phoneSetup.ts'],
 });

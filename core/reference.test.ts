@@ -98,7 +98,7 @@ test('a range may cross surahs, and is refused when reversed or unreal', () => {
   expect(formatRange(parseRange('36:1', '36:5').range)).toBe('36:1–5');
   expect(parseRange('2:5', '2:4')).toEqual({
     field: 'to',
-    error: 'The range ends before it starts',
+    code: 'reversed_range',
   });
-  expect(parseRange('1:8', '2:4')).toEqual({ field: 'from', error: 'No such ayah' });
+  expect(parseRange('1:8', '2:4')).toEqual({ field: 'from', code: 'no_such_ayah' });
 });

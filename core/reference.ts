@@ -105,12 +105,12 @@ export function parseRange(
   typedFrom: string,
   typedTo: string,
   surah?: number,
-): { range: AyahRange } | { field: 'from' | 'to'; error: string } {
+): { range: AyahRange } | { field: 'from' | 'to'; code: 'no_such_ayah' | 'reversed_range' } {
   const from = parseWithin(typedFrom, surah);
-  if (!from) return { field: 'from', error: NO_SUCH_AYAH };
+  if (!from) return { field: 'from', code: 'no_such_ayah' };
   const wholeSurahs = !surah && isBareNumber(typedFrom) && isBareNumber(typedTo);
   const to = wholeSurahs ? endOfSurah(parseRef(typedTo)) : parseWithin(typedTo, from.surah);
-  if (!to) return { field: 'to', error: NO_SUCH_AYAH };
-  if (compareRefs(from, to) > 0) return { field: 'to', error: 'The range ends before it starts' };
+  if (!to) return { field: 'to', code: 'no_such_ayah' };
+  if (compareRefs(from, to) > 0) return { field: 'to', code: 'reversed_range' };
   return { range: { from, to } };
 }

@@ -3,25 +3,30 @@ import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Toasts } from '@/components/Toasts';
-import { Navigation } from '@/navigation/Navigation';
-import { store } from '@/store';
-import { started } from '@/store/startUp';
+import { FaultBoundary } from '@/shell/FaultBoundary';
+import { Navigation } from '@/shell/Navigation';
+import { ServicesContext } from '@/store/services';
 import { PaletteProvider } from '@/theme/usePalette';
+import type { StartedApp } from './startApp';
 
-export function App() {
-  const [ready, setReady] = useState(false);
-  useEffect(() => void started.then(() => setReady(true)), []);
+export function App({ starting }: { starting: Promise<StartedApp> }) {
+  const [app, setApp] = useState<StartedApp>();
+  useEffect(() => void starting.then(setApp), [starting]);
   return (
-    <Provider store={store}>
-      <SafeAreaProvider>
-        <StatusBar style="light" />
-        {ready && (
-          <PaletteProvider>
-            <Navigation />
-            <Toasts />
-          </PaletteProvider>
-        )}
-      </SafeAreaProvider>
-    </Provider>
+    <SafeAreaProvider>
+      <StatusBar style="light" />
+      {app && (
+        <Provider store={app.store}>
+          <ServicesContext value={app.services}>
+            <PaletteProvider>
+              <FaultBoundary>
+                <Navigation />
+              </FaultBoundary>
+              <Toasts />
+            </PaletteProvider>
+          </ServicesContext>
+        </Provider>
+      )}
+    </SafeAreaProvider>
   );
 }

@@ -28,7 +28,8 @@ globalThis.WebSocket = function (url) {
 
 test('anonymous use asks our server for the catalogue, and nobody for anything else', async () => {
   const { App } = require('./App');
-  render(<App />);
+  const starting = require('./startApp').startApp();
+  render(<App starting={starting} />);
   await screen.findByTestId('surah-1');
   const tabs = screen.getAllByRole('tab', { name: /Search|Memorize|Community|Settings/ });
   for (const tab of tabs) {
@@ -37,7 +38,8 @@ test('anonymous use asks our server for the catalogue, and nobody for anything e
   }
   fireEvent.press(screen.getByRole('tab', { name: /Community/ }));
   await screen.findByText(/^Sign in to share/);
-  act(() => require('@/store/playback').playback.playFrom({ surah: 1, ayah: 1 }));
+  const { playback } = (await starting).services;
+  act(() => playback.playFrom({ surah: 1, ayah: 1 }));
   await act(() => jest.advanceTimersByTimeAsync(120_000));
   expect(new Set(requested)).toEqual(new Set([`${SERVER}/catalog`]));
 });

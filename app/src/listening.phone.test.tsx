@@ -31,15 +31,19 @@ globalThis.fetch = async (url) => ({
   ok: true,
   status: 200,
   headers: new Map(),
-  json: async () => ({ reciters: [reciter], editions: [] }),
-  arrayBuffer: async () => new Uint8Array(served(url)).buffer,
+  arrayBuffer: async () =>
+    new Uint8Array(
+      url.endsWith('/catalog')
+        ? Buffer.from(JSON.stringify({ reciters: [reciter], editions: [] }))
+        : served(url),
+    ).buffer,
 });
 
 const { cacheFiles } = require('@/device/files');
-const { store } = require('@/store');
 const { listeningChanged } = require('@/store/listening');
-const { playback } = require('@/store/playback');
-const { started } = require('@/store/startUp');
+
+const starting = require('./startApp').startApp();
+let store, playback;
 
 const soundAt = (url) =>
   decode(
@@ -61,7 +65,10 @@ async function after(event, payload) {
 
 beforeAll(async () => {
   await jest.advanceTimersByTimeAsync(100);
-  await started;
+  ({
+    store,
+    services: { playback },
+  } = await starting);
 });
 afterEach(() => act(() => playback.pause()));
 
@@ -153,7 +160,7 @@ describe('with no screen mounted', () => {
 
 test('Home opens the Reader, which highlights each ayah as it sounds, and the expanded player', async () => {
   const { App } = require('./App');
-  render(<App />);
+  render(<App starting={starting} />);
   fireEvent.press(await screen.findByTestId('surah-1'));
   await screen.findByTestId('ayah-1-1');
   fireEvent.press(screen.getByTestId('play-pause'));

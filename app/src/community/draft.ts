@@ -5,6 +5,13 @@ import { newPostSchema } from '@core/communitySchemas';
 import { inPlainDigits, inRange, type AyahRange, type AyahRef } from '@core/reference';
 import { getSurah } from '@core/surahs';
 
+/** What Compose was opened for: an ayah, a refused post to edit, or else whatever is playing. */
+export interface ComposeSource {
+  surah?: number;
+  ayah?: number;
+  refusedId?: string;
+}
+
 export type Draft = Record<keyof PostContent, string>;
 
 /** Anything but digits becomes 0, which is no surah and no ayah. */

@@ -16,7 +16,7 @@ function setUp(...ids) {
     send,
     next: () => waiting[0],
     onSent: (id) => settle(`${id} sent`),
-    onRefused: (id, message) => settle(`${id} refused: ${message}`),
+    onRefused: (id, { message }) => settle(`${id} refused: ${message}`),
   });
   return { flush, network, send, outcomes };
 }

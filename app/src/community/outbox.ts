@@ -1,11 +1,12 @@
 // Sends pending posts in the order they were written, and keeps trying until each has an answer.
 import { SIGNED_OUT, type PostContent } from '@core/community';
 import type { Network } from '@/device/network/Network';
-import { isRefusal, type Failure } from './Failure';
-
-export const WILL_RETRY = "Couldn't post, will retry";
+import type { Failure } from '@/failures/Failure';
 
 const RETRY_DELAYS_MS = [2000, 8000, 30_000];
+
+/** The server understood and said no, so sending the same again is pointless. */
+const isRefusal = ({ status = 0 }: Failure) => status >= 400 && status < 500;
 
 interface Parts {
   network: Network;
@@ -14,7 +15,7 @@ interface Parts {
   /** Rejects with a Failure. */
   send(post: PostContent): Promise<unknown>;
   onSent(id: string): void;
-  onRefused(id: string, message: string): void;
+  onRefused(id: string, failure: Failure): void;
 }
 
 export function createOutbox({ network, next, send, onSent, onRefused }: Parts) {
@@ -36,7 +37,7 @@ export function createOutbox({ network, next, send, onSent, onRefused }: Parts) 
           retry = setTimeout(flush, RETRY_DELAYS_MS[failures++] ?? RETRY_DELAYS_MS.at(-1));
           return;
         }
-        onRefused(post.id, failure.message);
+        onRefused(post.id, failure);
       }
       failures = 0;
     }

@@ -1,5 +1,6 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { LIMITS, PICTURE_TOO_LARGE } from '@core/community';
+import { LIMITS } from '@core/community';
+import { CodedError } from '@/failures/Failure';
 
 /** Opens the system's picker, which needs no permission. Answers the upload, or null if cancelled. */
 export async function pickAvatar(): Promise<FormData | null> {
@@ -12,7 +13,11 @@ export async function pickAvatar(): Promise<FormData | null> {
   });
   if (!assets?.[0]) return null;
   const { file, uri, mimeType } = assets[0];
-  if (file && file.size > LIMITS.avatarBytes) throw new Error(PICTURE_TOO_LARGE);
+  if (file && file.size > LIMITS.avatarBytes) {
+    throw new CodedError('picture_too_large', {
+      facts: { maxMegabytes: LIMITS.avatarBytes / 2 ** 20 },
+    });
+  }
   const form = new FormData();
   // A browser sends the file itself; React Native reads it from its address.
   const part = file ?? { uri, name: 'avatar', type: mimeType ?? 'image/jpeg' };

@@ -7,11 +7,12 @@ import { Tappable } from './Tappable';
 
 interface Props<Tab extends string> {
   tabs: readonly Tab[];
+  labelOf(tab: NoInfer<Tab>): string;
   active: Tab;
   onChange(tab: NoInfer<Tab>): void;
 }
 
-export function FolderTabs<Tab extends string>({ tabs, active, onChange }: Props<Tab>) {
+export function FolderTabs<Tab extends string>({ tabs, labelOf, active, onChange }: Props<Tab>) {
   const palette = usePalette();
   return (
     <View role="tablist" style={styles.row}>
@@ -36,7 +37,7 @@ export function FolderTabs<Tab extends string>({ tabs, active, onChange }: Props
               maxFontSizeMultiplier={1.2}
               style={styles.label}
             >
-              {tab}
+              {labelOf(tab)}
             </AppText>
           </View>
         </Tappable>

@@ -1,17 +1,15 @@
-import { useEffect } from 'react';
 import type { Catalog } from '@core/media';
-import { refreshCatalog, selectCatalog } from '@/store/catalog';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { catalogApi, selectCatalog } from '@/store/catalog';
+import { useAppSelector } from '@/store/hooks';
 
 /**
  * The catalogue, asked for afresh. Until the server has been reached once it holds the bundled
  * names, none of them available. `lacking` says why an entry is not.
  */
 export function usePickerCatalog(): Catalog & { lacking: string } {
-  const dispatch = useAppDispatch();
   const catalog = useAppSelector(selectCatalog);
   const reached = useAppSelector((state) => state.catalog.seen !== null);
-  useEffect(() => void dispatch(refreshCatalog()), [dispatch]);
+  catalogApi.useCatalogQuery();
   return {
     ...catalog,
     lacking: reached ? 'Not on this server' : 'Needs a connection to the server',

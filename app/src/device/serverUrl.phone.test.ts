@@ -8,9 +8,6 @@ test.each([
   jest.replaceProperty(globalThis, '__DEV__', kind === 'development');
   process.env.EXPO_PUBLIC_SERVER_URL = address;
   jest.isolateModules(() => {
-    const { SERVER_URL_FAULT } = require('./serverUrl');
-    expect(SERVER_URL_FAULT).toEqual(
-      usable ? null : expect.stringContaining('EXPO_PUBLIC_SERVER_URL'),
-    );
+    expect(require('./serverUrl').HAS_USABLE_SERVER).toBe(usable);
   });
 });

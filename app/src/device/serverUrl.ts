@@ -9,9 +9,7 @@ export const SERVER_URL: string = Platform.OS === 'web' ? location.origin : (con
 /** A phone's release build is not allowed plain HTTP, and would only seem to be offline. */
 const USABLE = Platform.OS === 'web' || __DEV__ ? /^https?:\/\/./ : /^https:\/\/./;
 
-export const SERVER_URL_FAULT = USABLE.test(SERVER_URL)
-  ? null
-  : 'This build has no usable server address, so it can only read. Build it with EXPO_PUBLIC_SERVER_URL set to the server’s https:// address.';
+export const HAS_USABLE_SERVER = USABLE.test(SERVER_URL);
 
 /** Resolves an address from the catalogue or the API, which may be relative to the server. */
 export const onServer = (url: string) => (/^https?:\/\//.test(url) ? url : SERVER_URL + url);

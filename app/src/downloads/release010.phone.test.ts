@@ -31,8 +31,9 @@ beforeAll(async () => {
   jest
     .mocked(openDatabase)
     .mockImplementation((name, migrations) => openDatabaseFile(join(scratch, name), migrations));
-  const { store, storeRestored } = require('@/store');
-  await storeRestored;
+  const store = await require('@/store').createStore({
+    storage: require('@/device/storage').keyValues,
+  });
   state = store.getState();
 });
 afterAll(() => rmSync(scratch, { recursive: true }));

@@ -1,3 +1,5 @@
+import { CodedError } from '@/failures/Failure';
+
 export type MediaFailureKind =
   /** The server cannot be reached, or stopped answering. */
   | 'offline'
@@ -8,7 +10,7 @@ export type MediaFailureKind =
   | 'damaged';
 
 /** Why the catalogue or a media file could not be had. */
-export class MediaFailure extends Error {
+export class MediaFailure extends CodedError {
   constructor(readonly kind: MediaFailureKind) {
     super(kind);
   }

@@ -2,7 +2,7 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { AyahRef } from '@core/reference';
-import type { ComposeSource } from '@/store/community/prefill';
+import type { ComposeSource } from '@/community/draft';
 
 export type TabParams = {
   Quran: undefined;

@@ -1,12 +1,12 @@
 // The player with its commands in single file, and a memory of whether we told it to play.
-import { createQueue } from '@/device/createQueue';
+import pLimit from 'p-limit';
 import type { OpenFile } from '@/device/files/Files';
 import type { Caption, Player, PlayerStatus, Track } from '@/device/player/Player';
 
 const SILENCE_ID = 'silence';
 
 export class Deck {
-  private readonly inTurn = createQueue();
+  private readonly inTurn = pLimit(1);
   private toldToPlay = false;
   private silence: OpenFile | null = null;
 

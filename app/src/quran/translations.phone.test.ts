@@ -1,5 +1,7 @@
 import { openDatabase } from '@/device/database';
 import { sampleEdition, sampleEditionText } from '@/downloads/testing/samples';
+import { CodedError } from '@/failures/Failure';
+import { describeFailure } from '@/messages/describeFailure';
 import {
   BUNDLED_EDITION,
   loadTranslations,
@@ -23,10 +25,10 @@ test('the bundled text needs no database', async () => {
 });
 
 test('when the database is refused, English still reads and the cause is given', async () => {
-  jest.mocked(openDatabase).mockRejectedValueOnce(new Error('It is open in another tab.'));
+  jest.mocked(openDatabase).mockRejectedValueOnce(new CodedError('dataInOtherTab'));
   const loaded = await loadTranslations([urdu, newerEnglish], 1);
   expect(firstTexts(loaded)).toEqual([BASMALA]);
-  expect(loaded.problem).toContain('another tab');
+  expect(describeFailure(loaded.problem)).toContain('another tab');
 });
 
 test('an edition is replaced whole or not at all, and keeps its empty ayahs in place', async () => {
@@ -40,5 +42,7 @@ test('an edition is replaced whole or not at all, and keeps its empty ayahs in p
   expect(await readEditionText(urdu)).toEqual(second);
 
   await tables.remove(urdu.id);
-  expect((await loadTranslations([urdu], 1)).problem).toContain('Sample is missing');
+  expect(describeFailure((await loadTranslations([urdu], 1)).problem)).toContain(
+    'Sample is missing',
+  );
 });

@@ -1,5 +1,6 @@
 // The translations on this device: the bundled English, and those installed in the database.
 import { getSurah, SURAHS, TOTAL_AYAHS } from '@core/surahs';
+import { CodedError, toFailure, type Failure } from '@/failures/Failure';
 import { loadSurah, readSurah } from './surahText';
 import type { OpenOptions } from './translationsDatabase';
 
@@ -46,9 +47,7 @@ async function readTexts(edition: InstalledEdition, surah?: number): Promise<str
     const tables = await openTranslationTables({ hurry: surah !== undefined });
     const texts = await tables.read(edition.id, surah);
     if (texts.length === (surah ? getSurah(surah).ayahCount : TOTAL_AYAHS)) return texts;
-    throw new Error(
-      `The text of ${edition.name} is missing. Delete it in Downloads, then choose it again.`,
-    );
+    throw new CodedError('translationMissing', { facts: { name: edition.name } });
   } catch (error) {
     // The bundled version stands in for its update.
     if (edition.id === BUNDLED_EDITION.id) return readBundled(surah);
@@ -58,14 +57,14 @@ async function readTexts(edition: InstalledEdition, surah?: number): Promise<str
 
 /** An edition that cannot be read is left out, and `problem` says why. */
 export async function loadTranslations(editions: InstalledEdition[], surah: number) {
-  let problem: string | undefined;
+  let problem: Failure | undefined;
   const loaded = await Promise.all(
     editions.map(async (edition): Promise<SurahTranslation[]> => {
       const { id: editionId, language, direction } = edition;
       try {
         return [{ editionId, language, direction, texts: await readTexts(edition, surah) }];
       } catch (error) {
-        problem = `A translation can't be shown. ${(error as Error).message}`;
+        problem = toFailure(error, 'notRead');
         return [];
       }
     }),

@@ -13,14 +13,23 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { RefreshControl } from 'react-native';
 import { App } from '@/App';
-import { store } from '@/store';
+import { startApp } from '@/startApp';
 import { signedOut } from '@/store/account';
-import { playback } from '@/store/playback';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.useFakeTimers();
 configure({ asyncUtilTimeout: 20_000 });
 globalThis.fetch = () => Promise.reject(new Error('No catalogue here'));
+
+const starting = startApp();
+let store, playback;
+beforeAll(async () => {
+  await jest.advanceTimersByTimeAsync(100);
+  ({
+    store,
+    services: { playback },
+  } = await starting);
+});
 
 const settle = (change) =>
   act(async () => {
@@ -41,7 +50,7 @@ const page = (key, items) => [200, { [key]: items, nextCursor: null }];
 async function signIn(role = 'member') {
   answers.set('POST /auth/login', [200, { token: 'test-token', user: account('one', role) }]);
   answers.set('GET /feed?tab=following', page('posts', [post('first')]));
-  render(<App />);
+  render(<App starting={starting} />);
   await press(/Community/, 'tab');
   await press('Sign in');
   await type('Username', ' Member1 ');

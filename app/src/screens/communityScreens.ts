@@ -7,3 +7,4 @@ export { EditProfileScreen } from './EditProfile/EditProfileScreen';
 export { ModerationScreen } from './Moderation/ModerationScreen';
 export { ProfileScreen } from './Profile/ProfileScreen';
 export { SignInScreen } from './SignIn/SignInScreen';
+export { startCommunity } from '@/store/community/startCommunity';

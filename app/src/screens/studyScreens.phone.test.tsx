@@ -3,7 +3,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { App } from '@/App';
-import { store } from '@/store';
+import { startApp } from '@/startApp';
 import { openStudy } from '@/study/openStudy';
 
 jest.mock('@/device/database', () => require('@/device/database/testing'));
@@ -27,6 +27,13 @@ globalThis.fetch = () => Promise.reject(new Error('No catalogue here'));
 
 const mockPending = [];
 
+const starting = startApp();
+let store;
+beforeAll(async () => {
+  await jest.advanceTimersByTimeAsync(100);
+  ({ store } = await starting);
+});
+
 async function operate(finding, event = 'press', ...data) {
   const control = await finding;
   fireEvent(control, event, ...data);
@@ -37,7 +44,7 @@ const press = (name, role = 'button') =>
 const fill = (label, text) => operate(screen.findByLabelText(label), 'changeText', text);
 
 beforeEach(async () => {
-  render(<App />);
+  render(<App starting={starting} />);
   await screen.findByTestId('surah-1');
 });
 

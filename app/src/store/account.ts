@@ -1,8 +1,10 @@
 // Who is signed in, and the posts still to be sent. The rest of the community loads on demand.
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { nullable, string, type } from 'superstruct';
 import type { Author, PostContent, Role } from '@core/community';
-import type { RootState } from '.';
-import { isListOf, isShape, isString, orNull, persisted } from './persisted';
+import type { Failure } from '@/failures/Failure';
+import { listOf, single } from './storage/fields';
+import type { StoredSlice, Values } from './storage/StoredSlice';
 
 export type Member = Author & { role: Role };
 
@@ -10,12 +12,19 @@ export interface PendingPost {
   authorUid: string;
   content: PostContent;
   /** Why the server refused it. It is then kept for its author to edit, and not sent again. */
-  refusal: string | null;
+  refusal: Failure | null;
 }
+
+interface Account {
+  member: Member | null;
+  pending: PendingPost[];
+}
+
+type State = { account: Account };
 
 const slice = createSlice({
   name: 'account',
-  initialState: { member: null as Member | null, pending: [] as PendingPost[] },
+  initialState: { member: null, pending: [] } as Account,
   reducers: {
     memberSeen(state, { payload: { uid, displayName, avatarKey, role } }: PayloadAction<Member>) {
       state.member = { uid, displayName, avatarKey, role };
@@ -29,9 +38,9 @@ const slice = createSlice({
     postQueued(state, { payload: content }: PayloadAction<PostContent>) {
       if (state.member) state.pending.push({ authorUid: state.member.uid, content, refusal: null });
     },
-    postRefused(state, { payload }: PayloadAction<{ id: string; message: string }>) {
+    postRefused(state, { payload }: PayloadAction<{ id: string; failure: Failure }>) {
       const post = state.pending.find(({ content }) => content.id === payload.id);
-      if (post) post.refusal = payload.message;
+      if (post) post.refusal = payload.failure;
     },
     postUnqueued(state, { payload: id }: PayloadAction<string>) {
       state.pending = state.pending.filter(({ content }) => content.id !== id);
@@ -42,20 +51,39 @@ const slice = createSlice({
 export const { memberSeen, signedOut, accountDeleted, postQueued, postRefused, postUnqueued } =
   slice.actions;
 
-export const accountReducer = persisted('account', slice.reducer, {
-  member: orNull(isShape({ uid: isString, displayName: isString })),
-  pending: isListOf(
-    isShape({ authorUid: isString, content: isShape({ id: isString, caption: isString }) }),
-  ),
+/** Version 1 kept a refusal as the server's English sentence. */
+const codeRefusals = (saved: Values): Values => ({
+  ...saved,
+  pending: [saved.pending].flat().map((post) => {
+    const { refusal } = Object(post);
+    if (typeof refusal !== 'string') return post;
+    return { ...Object(post), refusal: { code: 'refused', serverMessage: refusal } };
+  }),
 });
 
-export const selectMember = (state: RootState) => state.account.member;
+export const storedAccount: StoredSlice<Account> = {
+  slice,
+  migrations: [codeRefusals],
+  fields: {
+    member: single(nullable(type({ uid: string(), displayName: string() }))),
+    pending: listOf<PendingPost>(
+      type({
+        authorUid: string(),
+        content: type({ id: string(), caption: string() }),
+        refusal: nullable(type({ code: string() })),
+      }),
+      ({ content }) => content.id,
+    ),
+  },
+};
+
+export const selectMember = (state: State) => state.account.member;
 
 export const selectOwnPending = createSelector(
   selectMember,
-  (state: RootState) => state.account.pending,
+  (state: State) => state.account.pending,
   (member, pending) => pending.filter(({ authorUid }) => authorUid === member?.uid),
 );
 
-export const selectNextToSend = (state: RootState) =>
+export const selectNextToSend = (state: State) =>
   selectOwnPending(state).find(({ refusal }) => !refusal)?.content;

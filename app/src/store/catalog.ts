@@ -1,52 +1,68 @@
 // The server's catalogue. The last one seen is kept, so pickers and playback work offline.
-import { createAsyncThunk, createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
+import { array, assert, nullable, string, type } from 'superstruct';
 import { listedCatalog } from '@core/listedCatalog';
 import type { Catalog, Reciter } from '@core/media';
-import { requestMedia } from '@/library/requestMedia';
-import type { RootState } from '.';
-import { isListOf, isShape, isString, orNull, persisted } from './persisted';
+import { fetchText } from '@/library/fetchText';
+import { serverApi } from './api';
+import type { WithListening } from './listening';
+import { single } from './storage/fields';
+import type { StoredSlice } from './storage/StoredSlice';
 
 const PREFERRED_RECITER = 'alafasy';
 
 interface CatalogState {
   /** Null until the server has been reached once. */
   seen: Catalog | null;
-  status: 'loading' | 'fresh' | 'unreachable';
 }
 
-const isCatalog = isShape({
-  reciters: isListOf(isShape({ id: isString, baseUrl: isString, coverage: Array.isArray })),
-  editions: isListOf(isShape({ id: isString, language: isString })),
+export type WithCatalog = { catalog: CatalogState };
+
+const catalogSchema = type({
+  reciters: array(type({ id: string(), baseUrl: string(), coverage: array() })),
+  editions: array(type({ id: string(), language: string() })),
 });
 
-export const refreshCatalog = createAsyncThunk('catalog/refresh', async () => {
-  const catalog: unknown = await (await requestMedia('/catalog')).json();
-  if (!isCatalog(catalog)) throw new Error('The answer is not a catalogue.');
-  return catalog as Catalog;
+export const catalogApi = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    /** Fetches it into the slice, where screens read it. */
+    catalog: build.query<Catalog, void>({
+      query: () => async () => {
+        const catalog: unknown = JSON.parse(await fetchText('/catalog'));
+        assert(catalog, catalogSchema);
+        return catalog;
+      },
+    }),
+  }),
 });
+
+/** Dispatching it answers a result whose `isSuccess` says whether the server was reached. */
+export const refreshCatalog = () =>
+  catalogApi.endpoints.catalog.initiate(undefined, { forceRefetch: true, subscribe: false });
 
 const slice = createSlice({
   name: 'catalog',
-  initialState: { seen: null, status: 'loading' } as CatalogState,
+  initialState: { seen: null } as CatalogState,
   reducers: {},
   extraReducers: (on) =>
-    on
-      .addCase(refreshCatalog.fulfilled, (state, { payload }) => ({
-        ...state,
-        seen: payload,
-        status: 'fresh',
-      }))
-      .addCase(refreshCatalog.rejected, (state) => ({ ...state, status: 'unreachable' })),
+    on.addMatcher(catalogApi.endpoints.catalog.matchFulfilled, (state, { payload }) => {
+      // An unchanged catalogue keeps its identity, so nothing is redrawn or saved again.
+      state.seen = copyWithStructuralSharing(original(state)!.seen, payload);
+    }),
 });
 
-export const catalogReducer = persisted('catalog', slice.reducer, { seen: orNull(isCatalog) });
+export const storedCatalog: StoredSlice<CatalogState> = {
+  slice,
+  fields: { seen: single(nullable(catalogSchema)) },
+};
 
 const LISTED = listedCatalog();
 
-export const selectCatalog = (state: RootState): Catalog => state.catalog.seen ?? LISTED;
+export const selectCatalog = (state: WithCatalog): Catalog => state.catalog.seen ?? LISTED;
 
 /** The listener's reciter if the server has him, else Alafasy, else the first that it has. */
-export function selectReciter(state: RootState): Reciter | undefined {
+export function selectReciter(state: WithCatalog & WithListening): Reciter | undefined {
   const { reciters } = selectCatalog(state);
   const held = (id: string | null) => reciters.find((one) => one.available && one.id === id);
   return (

@@ -4,50 +4,42 @@ import { network } from '@/device/network';
 import { onServer } from '@/device/serverUrl';
 import { transfer } from '@/device/transfer';
 import { createDownloadManager } from '@/downloads/manager';
-import { requestMedia } from '@/library/requestMedia';
+import { fetchText } from '@/library/fetchText';
 import { openTranslationTables } from '@/quran/translations';
-import { store } from '.';
+import type { AppStore, RootState } from '.';
 import { packDropped, packSaved, selectPacks } from './downloads';
+import { onChange } from './listen';
 import { editionInstalled, editionRemoved } from './translations';
 
-/** Enough for the largest text on a slow line. */
-const JSON_TIMEOUT_MS = 120_000;
+const selectWifiOnly = (state: RootState) => state.settings.wifiOnly;
 
-const wifiOnly = () => store.getState().settings.wifiOnly;
-
-export const problemListeners = new Set<(message: string) => void>();
-
-export const manager = createDownloadManager({
-  files: downloadedFiles,
-  transfer,
-  network,
-  wifiOnly,
-  resolveUrl: onServer,
-  fetchText: async (url, signal) =>
-    (await requestMedia(url, { signal, timeoutMs: JSON_TIMEOUT_MS })).text(),
-  onProblem: (message) => problemListeners.forEach((listener) => listener(message)),
-  records: {
-    all: () => selectPacks(store.getState()),
-    save: (pack) => store.dispatch(packSaved(pack)),
-    drop: (id) => store.dispatch(packDropped(id)),
-  },
-  // In both, the store never lists an edition whose text is absent.
-  editions: {
-    async install({ id, name, language, direction }, { version, ayahs }) {
-      await (await openTranslationTables()).replace(id, ayahs);
-      store.dispatch(editionInstalled({ id, name, language, direction, version }));
+export function startDownloads(store: AppStore, onProblem: (message: string) => void) {
+  const manager = createDownloadManager({
+    files: downloadedFiles,
+    transfer,
+    network,
+    wifiOnly: () => selectWifiOnly(store.getState()),
+    resolveUrl: onServer,
+    fetchText,
+    onProblem,
+    records: {
+      all: () => selectPacks(store.getState()),
+      save: (pack) => store.dispatch(packSaved(pack)),
+      drop: (id) => store.dispatch(packDropped(id)),
     },
-    async remove(id) {
-      const tables = await openTranslationTables();
-      store.dispatch(editionRemoved(id));
-      await tables.remove(id);
+    // In both, the store never lists an edition whose text is absent.
+    editions: {
+      async install({ id, name, language, direction }, { version, ayahs }) {
+        await (await openTranslationTables()).replace(id, ayahs);
+        store.dispatch(editionInstalled({ id, name, language, direction, version }));
+      },
+      async remove(id) {
+        const tables = await openTranslationTables();
+        store.dispatch(editionRemoved(id));
+        await tables.remove(id);
+      },
     },
-  },
-});
-
-let lastWifiOnly = wifiOnly();
-store.subscribe(() => {
-  if (wifiOnly() === lastWifiOnly) return;
-  lastWifiOnly = wifiOnly();
-  manager.reschedule();
-});
+  });
+  onChange(store, selectWifiOnly, manager.reschedule);
+  return manager;
+}

@@ -1,15 +1,20 @@
 // The download packs. Only the download manager changes them.
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { array, literal, string, type, union } from 'superstruct';
 import { ayahNumber } from '@core/reference';
 import { SURAHS } from '@core/surahs';
 import { packId, type AudioPack, type DownloadPack } from '@/downloads/pack';
-import type { RootState } from '.';
 import { selectReciter } from './catalog';
-import { isBetween, isListOf, isShape, isString, persisted, type Check } from './persisted';
+import { between, recordOf } from './storage/fields';
+import type { StoredSlice } from './storage/StoredSlice';
+
+interface Downloads {
+  packs: Record<string, DownloadPack>;
+}
 
 const slice = createSlice({
   name: 'downloads',
-  initialState: { packs: {} as Record<string, DownloadPack> },
+  initialState: { packs: {} } as Downloads,
   reducers: {
     packSaved(state, { payload }: PayloadAction<DownloadPack>) {
       state.packs[payload.id] = payload;
@@ -22,17 +27,22 @@ const slice = createSlice({
 
 export const { packSaved, packDropped } = slice.actions;
 
-const isSurahs = isListOf(isBetween(1, 114));
-const hasSurahs = isShape({ surahsWanted: isSurahs, surahsQueued: isSurahs, surahsDone: isSurahs });
-const isPack: Check = (value) =>
-  isShape({ id: isString, state: isString, source: isShape({ id: isString }) })(value) &&
-  ((value as DownloadPack).kind === 'translationText' || hasSurahs(value));
-
-export const downloadsReducer = persisted('downloads', slice.reducer, {
-  packs: (value) => Boolean(value) && Object.values(value as object).every(isPack),
+const surahs = array(between(1, SURAHS.length));
+const anyPack = { id: string(), state: string(), source: type({ id: string() }) };
+const textPack = type({ ...anyPack, kind: literal('translationText') });
+const audioPack = type({
+  ...anyPack,
+  surahsWanted: surahs,
+  surahsQueued: surahs,
+  surahsDone: surahs,
 });
 
-export const selectPacks = (state: RootState) => state.downloads.packs;
+export const storedDownloads: StoredSlice<Downloads> = {
+  slice,
+  fields: { packs: recordOf(union([textPack, audioPack])) },
+};
+
+export const selectPacks = (state: { downloads: Downloads }) => state.downloads.packs;
 
 export type SurahDownload = 'done' | 'queued' | 'offered' | 'lacking';
 

@@ -1,39 +1,65 @@
-import { combineSlices, configureStore, createDynamicMiddleware } from '@reduxjs/toolkit';
+// Makes the store. Only start-up calls this; everything else is handed the result.
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
-import { accountReducer } from './account';
-import { catalogReducer } from './catalog';
-import { downloadsReducer } from './downloads';
-import { listeningReducer } from './listening';
+import { logProblem } from '@/failures/log';
+import { storedAccount } from './account';
+import { deviceApi, serverApi } from './api';
+import { storedCatalog } from './catalog';
+import { storedDownloads } from './downloads';
+import { storedListening } from './listening';
 import { nowPlayingReducer } from './nowPlaying';
-import { placeReducer } from './place';
-import { settingsReducer } from './settings';
-import { studyReducer } from './study';
-import { translationsReducer } from './translations';
-
-/** Code that loads on demand adds its slices with `rootReducer.inject`. */
-export const rootReducer = combineSlices({
-  settings: settingsReducer,
-  listening: listeningReducer,
-  place: placeReducer,
-  nowPlaying: nowPlayingReducer,
-  catalog: catalogReducer,
-  account: accountReducer,
-  translations: translationsReducer,
-  downloads: downloadsReducer,
-  study: studyReducer,
-});
-
-export const lateMiddleware = createDynamicMiddleware();
-
-export const store = configureStore({
-  reducer: rootReducer,
-  // redux-persist's own actions carry functions.
-  middleware: (defaults) =>
-    defaults({ serializableCheck: false, immutableCheck: false }).concat(lateMiddleware.middleware),
-});
+import { storedPlace } from './place';
+import { storedSettings } from './settings';
+import { persist, type StorageOptions } from './storage/persist';
+import type { StoredSlice } from './storage/StoredSlice';
+import { storedTranslations } from './translations';
 
 /** Resolves once everything saved has been read back. */
-export const storeRestored = new Promise<void>((resolve) => persistStore(store, null, resolve));
+export async function createStore(options: StorageOptions) {
+  const kept: Pick<ReturnType<typeof persist>, 'follow'>[] = [];
+  function keep<State>(stored: StoredSlice<State>) {
+    const { reducer, follow } = persist(stored, options);
+    kept.push({ follow });
+    return reducer;
+  }
 
-export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = typeof store.dispatch;
+  const listeners = createListenerMiddleware({
+    onError: (error) => logProblem('running a listener', error),
+  });
+  const store = configureStore({
+    reducer: combineReducers({
+      settings: keep(storedSettings),
+      listening: keep(storedListening),
+      place: keep(storedPlace),
+      catalog: keep(storedCatalog),
+      account: keep(storedAccount),
+      translations: keep(storedTranslations),
+      downloads: keep(storedDownloads),
+      nowPlaying: nowPlayingReducer,
+      deviceApi: deviceApi.reducer,
+      serverApi: serverApi.reducer,
+    }),
+    middleware: (defaults) =>
+      // redux-persist's own actions carry functions.
+      defaults({ serializableCheck: false, immutableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(deviceApi.middleware, serverApi.middleware),
+    // By default an answer waits for the next frame before any screen hears of it.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+  });
+
+  await new Promise<void>((resolve) => persistStore(store, null, resolve));
+  kept.forEach(({ follow }) => follow(store));
+  return store;
+}
+
+export type AppStore = Awaited<ReturnType<typeof createStore>>;
+export type RootState = ReturnType<AppStore['getState']>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;

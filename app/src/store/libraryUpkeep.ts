@@ -1,12 +1,15 @@
 // Work that waits until the first screen is up, and loads no code unless there is some to do.
 import type { Catalog } from '@core/media';
 import { keepAppOffline } from '@/device/offlineShell';
+import type { DownloadManager } from '@/downloads/manager';
 import { isOutdated, offeredPacks } from '@/downloads/offers';
 import { isActive, type DownloadPack } from '@/downloads/pack';
+import { logged } from '@/failures/log';
 import { isBundled, openTranslationTables } from '@/quran/translations';
-import { store, type RootState } from '.';
-import { selectCatalog } from './catalog';
+import type { AppStore, RootState } from '.';
+import { catalogApi, selectCatalog } from './catalog';
 import { selectPacks } from './downloads';
+import { addAppListener } from './listen';
 import { selectShownEditions } from './translations';
 
 const JUST_AFTER_PAINT_MS = 200;
@@ -21,34 +24,32 @@ function needsRefresh(state: RootState, offer: DownloadPack): boolean {
   return version === undefined ? shownIds.includes(offer.refId) : version < offer.source.version;
 }
 
-async function catchUp(catalog: Catalog): Promise<void> {
-  const outdated = () => offeredPacks(catalog).filter((one) => needsRefresh(store.getState(), one));
-  const unfinished = Object.values(selectPacks(store.getState())).some(isActive);
-  if (!unfinished && outdated().length === 0) return;
-  const { manager } = await import('./downloadManager');
-  outdated().forEach(manager.refresh);
-}
+export function startLibraryUpkeep(store: AppStore, downloads: () => Promise<DownloadManager>) {
+  const { getState } = store;
 
-/** The Reader reports a failure itself. */
-function openAheadOfReader(): void {
-  if (selectShownEditions(store.getState()).every(isBundled)) return;
-  openTranslationTables().catch(() => {});
-}
+  async function catchUp(catalog: Catalog): Promise<void> {
+    const outdated = () => offeredPacks(catalog).filter((one) => needsRefresh(getState(), one));
+    const unfinished = Object.values(selectPacks(getState())).some(isActive);
+    if (!unfinished && outdated().length === 0) return;
+    const manager = await downloads();
+    outdated().forEach(manager.refresh);
+  }
 
-export function startLibraryUpkeep(): void {
-  let seen: Catalog | undefined;
-  function followCatalog(): void {
-    const catalog = selectCatalog(store.getState());
-    if (catalog === seen) return;
-    seen = catalog;
-    // If the code cannot be fetched now, the next catalogue tries again.
-    catchUp(catalog).catch(() => {});
+  function openAheadOfReader(): void {
+    if (selectShownEditions(getState()).every(isBundled)) return;
+    openTranslationTables().catch(logged('opening the translations'));
   }
 
   setTimeout(openAheadOfReader, JUST_AFTER_PAINT_MS);
   setTimeout(() => {
     keepAppOffline();
-    followCatalog();
-    store.subscribe(followCatalog);
+    catchUp(selectCatalog(getState())).catch(logged('resuming downloads'));
+    // Each answer, changed or not, is another chance if the code could not be fetched.
+    store.dispatch(
+      addAppListener({
+        matcher: catalogApi.endpoints.catalog.matchFulfilled,
+        effect: () => catchUp(selectCatalog(getState())),
+      }),
+    );
   }, ONCE_SETTLED_MS);
 }

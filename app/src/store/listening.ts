@@ -1,6 +1,18 @@
 // The listener's playback choices.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { compareRefs, isValidRef, type AyahRange, type AyahRef } from '@core/reference';
+import {
+  boolean,
+  define,
+  enums,
+  literal,
+  nullable,
+  number,
+  refine,
+  string,
+  type,
+  union,
+} from 'superstruct';
+import { compareRefs, isValidRef, type AyahRef } from '@core/reference';
 import {
   DEFAULT_OPTIONS,
   MAX_REPEATS,
@@ -11,16 +23,8 @@ import {
   STOPS,
   type ListeningOptions,
 } from '@/playback/options';
-import {
-  isBetween,
-  isBoolean,
-  isOneOf,
-  isShape,
-  isString,
-  orNull,
-  persisted,
-  type Check,
-} from './persisted';
+import { between, single } from './storage/fields';
+import type { StoredSlice } from './storage/StoredSlice';
 
 export interface Listening extends ListeningOptions {
   /** Null until the listener picks one. */
@@ -49,25 +53,33 @@ const slice = createSlice({
 
 export const { listeningChanged } = slice.actions;
 
-export const isRef: Check = (value) => isValidRef(Object(value) as AyahRef);
+export const ayahRef = define<AyahRef>('ayah', (value) => isValidRef(Object(value)));
 
-const isRange: Check = (value) =>
-  isShape({ from: isRef, to: isRef })(value) &&
-  compareRefs((value as AyahRange).from, (value as AyahRange).to) <= 0;
+const range = refine(
+  type({ from: ayahRef, to: ayahRef }),
+  'in order',
+  ({ from, to }) => compareRefs(from, to) <= 0,
+);
 
-const isCount: Check = (value) => value === REPEAT_FOREVER || isBetween(1, MAX_REPEATS)(value);
+const count = single(union([literal(REPEAT_FOREVER), between(1, MAX_REPEATS)]));
 
-export const listeningReducer = persisted('listening', slice.reducer, {
-  reciterId: orNull(isString),
-  mode: isOneOf(PLAY_MODES),
-  speed: isBetween(SPEED.min, SPEED.max),
-  repeatCount: isCount,
-  loopCount: isCount,
-  buildUp: isBoolean,
-  stopAt: isOneOf(STOPS),
-  sleepMinutes: isBetween(0, Infinity),
-  range: orNull(isRange),
-  reciteBack: isOneOf(RECITE_BACK_FACTORS),
-  // A timer that ran out while the app was closed is dropped.
-  sleepAt: (value) => isBetween(Date.now(), Infinity)(value),
-});
+export const storedListening: StoredSlice<Listening> = {
+  slice,
+  perTab: true,
+  fields: {
+    reciterId: single(nullable(string())),
+    mode: single(enums(PLAY_MODES)),
+    speed: single(between(SPEED.min, SPEED.max)),
+    repeatCount: count,
+    loopCount: count,
+    buildUp: single(boolean()),
+    stopAt: single(enums(STOPS)),
+    sleepMinutes: single(between(0, Infinity)),
+    range: single(nullable(range)),
+    reciteBack: single(enums(RECITE_BACK_FACTORS)),
+    // A timer that ran out while the app was closed is dropped.
+    sleepAt: single(nullable(refine(number(), 'ahead', (time) => time >= Date.now()))),
+  },
+};
+
+export type WithListening = { listening: Listening };

@@ -1,9 +1,11 @@
 // Where Continue leads.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { intersection, nullable, type } from 'superstruct';
 import type { AyahRef } from '@core/reference';
 import type { Place } from '@/playback/options';
-import { isRef, listeningChanged } from './listening';
-import { isBetween, isShape, orNull, persisted } from './persisted';
+import { ayahRef, listeningChanged } from './listening';
+import { between, single } from './storage/fields';
+import type { StoredSlice } from './storage/StoredSlice';
 
 interface Places {
   heard: Place | null;
@@ -33,7 +35,11 @@ const slice = createSlice({
 
 export const { placeHeard, placeOpened, placeRead } = slice.actions;
 
-export const placeReducer = persisted('place', slice.reducer, {
-  heard: orNull((value) => isRef(value) && isShape({ positionMs: isBetween(0, Infinity) })(value)),
-  read: orNull(isRef),
-});
+export const storedPlace: StoredSlice<Places> = {
+  slice,
+  perTab: true,
+  fields: {
+    heard: single(nullable(intersection([ayahRef, type({ positionMs: between(0, Infinity) })]))),
+    read: single(nullable(ayahRef)),
+  },
+};

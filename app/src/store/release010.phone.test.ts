@@ -4,8 +4,9 @@ import saved from '../../../fixtures/0.1.0/app/settings.json';
 
 test('everything that was saved comes back', async () => {
   await AsyncStorage.multiSet(Object.entries(saved));
-  const { store, storeRestored } = require('.');
-  await storeRestored;
+  const store = await require('@/store').createStore({
+    storage: require('@/device/storage').keyValues,
+  });
   const ayah = { surah: 2, ayah: 5 };
   expect(store.getState()).toMatchObject({
     settings: {

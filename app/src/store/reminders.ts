@@ -1,46 +1,45 @@
 // Keeps the phone's review reminders in step with the setting and with what is due.
-import { createQueue } from '@/device/createQueue';
+import pLimit from 'p-limit';
 import { reminders } from '@/device/reminders';
 import type { ReminderPermission } from '@/device/reminders/Reminders';
 import { reminderTimes } from '@/study/schedule';
-import { store } from '.';
+import type { RootState } from '.';
+import { deviceApi, type Work } from './api';
 import { settingsChanged } from './settings';
-import { changeStudy, readStudy } from './studyData';
+import { inStudy } from './study';
 
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
-const isOn = () => store.getState().settings.reminders;
-
-const reschedule = () =>
+export const reschedule = (on: boolean) =>
   inTurn(async () => {
-    const firstDueAt = isOn() ? await readStudy(({ items }) => items.firstDueAt()) : null;
+    const firstDueAt = on ? await inStudy(({ items }) => items.firstDueAt())() : null;
     await reminders.schedule(firstDueAt === null ? [] : reminderTimes(firstDueAt, Date.now()));
   });
 
-/** The only place that asks for permission. Answers why they stayed off, if they did. */
-export async function switchReminders(on: boolean): Promise<ReminderPermission | undefined> {
-  const permission = on ? await reminders.requestPermission() : undefined;
-  store.dispatch(settingsChanged({ reminders: permission === 'granted' }));
-  try {
-    await reschedule();
-  } catch (error) {
-    store.dispatch(settingsChanged({ reminders: !on }));
-    throw error;
-  }
-  return permission;
-}
+/** The only place that asks for permission. */
+const switchTo =
+  (wanted: boolean): Work =>
+  async ({ dispatch }) => {
+    const permission = wanted ? await reminders.requestPermission() : null;
+    const on = permission === 'granted';
+    await reschedule(on);
+    dispatch(settingsChanged({ reminders: on }));
+    return permission;
+  };
 
 /** Switches reminders off if their permission was taken back in the system's settings. */
-export async function checkReminders(): Promise<ReminderPermission | undefined> {
-  if (!isOn()) return undefined;
+const check: Work = async (api) => {
+  if (!(api.getState() as RootState).settings.reminders) return null;
   const permission = await reminders.permission();
-  if (permission !== 'granted') await switchReminders(false);
+  if (permission !== 'granted') await switchTo(false)(api);
   return permission;
-}
-
-/** `changeStudy` for plans and reviews. The change stands even if the reminders cannot follow. */
-export const changePlans: typeof changeStudy = async (work) => {
-  const result = await changeStudy(work);
-  if (isOn()) reschedule().catch(() => undefined);
-  return result;
 };
+
+export const remindersApi = deviceApi.injectEndpoints({
+  endpoints: (build) => ({
+    /** Answers the permission, unless the reminders are off and were to stay so. */
+    setReminders: build.mutation<ReminderPermission | null, boolean | 'asPermitted'>({
+      query: (wanted) => (wanted === 'asPermitted' ? check : switchTo(wanted)),
+    }),
+  }),
+});

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { isBetween, isBoolean, isOneOf, persisted } from './persisted';
+import { boolean, enums } from 'superstruct';
+import { between, single } from './storage/fields';
+import type { StoredSlice } from './storage/StoredSlice';
 
 export const THEME_COLORS = [
   '#009193',
@@ -46,12 +48,15 @@ const slice = createSlice({
 
 export const { settingsChanged } = slice.actions;
 
-export const settingsReducer = persisted('settings', slice.reducer, {
-  fontSize: isBetween(FONT_SIZE.min, FONT_SIZE.max),
-  arabicFont: isOneOf(ARABIC_FONTS),
-  themeColor: isOneOf(THEME_COLORS),
-  themeMode: isOneOf(THEME_MODES),
-  autoScroll: isBoolean,
-  wifiOnly: isBoolean,
-  reminders: isBoolean,
-});
+export const storedSettings: StoredSlice<Settings> = {
+  slice,
+  fields: {
+    fontSize: single(between(FONT_SIZE.min, FONT_SIZE.max)),
+    arabicFont: single(enums(ARABIC_FONTS)),
+    themeColor: single(enums(THEME_COLORS)),
+    themeMode: single(enums(THEME_MODES)),
+    autoScroll: single(boolean()),
+    wifiOnly: single(boolean()),
+    reminders: single(boolean()),
+  },
+};

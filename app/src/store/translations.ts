@@ -1,19 +1,30 @@
 // Which translations are installed, shown and heard.
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { array, enums, string, type } from 'superstruct';
 import { BUNDLED_EDITION, type InstalledEdition } from '@/quran/translations';
-import type { RootState } from '.';
-import { isBetween, isListOf, isOneOf, isShape, isString, persisted } from './persisted';
+import { between, listOf, single } from './storage/fields';
+import type { StoredSlice } from './storage/StoredSlice';
 
 export const MAX_SHOWN = 3;
 
+interface Translations {
+  installed: InstalledEdition[];
+  /** May name an edition whose text is still on its way. */
+  shownIds: string[];
+  audioEditionId: string;
+}
+
+type State = { translations: Translations };
+
+const initialState: Translations = {
+  installed: [BUNDLED_EDITION],
+  shownIds: [BUNDLED_EDITION.id],
+  audioEditionId: BUNDLED_EDITION.id,
+};
+
 const slice = createSlice({
   name: 'translations',
-  initialState: {
-    installed: [BUNDLED_EDITION] as InstalledEdition[],
-    /** May name an edition whose text is still on its way. */
-    shownIds: [BUNDLED_EDITION.id],
-    audioEditionId: BUNDLED_EDITION.id,
-  },
+  initialState,
   reducers: {
     editionInstalled(state, { payload }: PayloadAction<InstalledEdition>) {
       const at = state.installed.findIndex(({ id }) => id === payload.id);
@@ -39,22 +50,25 @@ const slice = createSlice({
 export const { editionInstalled, editionRemoved, editionShown, editionHidden, audioEditionChosen } =
   slice.actions;
 
-export const translationsReducer = persisted('translations', slice.reducer, {
-  installed: isListOf(
-    isShape({
-      id: isString,
-      name: isString,
-      language: isString,
-      direction: isOneOf(['ltr', 'rtl']),
-      version: isBetween(1, Infinity),
-    }),
-  ),
-  shownIds: isListOf(isString),
-  audioEditionId: isString,
+const edition = type({
+  id: string(),
+  name: string(),
+  language: string(),
+  direction: enums(['ltr', 'rtl']),
+  version: between(1, Infinity),
 });
 
+export const storedTranslations: StoredSlice<Translations> = {
+  slice,
+  fields: {
+    installed: listOf<InstalledEdition>(edition, ({ id }) => id),
+    shownIds: single(array(string())),
+    audioEditionId: single(string()),
+  },
+};
+
 export const selectShownEditions = createSelector(
-  (state: RootState) => state.translations.installed,
-  (state: RootState) => state.translations.shownIds,
+  (state: State) => state.translations.installed,
+  (state: State) => state.translations.shownIds,
   (installed, shownIds) => shownIds.flatMap((id) => installed.filter((one) => one.id === id)),
 );

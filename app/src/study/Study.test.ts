@@ -5,19 +5,20 @@ import fc from 'fast-check';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { formatRange, formatRef, parseRef } from '@core/reference';
 import { tidyLines } from '@core/typedText';
-import { folderName } from './bookmarks';
+import { describeFailure } from '@/messages/describeFailure';
 import { testStudy } from './testing/testStudy';
 
+const DEFAULT = 'My bookmarks';
 const DAY_MS = 86_400_000;
 const draft = { name: 'Al-Ikhlas', from: '112:1', to: '112:4', hideMode: 'blank', repeats: 3 };
 const filed = async ({ bookmarks }) =>
-  (await bookmarks.list(99)).map((one) => `${folderName(one.folder)} ${formatRef(one)}`);
+  (await bookmarks.list(99)).map((one) => `${one.folder || DEFAULT} ${formatRef(one)}`);
 
 describe('bookmarks', () => {
   test('a folder holds an ayah once; the default folder is first, each in Quran order', async () => {
     const study = await testStudy();
     for (const ref of ['36:1', '2:255', '2:255', '2:30']) await study.bookmarks.add(parseRef(ref));
-    await study.bookmarks.move((await study.bookmarks.list(1))[0].id, '  Adam ');
+    await study.bookmarks.move((await study.bookmarks.list(1))[0].id, '  Adam ', DEFAULT);
     expect(await filed(study)).toEqual(['My bookmarks 2:255', 'My bookmarks 36:1', 'Adam 2:30']);
   });
 
@@ -27,10 +28,10 @@ describe('bookmarks', () => {
       const study = await testStudy();
       for (const folder of ['Étude', name]) {
         await study.bookmarks.add(parseRef('1:1'));
-        await study.bookmarks.move((await study.bookmarks.list(1))[0].id, folder);
+        await study.bookmarks.move((await study.bookmarks.list(1))[0].id, folder, DEFAULT);
       }
       expect(await filed(study)).toEqual(['Étude 1:1']);
-      await study.bookmarks.move((await study.bookmarks.list(1))[0].id, 'my bookmarks');
+      await study.bookmarks.move((await study.bookmarks.list(1))[0].id, 'my bookmarks', DEFAULT);
       expect(await study.bookmarks.folders()).toEqual(['']);
     },
   );
@@ -51,7 +52,7 @@ describe('notes', () => {
     ]);
     expect(await notes.latestIn(1)).toEqual({ 1: id });
     await notes.remove(id);
-    await expect(notes.edit(id, 'late')).rejects.toThrow('has been deleted');
+    await expect(notes.edit(id, 'late')).rejects.toThrow('noteGone');
   });
 
   test.each([
@@ -60,7 +61,7 @@ describe('notes', () => {
     ['cut\0short', 'The note has a character that is not text'],
   ])('bad text %# is refused', async (body, message) => {
     const { notes } = await testStudy();
-    await expect(notes.add(parseRef('1:1'), body)).rejects.toThrow(message);
+    expect(await notes.add(parseRef('1:1'), body).catch(describeFailure)).toBe(message);
     expect(await notes.list(9)).toEqual([]);
   });
 
@@ -83,7 +84,8 @@ describe('plans', () => {
     [{ repeats: 11 }, undefined, 'An ayah plays from 1 to 10 times'],
   ])('%o is refused', async (change, field, message) => {
     const { plans } = await testStudy();
-    await expect(plans.create({ ...draft, ...change })).rejects.toMatchObject({ field, message });
+    const { failure } = await plans.create({ ...draft, ...change }).catch((error) => error);
+    expect([failure.field, describeFailure(failure)]).toEqual([field, message]);
     expect(await plans.list()).toEqual([]);
   });
 

@@ -1,7 +1,6 @@
 // Bookmarks. A folder exists for as long as it holds one, and holds an ayah at most once.
 import type { AyahRef } from '@core/reference';
-import { tidyLine } from '@core/typedText';
-import { requireText } from './refusal';
+import { requireText } from './requireText';
 import type { StudyDevices } from './StudyDevices';
 
 export interface Bookmark extends AyahRef {
@@ -12,9 +11,6 @@ export interface Bookmark extends AyahRef {
 
 /** Stored without a name, so that it sorts first. */
 const DEFAULT_FOLDER = '';
-const MAX_FOLDER_LENGTH = 60;
-
-export const folderName = (folder: string) => folder || 'My bookmarks';
 
 const comparable = (name: string) => name.normalize().toLowerCase();
 
@@ -51,11 +47,14 @@ export function createBookmarks({ database, newId, now }: StudyDevices) {
         [newId(), surah, ayah, DEFAULT_FOLDER, now()],
       ),
 
-    /** Into the folder of that name, made if need be. If it has the ayah already, the two become one. */
-    async move(id: string, typedName: string): Promise<void> {
-      const name = requireText(tidyLine(typedName), 'folder name', MAX_FOLDER_LENGTH);
+    /**
+     * Into the folder of that name, made if need be. If it has the ayah already, the two become one.
+     * `defaultName` is what the listener knows the unnamed folder as.
+     */
+    async move(id: string, typedName: string, defaultName: string): Promise<void> {
+      const name = requireText('folderName', typedName, 'folderName');
       const known = (await folders()).find(
-        (one) => comparable(folderName(one)) === comparable(name),
+        (one) => comparable(one || defaultName) === comparable(name),
       );
       await database.run('UPDATE OR REPLACE bookmarks SET folder = ? WHERE id = ?', [
         known ?? name,

@@ -1,7 +1,6 @@
 // The ayahs of a plan, and their reviews.
 import type { AyahRef } from '@core/reference';
-import { PLAN_GONE } from './plans';
-import { Refusal } from './refusal';
+import { CodedError } from '@/failures/Failure';
 import { dueBy, reschedule, type Rating, type Schedule } from './schedule';
 import type { StudyDevices } from './StudyDevices';
 
@@ -33,7 +32,7 @@ export const createItems = ({ database, now }: StudyDevices) => ({
     database.transaction(async (queries): Promise<Schedule> => {
       const key = [planId, surah, ayah];
       const [item] = await queries.all<Item>(`SELECT * FROM items WHERE ${ONE_ITEM}`, key);
-      if (!item) throw new Refusal(PLAN_GONE);
+      if (!item) throw new CodedError('planGone');
       const next = reschedule(item, rating, now());
       await queries.run(
         `UPDATE items SET intervalDays = ?, easeTenths = ?, dueAt = ?, lastResult = ? WHERE ${ONE_ITEM}`,

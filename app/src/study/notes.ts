@@ -1,6 +1,6 @@
 import type { AyahRef } from '@core/reference';
-import { tidyLines } from '@core/typedText';
-import { Refusal, requireText } from './refusal';
+import { CodedError } from '@/failures/Failure';
+import { requireText } from './requireText';
 import type { StudyDevices } from './StudyDevices';
 
 export interface Note extends AyahRef {
@@ -10,11 +10,7 @@ export interface Note extends AyahRef {
   updatedAt: number;
 }
 
-export const MAX_NOTE_LENGTH = 5000;
-
-const NOTE_GONE = 'This note has been deleted.';
-
-const requireBody = (typed: string) => requireText(tidyLines(typed), 'note', MAX_NOTE_LENGTH);
+const requireBody = (typed: string) => requireText('note', typed, 'body');
 
 export const createNotes = ({ database, newId, now }: StudyDevices) => ({
   /** Last updated first. */
@@ -23,7 +19,7 @@ export const createNotes = ({ database, newId, now }: StudyDevices) => ({
 
   async get(id: string): Promise<Note> {
     const [note] = await database.all<Note>('SELECT * FROM notes WHERE id = ?', [id]);
-    if (!note) throw new Refusal(NOTE_GONE);
+    if (!note) throw new CodedError('noteGone');
     return note;
   },
 
@@ -44,7 +40,8 @@ export const createNotes = ({ database, newId, now }: StudyDevices) => ({
 
   async edit(id: string, typed: string): Promise<void> {
     const sql = 'UPDATE notes SET body = ?, updatedAt = ? WHERE id = ?';
-    if (!(await database.run(sql, [requireBody(typed), now(), id]))) throw new Refusal(NOTE_GONE);
+    if (!(await database.run(sql, [requireBody(typed), now(), id])))
+      throw new CodedError('noteGone');
   },
 
   remove: (id: string) => database.run('DELETE FROM notes WHERE id = ?', [id]),

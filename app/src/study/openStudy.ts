@@ -1,15 +1,10 @@
 import { openDatabase } from '@/device/database';
 import { newUuid } from '@/device/newUuid';
+import { onDemand } from '@/device/onDemand';
 import { MIGRATIONS } from './migrations';
-import { createStudy, type Study } from './Study';
+import { createStudy } from './Study';
 
-let opening: Promise<Study> | undefined;
-
-/** Opens the database on first use, and again after a refusal. */
-export function openStudy(): Promise<Study> {
-  opening ??= openDatabase('study.db', MIGRATIONS).then((database) =>
-    createStudy({ database, newId: newUuid, now: () => Date.now() }),
-  );
-  opening.catch(() => (opening = undefined));
-  return opening;
-}
+export const openStudy = onDemand(async () => {
+  const database = await openDatabase('study.db', MIGRATIONS);
+  return createStudy({ database, newId: newUuid, now: () => Date.now() });
+});

@@ -8,10 +8,10 @@ import {
   type AyahRange,
   type AyahRef,
 } from '@core/reference';
-import { tidyLine } from '@core/typedText';
 import type { Queries } from '@/device/database/Database';
+import { CodedError } from '@/failures/Failure';
 import { MAX_REPEATS } from '@/playback/options';
-import { Refusal, requireText } from './refusal';
+import { requireText } from './requireText';
 import { dueBy, newSchedule } from './schedule';
 import type { StudyDevices } from './StudyDevices';
 
@@ -37,10 +37,6 @@ export interface Plan extends Pick<PlanDraft, 'name' | 'hideMode' | 'repeats'> {
 }
 
 type PlanRow = Omit<Plan, 'range'> & { fromRef: string; toRef: string };
-
-const MAX_NAME_LENGTH = 60;
-
-export const PLAN_GONE = 'This plan has been deleted.';
 
 const WITH_PROGRESS = `
   SELECT plans.*, count(*) AS total, sum(lastResult = 'recalled') AS recalled, sum(dueAt <= ?) AS due
@@ -71,7 +67,7 @@ export function createPlans({ database, newId, now }: StudyDevices) {
   async function get(id: string, queries: Queries = database): Promise<Plan> {
     const sql = `${WITH_PROGRESS} WHERE id = ? GROUP BY id`;
     const [row] = await queries.all<PlanRow>(sql, [dueBy(now()), id]);
-    if (!row) throw new Refusal(PLAN_GONE);
+    if (!row) throw new CodedError('planGone');
     return toPlan(row);
   }
 
@@ -85,11 +81,11 @@ export function createPlans({ database, newId, now }: StudyDevices) {
     },
 
     async create({ from, to, hideMode, repeats, ...draft }: PlanDraft): Promise<string> {
-      const name = requireText(tidyLine(draft.name), 'name', MAX_NAME_LENGTH);
+      const name = requireText('planName', draft.name, 'name');
       const parsed = parseRange(from, to);
-      if ('error' in parsed) throw new Refusal(parsed.error, parsed.field);
+      if ('code' in parsed) throw new CodedError(parsed.code, { field: parsed.field });
       if (!Number.isInteger(repeats) || repeats < 1 || repeats > MAX_REPEATS) {
-        throw new Refusal(`An ayah plays from 1 to ${MAX_REPEATS} times`);
+        throw new CodedError('badRepeats', { facts: { max: MAX_REPEATS } });
       }
       const { range } = parsed;
       const id = newId();

@@ -1,9 +1,9 @@
 // A screen of the community. Anyone who is not signed in gets the prompt in place of its content.
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { SERVER_URL } from '@/device/serverUrl';
 import { selectMember, type Member } from '@/store/account';
-import { useAppSelector } from '@/store/hooks';
+import { useAppSelector, useServices } from '@/store/hooks';
 import { SheetScreen } from '../SheetScreen';
 import { StatusView } from '../StatusView';
 
@@ -14,6 +14,8 @@ interface Props extends Omit<ComponentProps<typeof SheetScreen>, 'children'> {
 export function MemberScreen({ children, ...screen }: Props) {
   const navigation = useNavigation();
   const member = useAppSelector(selectMember);
+  const { community } = useServices();
+  useEffect(() => void community(), [community]);
   if (member && SERVER_URL) return <SheetScreen {...screen}>{children(member)}</SheetScreen>;
 
   const prompt = SERVER_URL

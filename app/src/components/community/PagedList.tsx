@@ -1,17 +1,18 @@
 // A list that the server gives page by page, with its loading, empty and failed states.
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
-import { messageOf } from '@/community/Failure';
-import { refresh } from '@/store/community';
+import { describeFailure } from '@/messages/describeFailure';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { Button } from '../Button';
 import { ErrorNote } from '../ErrorNote';
 import type { IconName } from '../Icon';
+import { QueryStatus, type Query } from '../QueryView';
 import { StatusView } from '../StatusView';
+import { useRefresh } from './useRefresh';
 
 interface Props<Item> {
-  query: { error?: unknown; isFetching: boolean; hasNextPage: boolean; fetchNextPage(): unknown };
+  query: Query & { hasNextPage: boolean; fetchNextPage(): unknown };
   /** Undefined until the first page is in. */
   items: Item[] | undefined;
   idOf(item: Item): string;
@@ -23,16 +24,11 @@ interface Props<Item> {
 export function PagedList<Item>({ query, items, idOf, renderItem, empty, header }: Props<Item>) {
   const { onColor, deep } = usePalette();
   const { isFetching, hasNextPage, fetchNextPage } = query;
-  const problem = isFetching ? undefined : messageOf(query.error);
+  const problem = query.error && !isFetching ? describeFailure(query.error) : undefined;
+  const refresh = useRefresh();
   const [pulled, setPulled] = useState(false);
   useEffect(() => setPulled((was) => was && isFetching), [isFetching, pulled]);
 
-  const retry = { label: 'Try again', onPress: refresh };
-  const failed = problem && {
-    icon: 'cloud-offline-outline' as const,
-    message: problem,
-    action: retry,
-  };
   return (
     <FlatList
       data={items}
@@ -44,7 +40,9 @@ export function PagedList<Item>({ query, items, idOf, renderItem, empty, header 
           {items && <ErrorNote message={problem} />}
         </View>
       }
-      ListEmptyComponent={<StatusView {...(items ? empty : failed)} />}
+      ListEmptyComponent={
+        items ? <StatusView {...empty} /> : <QueryStatus query={{ ...query, refetch: refresh }} />
+      }
       ListFooterComponent={
         hasNextPage ? <Button label="Show more" busy={isFetching} onPress={fetchNextPage} /> : null
       }

@@ -1,6 +1,7 @@
 // The member's posts that the server does not have: those waiting to be sent, and those refused.
 import { useNavigation } from '@react-navigation/native';
-import { WILL_RETRY } from '@/community/outbox';
+import { t } from '@/messages';
+import { describeFailure } from '@/messages/describeFailure';
 import { postUnqueued, selectOwnPending } from '@/store/account';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { AppText } from '../AppText';
@@ -16,7 +17,7 @@ export function PendingPosts() {
   const dispatch = useAppDispatch();
   return useAppSelector(selectOwnPending).map(({ content, refusal }) => (
     <Card key={content.id} testID="pending-post">
-      <ErrorNote message={refusal ?? WILL_RETRY} />
+      <ErrorNote message={refusal ? describeFailure(refusal) : t('community.willRetry')} />
       <PostBody post={content} />
       <AyahBar aside={<AppText variant="label">{refusal ? 'Not posted' : 'Pending'}</AppText>}>
         {refusal && (

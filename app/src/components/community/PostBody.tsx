@@ -5,8 +5,7 @@ import { passageOf, type PostContent } from '@core/community';
 import { formatRange } from '@core/reference';
 import { getSurah } from '@core/surahs';
 import { selectCatalog } from '@/store/catalog';
-import { useAppSelector } from '@/store/hooks';
-import { playback } from '@/store/playback';
+import { useAppSelector, useServices } from '@/store/hooks';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from '../AppText';
@@ -14,6 +13,7 @@ import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 
 export function PostBody({ post }: { post: PostContent }) {
+  const { playback } = useServices();
   const navigation = useNavigation();
   const { lifted } = usePalette();
   const { reciters } = useAppSelector(selectCatalog);

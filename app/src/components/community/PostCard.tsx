@@ -11,7 +11,7 @@ import { CountButton } from './CountButton';
 import { DeleteButton } from './DeleteButton';
 import { PostBody } from './PostBody';
 import { ReportButton } from './ReportButton';
-import { toastOutcome } from './toastOutcome';
+import { toastOutcome } from '../toastOutcome';
 
 export const PostCard = memo(function PostCard({ post }: { post: Post }) {
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { Dialog } from '../Dialog';
 import { IconButton } from '../IconButton';
 import { MenuItem } from '../MenuItem';
-import { toastOutcome } from './toastOutcome';
+import { toastOutcome } from '../toastOutcome';
 
 export function ReportButton({ postId }: { postId: string }) {
   const [asking, setAsking] = useState(false);

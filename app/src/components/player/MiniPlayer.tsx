@@ -3,8 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AyahRef } from '@core/reference';
-import { useAppSelector } from '@/store/hooks';
-import { playback } from '@/store/playback';
+import { useAppSelector, useServices } from '@/store/hooks';
 import { selectPlaying, selectPlayingReciter } from '@/store/playback/selectors';
 import { space, TOUCH } from '@/theme/metrics';
 import { AppText } from '../AppText';
@@ -27,6 +26,7 @@ interface Props {
 const FIRST_AYAH = { surah: 1, ayah: 1 };
 
 export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
+  const { playback } = useServices();
   const hasPlace = useAppSelector(({ nowPlaying }) => nowPlaying.step !== null);
   const playing = useAppSelector(selectPlaying);
   const reciter = useAppSelector((state) => selectPlayingReciter(state)?.name ?? 'Reciter');

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useAppSelector } from '@/store/hooks';
-import { playback } from '@/store/playback';
+import { useAppSelector, useServices } from '@/store/hooks';
 import { selectPlaying } from '@/store/playback/selectors';
 import { usePalette } from '@/theme/usePalette';
 import { Icon } from '../Icon';
@@ -16,7 +15,8 @@ interface Props {
   onPlay?(): void;
 }
 
-export function PlayButton({ size, testID, onPlay = playback.play }: Props) {
+export function PlayButton({ size, testID, onPlay }: Props) {
+  const { playback } = useServices();
   const playing = useAppSelector(selectPlaying);
   const loading = useAppSelector(({ nowPlaying }) => nowPlaying.phase.is !== 'sounding') && playing;
   const [spinning, setSpinning] = useState(false);
@@ -36,7 +36,7 @@ export function PlayButton({ size, testID, onPlay = playback.play }: Props) {
       testID={testID}
       aria-label={playing ? 'Pause' : 'Play'}
       aria-busy={spinning}
-      onPress={() => (playing ? playback.pause() : onPlay())}
+      onPress={() => (playing ? playback.pause() : (onPlay ?? playback.play)())}
       style={[styles.button, { width: size + 14, height: size + 14 }]}
     >
       {spinning ? (

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { covers } from '@core/media';
 import type { RootState } from '@/store';
 import { selectCatalog } from '@/store/catalog';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
 import { listeningChanged, type Listening } from '@/store/listening';
-import { playback } from '@/store/playback';
 import { selectPlayingReciter, selectProblem } from '@/store/playback/selectors';
 import { problemMessage } from '@/store/playback/wording';
 import { radius, space } from '@/theme/metrics';
@@ -26,6 +25,7 @@ function selectStandIn(state: RootState) {
 }
 
 export function ProblemNotice() {
+  const { playback } = useServices();
   const dispatch = useAppDispatch();
   const problem = useAppSelector(selectProblem);
   const step = useAppSelector(({ nowPlaying }) => problem && nowPlaying.step);

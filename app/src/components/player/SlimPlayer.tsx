@@ -2,8 +2,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { nameRef } from '@core/reference';
-import { useAppSelector } from '@/store/hooks';
-import { playback } from '@/store/playback';
+import { useAppSelector, useServices } from '@/store/hooks';
 import { selectPlayingReciter } from '@/store/playback/selectors';
 import { column, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -14,6 +13,7 @@ import { PlayButton } from './PlayButton';
 import { PlayerPanel } from './PlayerPanel';
 
 export function SlimPlayer() {
+  const { playback } = useServices();
   const navigation = useNavigation();
   const focused = useIsFocused();
   const ref = useAppSelector(({ nowPlaying: { engaged, passage, step } }) =>

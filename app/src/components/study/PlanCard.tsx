@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/messages';
 import type { Plan } from '@/study/plans';
-import { describeProgress } from '@/study/wording';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from '../AppText';
 import { ProgressBar } from '../ProgressBar';
 import { Tappable } from '../Tappable';
+import { describeProgress } from './wording';
 
 export function PlanCard({ plan, onPress }: { plan: Plan; onPress?(): void }) {
   const { card } = usePalette();
@@ -13,7 +14,7 @@ export function PlanCard({ plan, onPress }: { plan: Plan; onPress?(): void }) {
   return (
     <Card onPress={onPress} style={[styles.card, { backgroundColor: card }]}>
       <AppText variant="label">{plan.name}</AppText>
-      <ProgressBar label="Progress" share={plan.recalled / plan.total} />
+      <ProgressBar label={t('study.progress')} share={plan.recalled / plan.total} />
       <AppText variant="caption">{describeProgress(plan)}</AppText>
     </Card>
   );

@@ -1,40 +1,38 @@
 // The memorization plans with their progress, and a button that starts another.
 import { FlatList, StyleSheet } from 'react-native';
+import { t } from '@/messages';
+import { studyApi } from '@/store/study';
 import type { Plan } from '@/study/plans';
-import type { Study } from '@/study/Study';
 import { space } from '@/theme/metrics';
 import { Button } from '../Button';
+import { QueryView } from '../QueryView';
 import { StatusView } from '../StatusView';
 import { PlanCard } from './PlanCard';
-import { StudyStatus } from './StudyStatus';
-import { useStudy } from './useStudy';
+import { useDueAfresh } from './useDueAfresh';
 
 interface Props {
   onChoose(plan: Plan): void;
   onNew(): void;
 }
 
-const readPlans = ({ plans }: Study) => plans.list();
-
 export function PlanList({ onChoose, onNew }: Props) {
-  const plans = useStudy(readPlans);
-  if (!plans.value) return <StudyStatus {...plans} />;
-  if (plans.value.length === 0) {
-    return (
-      <StatusView
-        icon="school-outline"
-        message="Make a plan of ayahs to learn. Each comes back for review when it is due."
-        action={{ label: 'New plan', onPress: onNew }}
-      />
-    );
-  }
+  const query = studyApi.usePlansQuery();
+  useDueAfresh(query);
+  const newPlan = { label: t('study.newPlan'), onPress: onNew };
   return (
-    <FlatList
-      data={plans.value}
-      renderItem={({ item }) => <PlanCard plan={item} onPress={() => onChoose(item)} />}
-      ListFooterComponent={<Button kind="primary" icon="add" label="New plan" onPress={onNew} />}
-      contentContainerStyle={styles.content}
-    />
+    <QueryView
+      query={query}
+      empty={<StatusView icon="school-outline" message={t('study.noPlans')} action={newPlan} />}
+    >
+      {(plans) => (
+        <FlatList
+          data={plans}
+          renderItem={({ item }) => <PlanCard plan={item} onPress={() => onChoose(item)} />}
+          ListFooterComponent={<Button kind="primary" icon="add" {...newPlan} />}
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </QueryView>
   );
 }
 

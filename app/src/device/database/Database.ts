@@ -20,11 +20,6 @@ export type Migrations = readonly string[];
 /** Open each file once and keep it. After a refusal it may be tried again. */
 export type OpenDatabase = (name: string, migrations: Migrations) => Promise<Database>;
 
-/** A refusal to open, with a message written for the user. */
-export class DatabaseUnavailableError extends Error {
-  override name = 'DatabaseUnavailableError';
-}
-
 /** What a SQLite driver provides. */
 export interface Connection extends Omit<Queries, 'insertMany'> {
   runScript(sql: string): Promise<void>;

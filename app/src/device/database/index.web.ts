@@ -1,10 +1,9 @@
 // In a browser, SQLite's files belong to one tab at a time.
-import { createQueue } from '../createQueue';
-import { DatabaseUnavailableError, type OpenDatabase } from './Database';
+import pLimit from 'p-limit';
+import { CodedError } from '@/failures/Failure';
+import type { OpenDatabase } from './Database';
 import { prepareDatabase } from './prepareDatabase';
 
-const OTHER_TAB = 'Your saved data is open in another tab. Close that tab, then try again.';
-const NOT_SECURE = 'This browser can only save your data when the app is opened over HTTPS.';
 // Long enough for a page that was just reloaded or closed to let go.
 const LOCK_WAIT_MS = 2000;
 
@@ -12,7 +11,7 @@ let ownsFiles = false;
 
 /** Asks first, because expo-sqlite's worker never recovers from finding the files taken. */
 function claimFiles(): Promise<void> {
-  if (!isSecureContext) throw new DatabaseUnavailableError(NOT_SECURE);
+  if (!isSecureContext) throw new CodedError('dataNeedsHttps');
   return new Promise((resolve, reject) => {
     const holdUntilTabCloses = () => {
       ownsFiles = true;
@@ -21,12 +20,12 @@ function claimFiles(): Promise<void> {
     };
     navigator.locks
       .request('database', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdUntilTabCloses)
-      .catch(() => reject(new DatabaseUnavailableError(OTHER_TAB)));
+      .catch(() => reject(new CodedError('dataInOtherTab')));
   });
 }
 
 // The worker would start SQLite twice if two files were opened at once.
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 export const openDatabase: OpenDatabase = (name, migrations) =>
   inTurn(async () => {

@@ -30,7 +30,7 @@ test('a failed upgrade leaves the file as it was', async () => {
 
 test('a file from a newer release is refused', async () => {
   const path = await fileWithOneWord([CREATE, ADD_COLUMN]);
-  await expect(openDatabaseFile(path, [CREATE])).rejects.toThrow('newer version of the app');
+  await expect(openDatabaseFile(path, [CREATE])).rejects.toThrow('dataFromLaterRelease');
 });
 
 test('a write made during a transaction is not rolled back with it', async () => {

@@ -1,17 +1,10 @@
 // Migrations, transactions and batching over a bare connection. expo-sqlite's own transactions
 // either let other queries in or, when exclusive, are missing on the web.
-import { createQueue } from '../createQueue';
-import {
-  DatabaseUnavailableError,
-  type Connection,
-  type Database,
-  type Migrations,
-  type Queries,
-} from './Database';
+import pLimit from 'p-limit';
+import { CodedError } from '@/failures/Failure';
+import type { Connection, Database, Migrations, Queries } from './Database';
 
 const VALUES_PER_INSERT = 2000;
-const NEWER_RELEASE =
-  'Your data was saved by a newer version of the app. Update the app to use it.';
 
 async function atomically<Result>(connection: Connection, work: () => Promise<Result>) {
   await connection.runScript('BEGIN IMMEDIATE');
@@ -29,7 +22,7 @@ async function atomically<Result>(connection: Connection, work: () => Promise<Re
 async function migrate(connection: Connection, migrations: Migrations) {
   const [row] = await connection.all<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
-  if (version > migrations.length) throw new DatabaseUnavailableError(NEWER_RELEASE);
+  if (version > migrations.length) throw new CodedError('dataFromLaterRelease');
   if (version === migrations.length) return;
   await atomically(connection, async () => {
     for (const script of migrations.slice(version)) await connection.runScript(script);
@@ -66,7 +59,7 @@ export async function prepareDatabase(
     await connection.close();
     throw error;
   }
-  const inTurn = createQueue();
+  const inTurn = pLimit(1);
   const queries = queriesOver(connection);
   const transaction: Database['transaction'] = (work) =>
     inTurn(() => atomically(connection, () => work(queries)));

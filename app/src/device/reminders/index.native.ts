@@ -1,10 +1,10 @@
 // Local notifications only: no push token is ever asked for.
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { t } from '@/messages';
 import type { Reminders } from './Reminders';
 
 const CHANNEL_ID = 'reviews';
-const content = { title: 'Time to review', body: 'Ayahs that you are memorizing are due today.' };
 
 const answer = ({ granted }: { granted: boolean }) => (granted ? 'granted' : 'denied');
 
@@ -15,7 +15,7 @@ export const reminders: Reminders = {
     // Android prompts only once the app has a channel.
     if (Platform.OS === 'android') {
       await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: 'Memorization reviews',
+        name: t('study.reminder.channel'),
         importance: Notifications.AndroidImportance.DEFAULT,
       });
     }
@@ -24,6 +24,7 @@ export const reminders: Reminders = {
 
   async schedule(times) {
     await Notifications.cancelAllScheduledNotificationsAsync();
+    const content = { title: t('study.reminder.title'), body: t('study.reminder.body') };
     const type = Notifications.SchedulableTriggerInputTypes.DATE;
     for (const date of times) {
       await Notifications.scheduleNotificationAsync({

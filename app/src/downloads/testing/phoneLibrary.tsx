@@ -6,36 +6,45 @@ import { Provider } from 'react-redux';
 import { Toasts } from '@/components/Toasts';
 import { downloadedFiles } from '@/device/files';
 import { transfer } from '@/device/transfer';
-import { requestMedia } from '@/library/requestMedia';
-import { store, storeRestored } from '@/store';
+import { fetchText } from '@/library/fetchText';
+import { startApp } from '@/startApp';
 import { refreshCatalog } from '@/store/catalog';
+import { ServicesContext } from '@/store/services';
 import { manifestFiles } from './downloadRig';
 import { sampleEditionText } from './samples';
 
 jest.mock('@/device/database', () => require('@/device/database/testing'));
-jest.mock('@/library/requestMedia');
+jest.mock('@/library/fetchText');
 jest.mock('@/device/network', () => ({
   network: require('@/device/network/testing/fakeNetwork').createFakeNetwork(),
 }));
 
+let starting;
+
+/** The app of the latest render. One file's tests share it. */
+export let store;
+
 /** With no catalogue, the server cannot be reached. */
 export async function renderWithServer(screen, catalog?) {
-  const answer = (url: string) => {
-    if (url === '/catalog') return catalog;
-    const edition = catalog.editions.find(({ textUrl }) => textUrl === url);
+  const answer = (address: string) => {
+    if (address === '/catalog') return catalog;
+    const edition = catalog.editions.find(({ textUrl }) => textUrl === address);
     if (edition) return sampleEditionText(edition);
     return { formatVersion: 1, revision: 'r1', files: manifestFiles('per-ayah', [1, 112]) };
   };
-  jest.mocked(requestMedia).mockImplementation(async (url) => {
+  jest.mocked(fetchText).mockImplementation(async (url) => {
     if (!catalog) throw new TypeError('Network request failed');
-    return { text: async () => JSON.stringify(answer(url)), json: async () => answer(url) };
+    return JSON.stringify(answer(url));
   });
   transfer.download = ({ path, bytes }) => downloadedFiles.write(path, new Uint8Array(bytes));
-  await storeRestored;
+  const app = await (starting ??= startApp());
+  ({ store } = app);
   await store.dispatch(refreshCatalog());
   render(
     <Provider store={store}>
-      <NavigationContainer>{screen}</NavigationContainer>
+      <ServicesContext value={app.services}>
+        <NavigationContainer>{screen}</NavigationContainer>
+      </ServicesContext>
       <Toasts />
     </Provider>,
   );

@@ -7,14 +7,14 @@ import { AppText } from '@/components/AppText';
 import { AyahBar } from '@/components/AyahBar';
 import { IconButton } from '@/components/IconButton';
 import { QuranText } from '@/components/QuranText';
-import { toastOutcome } from '@/components/study/toastOutcome';
 import { Tappable } from '@/components/Tappable';
-import { changeStudy } from '@/store/studyData';
+import { toastOutcome } from '@/components/toastOutcome';
+import { t } from '@/messages';
+import { useAppDispatch } from '@/store/hooks';
+import { studyApi, type ShownBookmark } from '@/store/study';
 import type { Bookmark } from '@/study/bookmarks';
 import { openingWords } from '@/study/openingWords';
 import { space } from '@/theme/metrics';
-
-export type ShownBookmark = Bookmark & { textArabic: string };
 
 interface Props {
   bookmark: ShownBookmark;
@@ -28,24 +28,30 @@ export const BookmarkRow = memo(function BookmarkRow({ bookmark, onMove }: Props
   const { id, surah, ayah, textArabic } = bookmark;
   const name = formatRef(bookmark);
   const open = () => navigation.navigate('Reader', { surah, ayah });
-  const remove = async () => {
-    await changeStudy(({ bookmarks }) => bookmarks.remove(id));
-    return `Removed ${nameRef(bookmark)}`;
-  };
+  const dispatch = useAppDispatch();
+  const remove = () =>
+    toastOutcome(
+      dispatch(studyApi.endpoints.deleteBookmark.initiate(id, { track: false })),
+      t('study.removed', { ayah: nameRef(bookmark) }),
+    );
   return (
     <View testID={`bookmark-${surah}-${ayah}`} style={styles.row}>
-      <Tappable aria-label={`Open ${nameRef(bookmark)}`} onPress={open}>
+      <Tappable aria-label={t('study.openAyah', { ayah: nameRef(bookmark) })} onPress={open}>
         <AppText variant="caption">{getSurah(surah).nameTranslit}</AppText>
         <QuranText tone="onColor" scale={0.85}>
           {openingWords(textArabic, WORDS_SHOWN)}
         </QuranText>
       </Tappable>
       <AyahBar number={name}>
-        <IconButton icon="folder-outline" label={`Move ${name}`} onPress={() => onMove(bookmark)} />
+        <IconButton
+          icon="folder-outline"
+          label={t('study.moveAyah', { ayah: name })}
+          onPress={() => onMove(bookmark)}
+        />
         <IconButton
           icon="trash-outline"
-          label={`Remove ${name}`}
-          onPress={() => toastOutcome(remove())}
+          label={t('study.removeAyah', { ayah: name })}
+          onPress={remove}
         />
       </AyahBar>
     </View>

@@ -1,38 +1,44 @@
-import { useState } from 'react';
 import { formatRef } from '@core/reference';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
+import { ErrorNote } from '@/components/ErrorNote';
+import { FormField } from '@/components/form/FormField';
+import { useAppForm } from '@/components/form/useAppForm';
 import { MenuItem } from '@/components/MenuItem';
-import { useSaving } from '@/components/study/useSaving';
-import { useStudy } from '@/components/study/useStudy';
-import { TextField } from '@/components/TextField';
-import { changeStudy } from '@/store/studyData';
-import { folderName, type Bookmark } from '@/study/bookmarks';
-import type { Study } from '@/study/Study';
-
-const readFolders = ({ bookmarks }: Study) => bookmarks.folders();
+import { folderName } from '@/components/study/wording';
+import { t } from '@/messages';
+import { studyApi } from '@/store/study';
+import type { Bookmark } from '@/study/bookmarks';
 
 export function MoveDialog({ bookmark, onClose }: { bookmark: Bookmark; onClose(): void }) {
-  const { value: folders = [] } = useStudy(readFolders);
-  const [typed, setTyped] = useState('');
-  const { save, busy, error } = useSaving();
-  const moveTo = (name: string) =>
-    save(() => changeStudy(({ bookmarks }) => bookmarks.move(bookmark.id, name)).then(onClose));
+  const { data: folders = [] } = studyApi.useFoldersQuery();
+  const [move] = studyApi.useMoveBookmarkMutation();
+  const { control, setValue, submit, busy, error } = useAppForm({
+    defaultValues: { folderName: '' },
+    onSubmit: (values) =>
+      move({ id: bookmark.id, ...values })
+        .unwrap()
+        .then(onClose),
+  });
+  function moveTo(name: string): void {
+    setValue('folderName', name);
+    void submit();
+  }
   return (
     <Dialog
-      title={`Move ${formatRef(bookmark)}`}
-      closeLabel="Cancel"
+      title={t('study.moveAyah', { ayah: formatRef(bookmark) })}
+      closeLabel={t('common.cancel')}
       onClose={onClose}
-      actions={<Button kind="primary" label="Move" busy={busy} onPress={() => moveTo(typed)} />}
+      actions={<Button kind="primary" label={t('study.move')} busy={busy} onPress={submit} />}
     >
-      <TextField
-        label="New folder"
-        value={typed}
-        error={error}
+      <FormField
+        control={control}
+        name="folderName"
+        label={t('study.newFolder')}
         returnKeyType="done"
-        onChangeText={setTyped}
-        onSubmitEditing={() => moveTo(typed)}
+        onSubmitEditing={submit}
       />
+      <ErrorNote message={error} />
       {folders
         .filter((folder) => folder !== bookmark.folder)
         .map(folderName)

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { nameRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { Tappable } from '@/components/Tappable';
+import { t } from '@/messages';
+import { formatDate } from '@/messages/format';
 import type { Note } from '@/study/notes';
-import { formatDate } from '@/study/wording';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -14,7 +15,7 @@ export function NoteRow({ note }: { note: Note }) {
   return (
     <Tappable
       testID={`note-${surah}-${ayah}`}
-      accessibilityHint="Edits the note"
+      accessibilityHint={t('study.editsNote')}
       onPress={() => navigation.navigate('Note', { surah, ayah, id })}
       style={[styles.card, { backgroundColor: usePalette().card }]}
     >

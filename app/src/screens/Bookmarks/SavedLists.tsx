@@ -1,46 +1,32 @@
 // Home's third tab: bookmarks by folder, or notes by date.
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ChoiceChips } from '@/components/ChoiceChips';
+import { QueryStatus } from '@/components/QueryView';
 import { Ribbon } from '@/components/Ribbon';
 import { StatusView } from '@/components/StatusView';
-import { StudyStatus } from '@/components/study/StudyStatus';
-import { useStudy } from '@/components/study/useStudy';
+import { folderName } from '@/components/study/wording';
 import { useGrowingLimit } from '@/components/useGrowingLimit';
-import { withArabic } from '@/quran/withArabic';
-import { folderName, type Bookmark } from '@/study/bookmarks';
+import { t } from '@/messages';
+import { studyApi, type SavedKind, type ShownBookmark } from '@/store/study';
+import type { Bookmark } from '@/study/bookmarks';
 import type { Note } from '@/study/notes';
-import type { Study } from '@/study/Study';
 import { space } from '@/theme/metrics';
-import { BookmarkRow, type ShownBookmark } from './BookmarkRow';
+import { BookmarkRow } from './BookmarkRow';
 import { MoveDialog } from './MoveDialog';
 import { NoteRow } from './NoteRow';
 
-const KINDS = [
-  { value: 'bookmarks', label: 'Bookmarks' },
-  { value: 'notes', label: 'Notes' },
-] as const;
-
-type Kind = (typeof KINDS)[number]['value'];
-
+const KINDS = ['bookmarks', 'notes'] as const;
 const FIRST_ROWS = 10;
 
-/** Until the reader chooses, shows bookmarks, or notes if there are only those. */
-async function readSaved({ bookmarks, notes }: Study, chosen: Kind | undefined, limit: number) {
-  const marked = chosen === 'notes' ? [] : await withArabic(await bookmarks.list(limit));
-  const noted = chosen === 'bookmarks' || marked.length > 0 ? [] : await notes.list(limit);
-  const rows: (ShownBookmark | Note)[] = [...marked, ...noted];
-  return { rows, kind: chosen ?? (noted.length > 0 ? 'notes' : 'bookmarks') };
-}
-
 export function SavedLists() {
-  const [chosen, setChosen] = useState<Kind>();
+  const [chosen, setChosen] = useState<SavedKind>();
   const [moving, setMoving] = useState<Bookmark>();
   const { limit, growFrom } = useGrowingLimit(FIRST_ROWS);
-  const saved = useStudy(useCallback((study) => readSaved(study, chosen, limit), [chosen, limit]));
-  if (!saved.value) return <StudyStatus {...saved} />;
+  const query = studyApi.useSavedQuery({ chosen, limit });
+  if (!query.data || query.error) return <QueryStatus query={query} />;
 
-  const { rows, kind } = saved.value;
+  const { rows, kind } = query.data;
   function renderRow({ item, index }: { item: ShownBookmark | Note; index: number }) {
     if ('body' in item) return <NoteRow note={item} />;
     const opensFolder = item.folder !== (rows[index - 1] as Bookmark | undefined)?.folder;
@@ -66,11 +52,16 @@ export function SavedLists() {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.kinds}>
-            <ChoiceChips<Kind> label="Show" choices={KINDS} value={kind} onChange={setChosen} />
+            <ChoiceChips<SavedKind>
+              label={t('study.show')}
+              choices={KINDS.map((value) => ({ value, label: t(`study.kinds.${value}`) }))}
+              value={kind}
+              onChange={setChosen}
+            />
           </View>
         }
         ListEmptyComponent={
-          <StatusView icon="bookmark-outline" message="Long-press an ayah to save it" />
+          <StatusView icon="bookmark-outline" message={t('study.nothingSaved')} />
         }
       />
       {moving && <MoveDialog bookmark={moving} onClose={() => setMoving(undefined)} />}

@@ -1,11 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { newCommentSchema } from '@core/communitySchemas';
-import { messageOf } from '@/community/Failure';
-import { FormField } from '@/components/community/FormField';
 import { MemberScreen } from '@/components/community/MemberScreen';
 import { DiscardGuard } from '@/components/DiscardGuard';
+import { ErrorNote } from '@/components/ErrorNote';
+import { FormField } from '@/components/form/FormField';
+import { useAppForm } from '@/components/form/useAppForm';
 import { IconButton } from '@/components/IconButton';
 import type { ScreenProps } from '@/navigation/routes';
 import { communityApi } from '@/store/community';
@@ -15,24 +14,22 @@ import { Thread } from './Thread';
 export function CommentsScreen({ route }: ScreenProps<'Comments'>) {
   const { postId } = route.params;
   const [comment] = communityApi.useCommentMutation();
-  const { control, handleSubmit, getValues, reset, setError, formState } = useForm({
+  const { control, getValues, resetField, submit, busy, unsaved, error } = useAppForm({
     defaultValues: { body: '' },
-    resolver: standardSchemaResolver(newCommentSchema),
+    schema: newCommentSchema,
+    async onSubmit({ body }): Promise<void> {
+      const typed = getValues('body');
+      await comment({ postId, body }).unwrap();
+      // Whatever was typed while it was on its way stays in the field.
+      if (getValues('body') === typed) resetField('body');
+    },
   });
-  const { isDirty, isSubmitting } = formState;
-  const send = handleSubmit(async ({ body }) => {
-    const typed = getValues('body');
-    const { error } = await comment({ postId, body });
-    if (error) setError('body', { message: messageOf(error) });
-    // Whatever was typed while it was on its way stays in the field.
-    else if (getValues('body') === typed) reset();
-  });
-  const submit = () => isSubmitting || send();
   return (
     <MemberScreen title="Comments">
       {({ uid }) => (
         <>
           <Thread postId={postId} viewerUid={uid} />
+          <ErrorNote message={error} />
           <FormField
             hideLabel
             control={control}
@@ -41,12 +38,10 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>) {
             placeholder="Write a comment"
             returnKeyType="send"
             onSubmitEditing={submit}
-            trailing={
-              <IconButton icon="send" label="Send" disabled={isSubmitting} onPress={submit} />
-            }
+            trailing={<IconButton icon="send" label="Send" disabled={busy} onPress={submit} />}
             style={styles.field}
           />
-          <DiscardGuard unsaved={isDirty} />
+          <DiscardGuard unsaved={unsaved} />
         </>
       )}
     </MemberScreen>

@@ -1,9 +1,10 @@
 // A post and its comments, newest first.
-import type { Failure } from '@/community/Failure';
 import { PagedList } from '@/components/community/PagedList';
 import { PostCard } from '@/components/community/PostCard';
-import { toastOutcome } from '@/components/community/toastOutcome';
+import { toastOutcome } from '@/components/toastOutcome';
 import { StatusView } from '@/components/StatusView';
+import type { Failure } from '@/failures/Failure';
+import { describeFailure } from '@/messages/describeFailure';
 import { communityApi } from '@/store/community';
 import { CommentRow } from './CommentRow';
 
@@ -13,7 +14,7 @@ export function Thread({ postId, viewerUid }: { postId: string; viewerUid: strin
   const [deleteComment] = communityApi.useDeleteCommentMutation();
   const failure = error as Failure | undefined;
   if (failure?.status === 404)
-    return <StatusView icon="eye-off-outline" message={failure.message} />;
+    return <StatusView icon="eye-off-outline" message={describeFailure(failure)} />;
   return (
     <PagedList
       query={query}

@@ -5,6 +5,7 @@ import { PendingPosts } from '@/components/community/PendingPosts';
 import { PostList } from '@/components/community/PostList';
 import { FolderTabs } from '@/components/FolderTabs';
 import { IconButton } from '@/components/IconButton';
+import { t } from '@/messages';
 import { selectMember } from '@/store/account';
 import { feedList } from '@/store/community';
 import { useAppSelector } from '@/store/hooks';
@@ -32,7 +33,12 @@ export function CommunityScreen() {
       title="Community"
       back={false}
       above={
-        <FolderTabs tabs={Object.keys(FEEDS) as FeedName[]} active={shown} onChange={setShown} />
+        <FolderTabs
+          tabs={Object.keys(FEEDS) as FeedName[]}
+          labelOf={(feed) => t(`community.feeds.${feed}`)}
+          active={shown}
+          onChange={setShown}
+        />
       }
       actions={
         uid && (

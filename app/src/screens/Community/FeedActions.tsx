@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { Role } from '@core/community';
 import { Button } from '@/components/Button';
+import { useRefresh } from '@/components/community/useRefresh';
 import { IconButton } from '@/components/IconButton';
-import { refresh } from '@/store/community';
 import { space } from '@/theme/metrics';
 
 export function FeedActions({ role }: { role: Role }) {
   const navigation = useNavigation();
+  const refresh = useRefresh();
   return (
     <View style={styles.row}>
       <Button

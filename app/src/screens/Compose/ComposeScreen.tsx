@@ -1,46 +1,42 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { LIMITS } from '@core/community';
 import { formatRange } from '@core/reference';
 import { draftSchema, toDraft } from '@/community/draft';
-import { WILL_RETRY } from '@/community/outbox';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/community/FormField';
 import { MemberScreen } from '@/components/community/MemberScreen';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorNote } from '@/components/ErrorNote';
+import { FormField } from '@/components/form/FormField';
+import { useAppForm } from '@/components/form/useAppForm';
 import { showToast } from '@/components/Toasts';
 import { newUuid } from '@/device/newUuid';
+import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
-import { store } from '@/store';
 import { postUnqueued } from '@/store/account';
-import { share } from '@/store/community';
 import { selectPrefill } from '@/store/community/prefill';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppStore, useServices } from '@/store/hooks';
 import { PassageFields } from './PassageFields';
 
 export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>) {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
+  const { community } = useServices();
   // Read once: playback moves on while the member writes.
-  const [prefill] = useState(() => selectPrefill(store.getState(), params));
+  const [prefill] = useState(() => selectPrefill(getState(), params));
   const [id] = useState(newUuid);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, submit, busy, done, unsaved, error } = useAppForm({
     defaultValues: { ...toDraft(prefill), id },
-    resolver: standardSchemaResolver(draftSchema),
-  });
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
-
-  const post = handleSubmit(async (content) => {
-    const pending = await share(content);
-    if (pending?.refusal) {
-      // The form still holds the text.
-      dispatch(postUnqueued(content.id));
-      return setError('root', { message: pending.refusal });
-    }
-    if (params?.refusedId) dispatch(postUnqueued(params.refusedId));
-    showToast(pending ? WILL_RETRY : 'Posted');
+    schema: draftSchema,
+    async onSubmit(content) {
+      const pending = await (await community()).share(content);
+      if (pending?.refusal) {
+        // The form still holds the text.
+        dispatch(postUnqueued(content.id));
+        throw pending.refusal;
+      }
+      if (params?.refusedId) dispatch(postUnqueued(params.refusedId));
+      showToast(pending ? t('community.willRetry') : 'Posted');
+    },
   });
 
   return (
@@ -62,12 +58,12 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>) {
               label="Caption"
               limit={LIMITS.caption}
             />
-            <ErrorNote message={errors.root?.message} />
-            <Button kind="primary" label="Post" busy={isSubmitting} onPress={() => post()} />
+            <ErrorNote message={error} />
+            <Button kind="primary" label="Post" busy={busy} onPress={submit} />
           </>
         )}
       </MemberScreen>
-      <DiscardGuard unsaved={isDirty && !isSubmitting} done={isSubmitSuccessful} />
+      <DiscardGuard unsaved={unsaved && !busy} done={done} />
     </>
   );
 }

@@ -1,11 +1,10 @@
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { getSurah } from '@core/surahs';
-import { renderWithServer } from '@/downloads/testing/phoneLibrary';
+import { renderWithServer, store } from '@/downloads/testing/phoneLibrary';
 import { downloadedFiles } from '@/device/files';
 import { network } from '@/device/network';
 import { transfer } from '@/device/transfer';
 import { sampleReciter } from '@/downloads/testing/samples';
-import { store } from '@/store';
 import { selectSurahDownloads } from '@/store/downloads';
 import { useAppSelector } from '@/store/hooks';
 import { settingsChanged } from '@/store/settings';

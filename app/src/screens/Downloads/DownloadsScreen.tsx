@@ -1,5 +1,5 @@
 // What is on the device, and the audio that could be.
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Ribbon } from '@/components/Ribbon';
@@ -7,9 +7,9 @@ import { SheetScreen } from '@/components/SheetScreen';
 import { formatBytes } from '@/downloads/describe';
 import { offeredPacks } from '@/downloads/offers';
 import type { DownloadPack } from '@/downloads/pack';
-import { refreshCatalog, selectCatalog } from '@/store/catalog';
+import { catalogApi, selectCatalog } from '@/store/catalog';
 import { selectPacks } from '@/store/downloads';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 import { PackRow } from './PackRow';
 
@@ -20,11 +20,10 @@ const SECTIONS: [DownloadPack['kind'], string][] = [
 ];
 
 export function DownloadsScreen() {
-  const dispatch = useAppDispatch();
   const catalog = useAppSelector(selectCatalog);
   const reached = useAppSelector((state) => state.catalog.seen !== null);
   const packs = useAppSelector(selectPacks);
-  useEffect(() => void dispatch(refreshCatalog()), [dispatch]);
+  catalogApi.useCatalogQuery();
 
   // Texts are chosen in the translation picker.
   const offers = useMemo(

@@ -3,12 +3,12 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SURAHS } from '@core/surahs';
 import { AppText } from '@/components/AppText';
-import { commandDownloads } from '@/components/commandDownloads';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ErrorNote } from '@/components/ErrorNote';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
+import { useDownloadCommand } from '@/components/useDownloadCommand';
 import { useDownloadHold } from '@/components/useDownloadHold';
 import { describePack, formatBytes } from '@/downloads/describe';
 import type { DownloadManager } from '@/downloads/manager';
@@ -52,6 +52,7 @@ function mainAction({ pack, offer }: Props): Action | undefined {
 export const PackRow = memo(function PackRow({ pack, offer }: Props) {
   const [confirming, setConfirming] = useState(false);
   const hold = useDownloadHold();
+  const commandDownloads = useDownloadCommand();
   const borderColor = usePalette().base;
   const action = mainAction({ pack, offer });
   const isText = pack.kind === 'translationText';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Author } from '@core/community';
-import { messageOf } from '@/community/Failure';
 import { pickAvatar } from '@/community/pickAvatar';
 import { Button } from '@/components/Button';
 import { Avatar } from '@/components/community/Avatar';
 import { ErrorNote } from '@/components/ErrorNote';
+import { describeFailure } from '@/messages/describeFailure';
 import { communityApi } from '@/store/community';
 import { space } from '@/theme/metrics';
 
@@ -18,7 +18,7 @@ export function AvatarEditor({ member }: { member: Author }) {
       const picture = await pickAvatar();
       if (picture) await upload(picture).unwrap();
     } catch (error) {
-      setProblem(messageOf(error));
+      setProblem(describeFailure(error));
     }
   }
   return (

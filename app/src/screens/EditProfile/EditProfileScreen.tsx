@@ -1,34 +1,29 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useForm } from 'react-hook-form';
 import { LIMITS } from '@core/community';
 import { profileChangeSchema } from '@core/communitySchemas';
-import { messageOf } from '@/community/Failure';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/community/FormField';
 import { MemberScreen } from '@/components/community/MemberScreen';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorNote } from '@/components/ErrorNote';
-import { StatusView } from '@/components/StatusView';
+import { FormField } from '@/components/form/FormField';
+import { useAppForm } from '@/components/form/useAppForm';
+import { QueryStatus } from '@/components/QueryView';
 import { selectMember } from '@/store/account';
-import { communityApi, refresh } from '@/store/community';
+import { communityApi } from '@/store/community';
 import { useAppSelector } from '@/store/hooks';
 import { AvatarEditor } from './AvatarEditor';
 import { DeleteAccount } from './DeleteAccount';
 
 export function EditProfileScreen() {
   const uid = useAppSelector(selectMember)?.uid ?? '';
-  const { currentData: profile, error } = communityApi.useProfileQuery(uid, { skip: !uid });
+  const query = communityApi.useProfileQuery(uid, { skip: !uid });
+  const profile = query.currentData;
   const [save, saving] = communityApi.useChangeProfileMutation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, submit, busy, unsaved, error } = useAppForm({
     values: { displayName: profile?.displayName ?? '', bio: profile?.bio ?? '' },
     resetOptions: { keepDirtyValues: true },
-    resolver: standardSchemaResolver(profileChangeSchema),
+    schema: profileChangeSchema,
+    onSubmit: (change) => save(change).unwrap(),
   });
-  const failed = error && {
-    message: messageOf(error),
-    action: { label: 'Try again', onPress: refresh },
-  };
-  const unsaved = formState.isDirty;
   return (
     <MemberScreen scroll title="Edit profile">
       {(member) =>
@@ -42,18 +37,13 @@ export function EditProfileScreen() {
               autoComplete="name"
             />
             <FormField control={control} name="bio" label="Bio" multiline limit={LIMITS.bio} />
-            <ErrorNote message={messageOf(saving.error)} />
-            <Button
-              kind="primary"
-              label="Save"
-              busy={saving.isLoading}
-              onPress={() => handleSubmit((change) => save(change))()}
-            />
+            <ErrorNote message={error} />
+            <Button kind="primary" label="Save" busy={busy} onPress={submit} />
             <DeleteAccount uid={member.uid} />
             <DiscardGuard unsaved={unsaved} done={saving.isSuccess} />
           </>
         ) : (
-          <StatusView {...failed} />
+          <QueryStatus query={query} />
         )
       }
     </MemberScreen>

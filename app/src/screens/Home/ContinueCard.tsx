@@ -5,6 +5,7 @@ import { nameRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
+import { t } from '@/messages';
 import { selectReciter } from '@/store/catalog';
 import { useAppSelector } from '@/store/hooks';
 import { radius, space } from '@/theme/metrics';
@@ -25,7 +26,7 @@ export function ContinueCard() {
       <Icon name="headset-outline" size={26} tone="control" />
       <View style={styles.texts}>
         <AppText variant="caption" tone="accent" numberOfLines={1}>
-          {[surah ? 'Continue' : 'Begin', reciter].filter(Boolean).join(' · ')}
+          {[t(surah ? 'home.continue' : 'home.begin'), reciter].filter(Boolean).join(' · ')}
         </AppText>
         <AppText variant="label" tone="ink">
           {nameRef(ref)}

@@ -1,24 +1,27 @@
 // Whether a surah plays offline with the current reciter; a tap downloads it.
 import { useNavigation } from '@react-navigation/native';
 import type { Surah } from '@core/surahs';
-import { commandDownloads } from '@/components/commandDownloads';
 import { IconButton } from '@/components/IconButton';
 import { showToast } from '@/components/Toasts';
+import { useDownloadCommand } from '@/components/useDownloadCommand';
 import { network } from '@/device/network';
 import { holdReason, reciterPack } from '@/downloads/pack';
-import { store } from '@/store';
+import { t } from '@/messages';
 import { selectReciter } from '@/store/catalog';
 import type { SurahDownload } from '@/store/downloads';
+import { useAppStore } from '@/store/hooks';
 
-const LOOKS = {
-  offered: { icon: 'cloud-download-outline', label: 'Download' },
-  queued: { icon: 'hourglass-outline', label: 'Downloading' },
-  done: { icon: 'checkmark-circle', label: 'Downloaded:' },
-  lacking: { icon: 'cloud-offline-outline', label: 'No recording of' },
+const ICONS = {
+  offered: 'cloud-download-outline',
+  queued: 'hourglass-outline',
+  done: 'checkmark-circle',
+  lacking: 'cloud-offline-outline',
 } as const;
 
 export function DownloadBadge({ surah, status }: { surah: Surah; status: SurahDownload }) {
   const navigation = useNavigation();
+  const store = useAppStore();
+  const commandDownloads = useDownloadCommand();
 
   function download(): void {
     const state = store.getState();
@@ -31,8 +34,8 @@ export function DownloadBadge({ surah, status }: { surah: Surah; status: SurahDo
   return (
     <IconButton
       testID={`download-${surah.number}`}
-      icon={LOOKS[status].icon}
-      label={`${LOOKS[status].label} ${surah.nameTranslit}`}
+      icon={ICONS[status]}
+      label={t(`home.download.${status}`, { surah: surah.nameTranslit })}
       disabled={status === 'lacking'}
       onPress={status === 'offered' ? download : () => navigation.navigate('Downloads')}
     />

@@ -5,10 +5,11 @@ import { ArabicTitle } from '@/components/ArabicTitle';
 import { ErrorNote } from '@/components/ErrorNote';
 import { FolderTabs } from '@/components/FolderTabs';
 import { Sheet } from '@/components/Sheet';
-import { studyScreen } from '@/navigation/study';
-import { SERVER_URL_FAULT } from '@/device/serverUrl';
+import { HAS_USABLE_SERVER } from '@/device/serverUrl';
+import { t } from '@/messages';
 import { column, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
+import { studyScreen } from '../lazyScreens';
 import { ContinueCard } from './ContinueCard';
 import { JuzList } from './JuzList';
 import { QuickJump } from './QuickJump';
@@ -28,15 +29,20 @@ export function HomeScreen() {
   const List = LISTS[shown];
   return (
     <View style={[styles.screen, { backgroundColor: usePalette().base, paddingTop: top }]}>
-      <View role="heading" aria-label="The Noble Quran" style={styles.title}>
+      <View role="heading" aria-label={t('home.title')} style={styles.title}>
         <ArabicTitle size={44}>القرآن الكريم</ArabicTitle>
       </View>
       <View style={styles.shortcuts}>
-        <ErrorNote message={SERVER_URL_FAULT} />
+        {HAS_USABLE_SERVER || <ErrorNote message={t('failures.noServerAddress')} />}
         <ContinueCard />
         <QuickJump />
       </View>
-      <FolderTabs tabs={Object.keys(LISTS) as ListName[]} active={shown} onChange={setShown} />
+      <FolderTabs
+        tabs={Object.keys(LISTS) as ListName[]}
+        labelOf={(list) => t(`home.lists.${list}`)}
+        active={shown}
+        onChange={setShown}
+      />
       <Sheet>
         <List />
       </Sheet>

@@ -5,6 +5,7 @@ import { JUZS } from '@core/surahs';
 import { Icon } from '@/components/Icon';
 import { RuledRow } from '@/components/RuledRow';
 import { StarNumber } from '@/components/StarNumber';
+import { t } from '@/messages';
 import { space } from '@/theme/metrics';
 
 export function JuzList() {
@@ -15,7 +16,7 @@ export function JuzList() {
         <RuledRow
           key={number}
           testID={`juz-${number}`}
-          title={`Juz ${number}`}
+          title={t('home.juz', { number })}
           detail={nameRef({ surah, ayah })}
           leading={<StarNumber number={number} />}
           trailing={<Icon name="chevron-forward" />}

@@ -5,12 +5,11 @@ import { SURAHS, type Surah } from '@core/surahs';
 import { ArabicTitle } from '@/components/ArabicTitle';
 import { RuledRow } from '@/components/RuledRow';
 import { StarNumber } from '@/components/StarNumber';
+import { t } from '@/messages';
 import { selectSurahDownloads, type SurahDownload } from '@/store/downloads';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 import { DownloadBadge } from './DownloadBadge';
-
-const REVELATION = { meccan: 'Meccan', medinan: 'Medinan' };
 
 interface RowProps {
   surah: Surah;
@@ -23,7 +22,7 @@ const SurahRow = memo(function SurahRow({ surah, download }: RowProps) {
     <RuledRow
       testID={`surah-${surah.number}`}
       title={surah.nameTranslit}
-      detail={`${surah.ayahCount} ayahs · ${REVELATION[surah.revelation]}`}
+      detail={t(`home.${surah.revelation}`, { count: surah.ayahCount })}
       leading={<StarNumber number={surah.number} />}
       trailing={<ArabicTitle size={23}>{surah.nameArabic}</ArabicTitle>}
       actions={<DownloadBadge surah={surah} status={download} />}

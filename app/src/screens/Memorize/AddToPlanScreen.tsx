@@ -2,27 +2,29 @@
 import { formatRef, isValidRef } from '@core/reference';
 import { SheetScreen } from '@/components/SheetScreen';
 import { PlanList } from '@/components/study/PlanList';
-import { toastOutcome } from '@/components/study/toastOutcome';
+import { toastOutcome } from '@/components/toastOutcome';
+import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
-import { changePlans } from '@/store/reminders';
+import { studyApi } from '@/store/study';
 import type { Plan } from '@/study/plans';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 
 export function AddToPlanScreen({ route: { params: ref }, navigation }: ScreenProps<'AddToPlan'>) {
+  const [addToPlan] = studyApi.useAddToPlanMutation();
   if (!isValidRef(ref)) return <NotFoundScreen />;
 
-  async function addTo({ id, name }: Plan): Promise<string> {
-    const added = await changePlans(({ plans }) => plans.addAyah(id, ref));
-    if (navigation.isFocused()) navigation.goBack();
-    return added ? `Added ${formatRef(ref)} to ${name}` : `${name} already has ${formatRef(ref)}`;
-  }
+  const ayah = formatRef(ref);
+  const addTo = ({ id, name: plan }: Plan) =>
+    toastOutcome(addToPlan({ id, ref }), (added) => {
+      if (navigation.isFocused()) navigation.goBack();
+      return added
+        ? t('study.addedToPlan', { ayah, plan })
+        : t('study.alreadyInPlan', { ayah, plan });
+    });
 
   return (
-    <SheetScreen title={`Add ${formatRef(ref)} to a plan`}>
-      <PlanList
-        onChoose={(plan) => toastOutcome(addTo(plan))}
-        onNew={() => navigation.replace('NewPlan', ref)}
-      />
+    <SheetScreen title={t('study.addToPlan', { ayah })}>
+      <PlanList onChoose={addTo} onNew={() => navigation.replace('NewPlan', ref)} />
     </SheetScreen>
   );
 }

@@ -1,5 +1,5 @@
 // The form for a memorization plan. Opened from an ayah, it starts with that ayah.
-import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { formatRef, isValidRef, type AyahRef } from '@core/reference';
 import { getSurah } from '@core/surahs';
@@ -7,24 +7,21 @@ import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorNote } from '@/components/ErrorNote';
+import { FormField } from '@/components/form/FormField';
+import { useAppForm } from '@/components/form/useAppForm';
 import { LabelCard } from '@/components/LabelCard';
 import { SheetScreen } from '@/components/SheetScreen';
-import { useSaving } from '@/components/study/useSaving';
-import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toasts';
 import { ValueSlider } from '@/components/ValueSlider';
+import { t } from '@/messages';
+import { formatNumber } from '@/messages/format';
 import type { ScreenProps } from '@/navigation/routes';
 import { MAX_REPEATS } from '@/playback/options';
-import { changePlans } from '@/store/reminders';
+import { studyApi } from '@/store/study';
 import type { HideMode, PlanDraft } from '@/study/plans';
 import { space } from '@/theme/metrics';
 
-const HIDE_MODES = [
-  { value: 'firstWords', label: 'First words' },
-  { value: 'blank', label: 'Blank' },
-] as const;
-
-const TEXT_FIELDS = ['name', 'from', 'to'] as const;
+const HIDE_MODES = ['firstWords', 'blank'] as const;
 
 function firstDraft(ref?: AyahRef): PlanDraft {
   const blank = { name: '', from: '', to: '', hideMode: 'firstWords', repeats: 3 } as const;
@@ -38,60 +35,66 @@ function firstDraft(ref?: AyahRef): PlanDraft {
 }
 
 export function NewPlanScreen({ route }: ScreenProps<'NewPlan'>) {
-  const initial = firstDraft(route.params);
-  const [draft, setDraft] = useState(initial);
-  const [done, setDone] = useState(false);
-  const { save, busy, error, field } = useSaving();
-
-  const change = (part: Partial<PlanDraft>) => setDraft((before) => ({ ...before, ...part }));
-  const bind = (name: (typeof TEXT_FIELDS)[number]) => ({
-    value: draft[name],
-    error: field === name ? error : undefined,
-    onChangeText: (text: string) => change({ [name]: text }),
+  const [createPlan] = studyApi.useCreatePlanMutation();
+  const { control, formState, submit, busy, done, error } = useAppForm<PlanDraft>({
+    defaultValues: firstDraft(route.params),
+    async onSubmit(draft) {
+      await createPlan(draft).unwrap();
+      showToast(t('study.planCreated'));
+    },
   });
-  const reference = { keyboardType: 'numbers-and-punctuation', style: styles.half } as const;
-  const create = async () => {
-    await changePlans(({ plans }) => plans.create(draft));
-    showToast('Plan created');
-    setDone(true);
-  };
+  const { field: hideMode } = useController({ control, name: 'hideMode' });
+  const { field: repeats } = useController({ control, name: 'repeats' });
+  const { name, from, to } = formState.dirtyFields;
+  const reference = {
+    control,
+    keyboardType: 'numbers-and-punctuation',
+    style: styles.half,
+  } as const;
 
   return (
-    <SheetScreen title="New plan" scroll>
-      <TextField label="Name" {...bind('name')} />
+    <SheetScreen title={t('study.newPlan')} scroll>
+      <FormField control={control} name="name" label={t('study.name')} />
       <View style={styles.range}>
-        <TextField label="From ayah" placeholder="Like 67:1" {...reference} {...bind('from')} />
-        <TextField label="To ayah" placeholder="Like 67:30" {...reference} {...bind('to')} />
+        <FormField
+          name="from"
+          label={t('study.fromAyah')}
+          placeholder={t('study.like', { example: '67:1' })}
+          {...reference}
+        />
+        <FormField
+          name="to"
+          label={t('study.toAyah')}
+          placeholder={t('study.like', { example: '67:30' })}
+          {...reference}
+        />
       </View>
-      <LabelCard icon="eye-off-outline" label="While you recite, show">
+      <LabelCard icon="eye-off-outline" label={t('study.hideMode')}>
         <ChoiceChips<HideMode>
-          label="While you recite, show"
-          choices={HIDE_MODES}
-          value={draft.hideMode}
-          onChange={(hideMode) => change({ hideMode })}
+          label={t('study.hideMode')}
+          choices={HIDE_MODES.map((value) => ({ value, label: t(`study.hideModes.${value}`) }))}
+          value={hideMode.value}
+          onChange={hideMode.onChange}
         />
       </LabelCard>
-      <LabelCard icon="repeat" label="Plays of each ayah" value={String(draft.repeats)}>
+      <LabelCard icon="repeat" label={t('study.repeats')} value={formatNumber(repeats.value)}>
         <ValueSlider
-          label="Plays of each ayah"
+          label={t('study.repeats')}
           min={1}
           max={MAX_REPEATS}
-          value={draft.repeats}
-          onChange={(repeats) => change({ repeats })}
+          value={repeats.value}
+          onChange={repeats.onChange}
         />
       </LabelCard>
-      <ErrorNote message={field ? undefined : error} />
+      <ErrorNote message={error} />
       <Button
         kind="primary"
-        label="Create plan"
+        label={t('study.createPlan')}
         busy={busy}
         disabled={done}
-        onPress={() => save(create)}
+        onPress={submit}
       />
-      <DiscardGuard
-        unsaved={TEXT_FIELDS.some((name) => draft[name] !== initial[name])}
-        done={done}
-      />
+      <DiscardGuard unsaved={Boolean(name || from || to)} done={done} />
     </SheetScreen>
   );
 }

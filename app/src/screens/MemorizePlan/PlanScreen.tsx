@@ -1,21 +1,22 @@
 // One plan: its progress, the way into a session, and each ayah's schedule.
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { formatRef, nameRef } from '@core/reference';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
+import { QueryStatus } from '@/components/QueryView';
 import { RuledRow } from '@/components/RuledRow';
 import { SheetScreen } from '@/components/SheetScreen';
 import { StarNumber } from '@/components/StarNumber';
 import { PlanCard } from '@/components/study/PlanCard';
-import { StudyStatus } from '@/components/study/StudyStatus';
-import { toastOutcome } from '@/components/study/toastOutcome';
-import { useStudy } from '@/components/study/useStudy';
+import { useDueAfresh } from '@/components/study/useDueAfresh';
+import { describeSchedule } from '@/components/study/wording';
+import { toastOutcome } from '@/components/toastOutcome';
 import { useGrowingLimit } from '@/components/useGrowingLimit';
+import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
-import { changePlans } from '@/store/reminders';
-import { describeSchedule } from '@/study/wording';
+import { studyApi } from '@/store/study';
 import { space } from '@/theme/metrics';
 
 const FIRST_ROWS = 20;
@@ -24,38 +25,36 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
   const { planId } = route.params;
   const [deleting, setDeleting] = useState(false);
   const { limit, growFrom } = useGrowingLimit(FIRST_ROWS);
-  const loaded = useStudy(
-    useCallback(
-      async ({ plans, items }) => ({
-        plan: await plans.get(planId),
-        items: await items.list(planId, limit),
-        now: Date.now(),
-      }),
-      [planId, limit],
-    ),
-  );
-  if (!loaded.value) {
+  const query = studyApi.usePlanQuery({ id: planId, limit });
+  const [deletePlan] = studyApi.useDeletePlanMutation();
+  useDueAfresh(query);
+  if (!query.data || query.error) {
     return (
-      <SheetScreen title="Plan">
-        <StudyStatus {...loaded} />
+      <SheetScreen title={t('study.plan')}>
+        <QueryStatus query={query} />
       </SheetScreen>
     );
   }
 
-  const { plan, items, now } = loaded.value;
+  const { plan, items, now } = query.data;
   const review = (earlyFrom?: string) => navigation.navigate('Review', { planId, earlyFrom });
-  async function remove(): Promise<string> {
+  function remove(): void {
     setDeleting(false);
-    await changePlans(({ plans }) => plans.remove(planId));
-    if (navigation.isFocused()) navigation.goBack();
-    return `Deleted ${plan.name}`;
+    toastOutcome(deletePlan(planId), () => {
+      if (navigation.isFocused()) navigation.goBack();
+      return t('study.planDeleted', { plan: plan.name });
+    });
   }
 
   return (
     <SheetScreen
-      title="Plan"
+      title={t('study.plan')}
       actions={
-        <IconButton icon="trash-outline" label="Delete plan" onPress={() => setDeleting(true)} />
+        <IconButton
+          icon="trash-outline"
+          label={t('study.deletePlan')}
+          onPress={() => setDeleting(true)}
+        />
       }
     >
       <FlatList
@@ -68,7 +67,7 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
             <Button
               kind="primary"
               icon="play"
-              label={plan.due > 0 ? 'Start session' : 'Review early'}
+              label={plan.due > 0 ? t('study.startSession') : t('study.reviewEarly')}
               onPress={() => review(plan.due > 0 ? undefined : formatRef(plan.range.from))}
             />
           </View>
@@ -79,18 +78,18 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
             title={nameRef(item)}
             detail={describeSchedule(item, now)}
             leading={<StarNumber number={item.ayah} />}
-            accessibilityHint="Reviews from this ayah"
+            accessibilityHint={t('study.reviewsFromHere')}
             onPress={() => review(formatRef(item))}
           />
         )}
       />
       {deleting && (
         <ConfirmDialog
-          title="Delete plan"
-          message={`Delete ${plan.name} and its progress? This cannot be undone.`}
-          confirmLabel="Delete"
+          title={t('study.deletePlan')}
+          message={t('study.deletePlanQuestion', { plan: plan.name })}
+          confirmLabel={t('common.delete')}
           onCancel={() => setDeleting(false)}
-          onConfirm={() => toastOutcome(remove())}
+          onConfirm={remove}
         />
       )}
     </SheetScreen>

@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ErrorNote } from '@/components/ErrorNote';
-import { useSaving } from '@/components/study/useSaving';
-import { changePlans } from '@/store/reminders';
+import { t } from '@/messages';
+import { describeFailure } from '@/messages/describeFailure';
+import { studyApi } from '@/store/study';
 import type { Item } from '@/study/items';
 import type { Rating, Schedule } from '@/study/schedule';
 import { space } from '@/theme/metrics';
@@ -18,25 +19,33 @@ const DOUBLE_TAP_MS = 350;
 
 export function RatingButtons({ item, onRated }: Props) {
   const [open, setOpen] = useState(false);
-  const { save, busy, error } = useSaving();
+  const [saveRating, { isLoading, isSuccess, error }] = studyApi.useRateMutation();
+  // A second tap can come before the buttons are drawn as disabled.
+  const saving = useRef(false);
   useEffect(() => {
     const timer = setTimeout(() => setOpen(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
 
-  const rate = (rating: Rating) =>
-    save(async () => {
-      const schedule = await changePlans(({ items }) => items.rate(item.planId, item, rating));
-      setOpen(false);
-      onRated(schedule);
-    });
-  const shared = { disabled: busy || !open, style: styles.fill };
+  async function rate(rating: Rating): Promise<void> {
+    if (saving.current) return;
+    saving.current = true;
+    const { data: schedule } = await saveRating({ item, rating });
+    if (schedule) onRated(schedule);
+    else saving.current = false;
+  }
+  const shared = { disabled: isLoading || isSuccess || !open, style: styles.fill };
   return (
     <>
-      <ErrorNote message={error} />
+      <ErrorNote message={error && describeFailure(error)} />
       <View style={styles.pair}>
-        <Button label="Forgot" {...shared} onPress={() => rate('forgot')} />
-        <Button kind="primary" label="Recalled" {...shared} onPress={() => rate('recalled')} />
+        <Button label={t('study.ratings.forgot')} {...shared} onPress={() => rate('forgot')} />
+        <Button
+          kind="primary"
+          label={t('study.ratings.recalled')}
+          {...shared}
+          onPress={() => rate('recalled')}
+        />
       </View>
     </>
   );

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ProblemNotice } from '@/components/player/ProblemNotice';
 import { AyahCard } from '@/components/study/AyahCard';
+import { t } from '@/messages';
 import type { Item } from '@/study/items';
 import { hintWords, openingWords } from '@/study/openingWords';
 import type { Plan } from '@/study/plans';
@@ -37,7 +38,7 @@ export function ReviewCard({ plan, item, text, onRated }: Props) {
           {nameRef(item)}
         </AppText>
         <AppText style={styles.centred}>
-          {isNew ? 'A new ayah: listen, then recite it.' : 'Recite it from memory, then check.'}
+          {isNew ? t('study.newAyahPrompt') : t('study.reviewPrompt')}
         </AppText>
         {/* Hidden words are left out, not covered, so a screen reader cannot give them away. */}
         <AyahCard testID="review-text" text={revealed ? text : hint} />
@@ -48,7 +49,7 @@ export function ReviewCard({ plan, item, text, onRated }: Props) {
           <Button
             kind="primary"
             icon="eye-outline"
-            label="Reveal"
+            label={t('study.reveal')}
             onPress={() => {
               setRevealed(true);
               play();
@@ -59,14 +60,14 @@ export function ReviewCard({ plan, item, text, onRated }: Props) {
             <View style={styles.pair}>
               <Button
                 icon={playing ? 'stop' : 'play'}
-                label={playing ? 'Stop' : `Play ${plan.repeats}×`}
+                label={playing ? t('study.stop') : t('study.playTimes', { times: plan.repeats })}
                 onPress={playing ? stop : play}
                 style={styles.fill}
               />
               {isNew && (
                 <Button
                   icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-                  label={revealed ? 'Hide' : 'Reveal'}
+                  label={revealed ? t('study.hide') : t('study.reveal')}
                   onPress={() => setRevealed(!revealed)}
                   style={styles.fill}
                 />

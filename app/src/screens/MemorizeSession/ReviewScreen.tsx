@@ -1,17 +1,16 @@
 // A session: the plan's due ayahs in Quran order, or every ayah from `earlyFrom` on.
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatRef, parseRef, type AyahRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
+import { QueryView } from '@/components/QueryView';
 import { SheetScreen } from '@/components/SheetScreen';
 import { StatusView } from '@/components/StatusView';
-import { StudyStatus } from '@/components/study/StudyStatus';
-import { useLoaded } from '@/components/useLoaded';
+import { t } from '@/messages';
+import { formatDate } from '@/messages/format';
 import type { ScreenProps } from '@/navigation/routes';
-import { loadAyah } from '@/quran/surahText';
-import { readStudy } from '@/store/studyData';
+import { studyApi } from '@/store/study';
 import type { Schedule } from '@/study/schedule';
-import { formatDate, formatDays } from '@/study/wording';
 import { space } from '@/theme/metrics';
 import { ReviewCard } from './ReviewCard';
 
@@ -22,43 +21,39 @@ const FIRST_AYAH = { surah: 1, ayah: 1 };
 export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
   const { planId, earlyFrom } = route.params;
   const [rated, setRated] = useState<Rated>();
-  const loadNext = useCallback(
-    () =>
-      readStudy(async ({ plans, items }) => {
-        const early = earlyFrom ? parseRef(earlyFrom) : null;
-        const from = rated ? { surah: rated.surah, ayah: rated.ayah + 1 } : (early ?? FIRST_AYAH);
-        const plan = await plans.get(planId);
-        const item = await items.next(planId, from, early !== null);
-        return { plan, next: item && { item, text: (await loadAyah(item)).textArabic } };
-      }),
-    [planId, earlyFrom, rated],
-  );
-  const loaded = useLoaded(loadNext);
-  const { plan, next } = loaded.value ?? {};
+  const early = earlyFrom ? parseRef(earlyFrom) : null;
+  const from = rated ? { surah: rated.surah, ayah: rated.ayah + 1 } : (early ?? FIRST_AYAH);
+  const query = studyApi.useNextReviewQuery({ planId, from, early: early !== null });
 
   return (
-    <SheetScreen title={plan?.name ?? 'Session'}>
+    <SheetScreen title={query.data?.plan.name ?? t('study.session')}>
       {rated && (
         <AppText role="status" aria-live="polite" variant="caption" style={styles.outcome}>
-          {`${formatRef(rated)} comes back in ${formatDays(rated.intervalDays)}, on ${formatDate(rated.dueAt)}`}
+          {t('study.comesBack', {
+            ayah: formatRef(rated),
+            count: rated.intervalDays,
+            date: formatDate(rated.dueAt),
+          })}
         </AppText>
       )}
-      {!plan ? (
-        <StudyStatus {...loaded} />
-      ) : next ? (
-        <ReviewCard
-          key={formatRef(next.item)}
-          plan={plan}
-          {...next}
-          onRated={(schedule) => setRated({ ...next.item, ...schedule })}
-        />
-      ) : (
-        <StatusView
-          icon="checkmark-circle-outline"
-          message={rated ? 'Session complete' : 'Nothing is due today'}
-          action={{ label: 'Done', onPress: navigation.goBack }}
-        />
-      )}
+      <QueryView query={query}>
+        {({ plan, next }) =>
+          next ? (
+            <ReviewCard
+              key={formatRef(next.item)}
+              plan={plan}
+              {...next}
+              onRated={(schedule) => setRated({ ...next.item, ...schedule })}
+            />
+          ) : (
+            <StatusView
+              icon="checkmark-circle-outline"
+              message={rated ? t('study.sessionComplete') : t('study.nothingDue')}
+              action={{ label: t('common.done'), onPress: navigation.goBack }}
+            />
+          )
+        }
+      </QueryView>
     </SheetScreen>
   );
 }

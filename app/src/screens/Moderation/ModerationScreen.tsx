@@ -1,12 +1,14 @@
 import { MemberScreen } from '@/components/community/MemberScreen';
 import { PagedList } from '@/components/community/PagedList';
+import { useRefresh } from '@/components/community/useRefresh';
 import { IconButton } from '@/components/IconButton';
 import { selectMember } from '@/store/account';
-import { communityApi, refresh } from '@/store/community';
+import { communityApi } from '@/store/community';
 import { useAppSelector } from '@/store/hooks';
 import { ReportedCard } from './ReportedCard';
 
 export function ModerationScreen() {
+  const refresh = useRefresh();
   const query = communityApi.useQueueInfiniteQuery(undefined, {
     skip: !useAppSelector(selectMember),
   });

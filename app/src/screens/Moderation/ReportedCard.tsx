@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Byline } from '@/components/community/Byline';
 import { Card } from '@/components/community/Card';
 import { PostBody } from '@/components/community/PostBody';
-import { toastOutcome } from '@/components/community/toastOutcome';
+import { toastOutcome } from '@/components/toastOutcome';
 import { communityApi } from '@/store/community';
 import { space } from '@/theme/metrics';
 

@@ -1,65 +1,75 @@
 import { useState } from 'react';
-import { textLength } from '@core/typedText';
+import { STUDY_TEXTS } from '@core/studyRules';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { DiscardGuard } from '@/components/DiscardGuard';
+import { ErrorNote } from '@/components/ErrorNote';
+import { FormField } from '@/components/form/FormField';
+import { useAppForm } from '@/components/form/useAppForm';
 import { AyahCard } from '@/components/study/AyahCard';
-import { useSaving } from '@/components/study/useSaving';
-import { TextField } from '@/components/TextField';
+import { toastOutcome } from '@/components/toastOutcome';
 import { showToast } from '@/components/Toasts';
+import { t } from '@/messages';
 import type { Ayah } from '@/quran/surahText';
-import { changeStudy } from '@/store/studyData';
-import { MAX_NOTE_LENGTH, type Note } from '@/study/notes';
+import { studyApi } from '@/store/study';
+import type { Note } from '@/study/notes';
 import { openingWords } from '@/study/openingWords';
-import type { Study } from '@/study/Study';
 
 const WORDS_SHOWN = 5;
 
 export function NoteForm({ ayah, note }: { ayah: Ayah; note?: Note }) {
   const savedBody = note?.body ?? '';
-  const [body, setBody] = useState(savedBody);
-  const [deleting, setDeleting] = useState(false);
-  const [done, setDone] = useState(false);
-  const { save, busy, error } = useSaving();
-
-  const finish = (message: string, change: (notes: Study['notes']) => Promise<unknown>) =>
-    save(async () => {
-      await changeStudy(({ notes }) => change(notes));
-      showToast(message);
-      setDone(true);
-    });
-  const submit = () =>
-    finish('Note saved', (notes) => (note ? notes.edit(note.id, body) : notes.add(ayah, body)));
+  const [asking, setAsking] = useState(false);
+  const [saveNote] = studyApi.useSaveNoteMutation();
+  const [deleteNote, deleting] = studyApi.useDeleteNoteMutation();
+  const form = useAppForm({
+    defaultValues: { body: savedBody },
+    async onSubmit({ body }) {
+      await saveNote({ ref: ayah, id: note?.id, body }).unwrap();
+      showToast(t('study.noteSaved'));
+    },
+  });
+  const done = form.done || deleting.isSuccess;
 
   return (
     <>
       <AyahCard text={openingWords(ayah.textArabic, WORDS_SHOWN)} />
-      <TextField
+      <FormField
         multiline
         autoFocus={!note}
-        label={`Note (${textLength(body)}/${MAX_NOTE_LENGTH})`}
-        aria-label="Note"
-        value={body}
-        error={error}
-        onChangeText={setBody}
+        control={form.control}
+        name="body"
+        label={t('study.note')}
+        limit={STUDY_TEXTS.note}
       />
-      <Button kind="primary" label="Save" busy={busy} disabled={done} onPress={submit} />
+      <ErrorNote message={form.error} />
+      <Button
+        kind="primary"
+        label={t('common.save')}
+        busy={form.busy}
+        disabled={done}
+        onPress={form.submit}
+      />
       {note && (
-        <Button icon="trash-outline" label="Delete note" onPress={() => setDeleting(true)} />
+        <Button
+          icon="trash-outline"
+          label={t('study.deleteNote')}
+          onPress={() => setAsking(true)}
+        />
       )}
-      {note && deleting && (
+      {note && asking && (
         <ConfirmDialog
-          title="Delete note"
-          message="Delete this note? This cannot be undone."
-          confirmLabel="Delete"
-          onCancel={() => setDeleting(false)}
+          title={t('study.deleteNote')}
+          message={t('study.deleteNoteQuestion')}
+          confirmLabel={t('common.delete')}
+          onCancel={() => setAsking(false)}
           onConfirm={() => {
-            setDeleting(false);
-            void finish('Note deleted', (notes) => notes.remove(note.id));
+            setAsking(false);
+            toastOutcome(deleteNote(note.id), t('study.noteDeleted'));
           }}
         />
       )}
-      <DiscardGuard unsaved={body.trim() !== savedBody} done={done} />
+      <DiscardGuard unsaved={form.watch('body').trim() !== savedBody} done={done} />
     </>
   );
 }

@@ -5,16 +5,15 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { LabelCard } from '@/components/LabelCard';
 import { TextField } from '@/components/TextField';
-import { store } from '@/store';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { t } from '@/messages';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { listeningChanged } from '@/store/listening';
 import { space } from '@/theme/metrics';
 
-const presentAyah = () => store.getState().nowPlaying.step?.ref ?? { surah: 1, ayah: 1 };
-
-const presentSurah = () => wholeSurah(presentAyah().surah);
-
 export function LoopCard() {
+  const store = useAppStore();
+  const presentAyah = () => store.getState().nowPlaying.step?.ref ?? { surah: 1, ayah: 1 };
+  const presentSurah = () => wholeSurah(presentAyah().surah);
   const dispatch = useAppDispatch();
   const range = useAppSelector(({ listening }) => listening.range);
   const [typed, setTyped] = useState<{ from: string; to: string } | null>(null);
@@ -35,7 +34,7 @@ export function LoopCard() {
   function submit() {
     const parsed = parseRange(typed!.from, typed!.to, presentAyah().surah);
     if ('range' in parsed) setRange(parsed.range);
-    else setRefusal(parsed);
+    else setRefusal({ field: parsed.field, error: t(`failures.${parsed.code}`) });
   }
 
   return (

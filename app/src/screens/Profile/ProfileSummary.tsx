@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Avatar } from '@/components/community/Avatar';
-import { toastOutcome } from '@/components/community/toastOutcome';
-import { communityApi, signOut } from '@/store/community';
+import { toastOutcome } from '@/components/toastOutcome';
+import { communityApi } from '@/store/community';
 import { space } from '@/theme/metrics';
 
 export function ProfileSummary({ uid, isOwn }: { uid: string; isOwn: boolean }) {
   const navigation = useNavigation();
   const { currentData: profile } = communityApi.useProfileQuery(uid);
   const [follow, { isLoading }] = communityApi.useFollowMutation();
+  const [signOut] = communityApi.useSignOutMutation();
   const leave = () => {
     navigation.goBack();
     void signOut(uid);

@@ -2,6 +2,7 @@ import { nameRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { Dialog } from '@/components/Dialog';
 import { MenuItem } from '@/components/MenuItem';
+import { t } from '@/messages';
 import type { Ayah } from '@/quran/surahText';
 import type { AyahActions } from './useAyahActions';
 
@@ -14,10 +15,9 @@ interface Props {
 export function AyahMenu({ ayah, actions, onClose }: Props) {
   return (
     <Dialog title={nameRef(ayah)} onClose={onClose}>
-      <AppText
-        variant="caption"
-        style={{ textAlign: 'center' }}
-      >{`Juz ${ayah.juz} · Page ${ayah.page}`}</AppText>
+      <AppText variant="caption" style={{ textAlign: 'center' }}>
+        {t('reader.ayahPlace', { juz: ayah.juz, page: ayah.page })}
+      </AppText>
       {Object.values(actions).map(({ label, icon, run }) => (
         <MenuItem
           key={label}

@@ -1,21 +1,23 @@
 import { formatRef, type AyahRef } from '@core/reference';
 import { IconButton } from '@/components/IconButton';
+import { t } from '@/messages';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsBookmarked } from '@/store/study';
-import { addBookmark, removeBookmark } from './bookmarking';
+import { useBookmarking } from './useBookmarking';
 
 /** Reads its own state, so that a change redraws no row. */
 export function BookmarkButton({ surah, ayah }: AyahRef) {
   const ref = { surah, ayah };
   const bookmarked = useAppSelector((state) => selectIsBookmarked(state, ref));
+  const { mark, unmark } = useBookmarking();
   return (
     <IconButton
       icon={bookmarked ? 'bookmark' : 'bookmark-outline'}
       size={20}
       role="checkbox"
       aria-checked={bookmarked}
-      label={`Bookmark ${formatRef(ref)}`}
-      onPress={() => (bookmarked ? removeBookmark : addBookmark)(ref)}
+      label={t('study.bookmarkAyah', { ayah: formatRef(ref) })}
+      onPress={() => (bookmarked ? unmark : mark)(ref)}
     />
   );
 }

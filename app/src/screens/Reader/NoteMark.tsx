@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatRef, type AyahRef } from '@core/reference';
 import { IconButton } from '@/components/IconButton';
+import { t } from '@/messages';
 import { useAppSelector } from '@/store/hooks';
 import { selectNoteId } from '@/store/study';
 
@@ -13,7 +14,7 @@ export function NoteMark({ surah, ayah }: AyahRef) {
     <IconButton
       icon="document-text"
       size={20}
-      label={`Note on ${formatRef({ surah, ayah })}`}
+      label={t('study.noteOn', { ayah: formatRef({ surah, ayah }) })}
       onPress={() => navigation.navigate('Note', { surah, ayah, id })}
     />
   );

@@ -8,11 +8,10 @@ import { ErrorNote } from '@/components/ErrorNote';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
-import { StatusView } from '@/components/StatusView';
+import { QueryStatus } from '@/components/QueryView';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectReciter } from '@/store/catalog';
-import { useAppSelector } from '@/store/hooks';
-import { playback } from '@/store/playback';
+import { useAppSelector, useServices } from '@/store/hooks';
 import { usePalette } from '@/theme/usePalette';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 import { AyahList } from './AyahList';
@@ -26,8 +25,10 @@ export function ReaderScreen(props: ScreenProps<'Reader'>) {
 }
 
 function Reader({ route, navigation }: ScreenProps<'Reader'>) {
+  const { playback } = useServices();
   const { surah, ayah } = route.params;
-  const { value: content, error, retry } = useReaderContent(surah, ayah);
+  const query = useReaderContent(surah, ayah);
+  const content = query.error ? undefined : query.data;
   const { cue, takeUp } = useCue(route.params);
   const reciter = useAppSelector(selectReciter);
   const { follower, away } = useFollowing({
@@ -45,7 +46,7 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
     const wanted = new AbortController();
     if (shown) void playback.warm({ surah, ayah }, wanted.signal);
     return () => wanted.abort();
-  }, [shown, surah, ayah, reciter]);
+  }, [playback, shown, surah, ayah, reciter]);
 
   return (
     <View style={[styles.fill, { backgroundColor }]}>
@@ -72,11 +73,7 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
             onOpen={navigation.setParams}
           />
         ) : (
-          <StatusView
-            tone="accent"
-            message={error && 'This surah could not be loaded. Check your connection.'}
-            action={error && { label: 'Try again', onPress: retry }}
-          />
+          <QueryStatus tone="accent" query={query} />
         )}
         {away && content && <BackToPlaying onPress={() => follower.resume()} />}
       </View>

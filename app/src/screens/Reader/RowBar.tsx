@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { formatRef } from '@core/reference';
 import { AyahBar } from '@/components/AyahBar';
 import { IconButton } from '@/components/IconButton';
+import { t } from '@/messages';
 import type { Ayah } from '@/quran/surahText';
 import { BookmarkButton } from './BookmarkButton';
 import { NoteMark } from './NoteMark';
@@ -21,19 +22,19 @@ export const RowBar = memo(function RowBar({ ayah, actions, onMenu }: Props) {
       <IconButton
         icon="play-circle-outline"
         size={24}
-        label={`Play from ${name}`}
+        label={t('reader.playFrom', { ayah: name })}
         onPress={() => actions.play.run(ayah)}
       />
       <BookmarkButton surah={ayah.surah} ayah={ayah.ayah} />
       <IconButton
         icon="copy-outline"
         size={20}
-        label={`Copy ${name}`}
+        label={t('reader.copyAyah', { ayah: name })}
         onPress={() => actions.copy.run(ayah)}
       />
       <IconButton
         icon="ellipsis-horizontal"
-        label={`More for ${name}`}
+        label={t('reader.moreFor', { ayah: name })}
         onPress={() => onMenu(ayah)}
       />
     </AyahBar>

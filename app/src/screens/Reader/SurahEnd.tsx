@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { AyahRef } from '@core/reference';
 import { SURAHS } from '@core/surahs';
 import { Button } from '@/components/Button';
+import { t } from '@/messages';
 import { space } from '@/theme/metrics';
 
 interface Props {
@@ -21,7 +22,7 @@ export function SurahEnd({ surah, tall, onOpen }: Props) {
     <View style={[styles.end, tall && { minHeight: height - ALWAYS_FILLED }]}>
       {next && (
         <Button
-          label={`Next: ${next.nameTranslit}`}
+          label={t('reader.nextSurah', { surah: next.nameTranslit })}
           onPress={() => onOpen({ surah: next.number, ayah: 1 })}
         />
       )}

@@ -5,10 +5,11 @@ import { useMemo } from 'react';
 import { nameRef } from '@core/reference';
 import type { IconName } from '@/components/Icon';
 import { showToast } from '@/components/Toasts';
+import { t } from '@/messages';
 import type { Ayah } from '@/quran/surahText';
 import type { SurahTranslation } from '@/quran/translations';
-import { playback } from '@/store/playback';
-import { addBookmark } from './bookmarking';
+import { useServices } from '@/store/hooks';
+import { useBookmarking } from './useBookmarking';
 
 interface AyahAction {
   label: string;
@@ -22,40 +23,46 @@ async function copyAyah(ayah: Ayah, translations: SurahTranslation[]): Promise<v
   const meanings = translations.map(({ texts }) => texts[ayah.ayah - 1]);
   const text = [ayah.textArabic, ...meanings, nameRef(ayah)].filter(Boolean).join('\n\n');
   const copied = await setStringAsync(text).catch(() => false);
-  showToast(copied ? `Copied ${nameRef(ayah)}` : 'Copying is not allowed here.');
+  showToast(copied ? t('reader.copied', { ayah: nameRef(ayah) }) : t('reader.copyRefused'));
 }
 
 export function useAyahActions(translations: SurahTranslation[], onPlay: () => void) {
+  const { playback } = useServices();
   const navigation = useNavigation();
+  const { mark } = useBookmarking();
   return useMemo(
     () =>
       ({
         play: {
-          label: 'Play from here',
+          label: t('reader.actions.play'),
           icon: 'play-circle-outline',
           run(ayah) {
             playback.playFrom(ayah);
             onPlay();
           },
         },
-        bookmark: { label: 'Bookmark', icon: 'bookmark-outline', run: addBookmark },
+        bookmark: { label: t('reader.actions.bookmark'), icon: 'bookmark-outline', run: mark },
         note: {
-          label: 'Add note',
+          label: t('reader.actions.note'),
           icon: 'document-text-outline',
           run: ({ surah, ayah }) => navigation.navigate('Note', { surah, ayah }),
         },
-        copy: { label: 'Copy', icon: 'copy-outline', run: (ayah) => copyAyah(ayah, translations) },
+        copy: {
+          label: t('reader.actions.copy'),
+          icon: 'copy-outline',
+          run: (ayah) => copyAyah(ayah, translations),
+        },
         share: {
-          label: 'Share to community',
+          label: t('reader.actions.share'),
           icon: 'share-social-outline',
           run: ({ surah, ayah }) => navigation.navigate('Compose', { surah, ayah }),
         },
         memorize: {
-          label: 'Add to memorization',
+          label: t('reader.actions.memorize'),
           icon: 'school-outline',
           run: ({ surah, ayah }) => navigation.navigate('AddToPlan', { surah, ayah }),
         },
       }) satisfies Record<string, AyahAction>,
-    [translations, onPlay, navigation],
+    [translations, onPlay, navigation, playback, mark],
   );
 }

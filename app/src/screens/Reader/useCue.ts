@@ -2,21 +2,21 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import { formatRef, sameRef, type AyahRef } from '@core/reference';
 import type { RootState } from '@/store';
-import { useAppSelector } from '@/store/hooks';
-import { playback } from '@/store/playback';
+import { useAppSelector, useServices } from '@/store/hooks';
 
 /**
  * Where Play would start: the ayah that the Reader was opened at. Null while playback is under way,
  * and while it is paused in this surah after being opened at, heard or commanded here.
  */
 export function useCue(opened: AyahRef): { cue: AyahRef | null; takeUp(): void } {
+  const { playback } = useServices();
   const { surah, ayah } = opened;
   const store = useStore<RootState>();
   useEffect(() => {
     const { step } = store.getState().nowPlaying;
     // A problem belongs to the ayah that met it.
     if (step && !sameRef(step.ref, { surah, ayah })) playback.dismissProblem();
-  }, [store, surah, ayah]);
+  }, [playback, store, surah, ayah]);
 
   const paused = useAppSelector(({ nowPlaying }) => nowPlaying.phase.is === 'paused');
   const inSurah = useAppSelector(({ nowPlaying }) => nowPlaying.step?.ref.surah === surah);

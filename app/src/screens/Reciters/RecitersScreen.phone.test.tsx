@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderWithServer } from '@/downloads/testing/phoneLibrary';
+import { renderWithServer, store } from '@/downloads/testing/phoneLibrary';
 import { sampleReciter } from '@/downloads/testing/samples';
-import { store } from '@/store';
 import { RecitersScreen } from './RecitersScreen';
 
 test('before the server is ever reached, the bundled names are listed and disabled', async () => {

@@ -1,30 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
+import { t } from '@/messages';
 import { THEME_COLORS, type Settings } from '@/store/settings';
 import { TOUCH } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 type Color = Settings['themeColor'];
 
-const NAMES: Record<Color, string> = {
-  '#009193': 'Teal',
-  '#036670': 'Deep teal',
-  '#3D52A0': 'Indigo',
-  '#2E9CCA': 'Sky blue',
-  '#124E66': 'Navy',
-  '#08895F': 'Green',
-};
-
 export function ColorDiscs({ value, onChange }: { value: Color; onChange(color: Color): void }) {
   const borderColor = usePalette().onColor;
   return (
-    <View role="radiogroup" aria-label="Colour" style={styles.row}>
+    <View role="radiogroup" aria-label={t('settings.colour')} style={styles.row}>
       {THEME_COLORS.map((color) => (
         <Tappable
           key={color}
           role="radio"
-          aria-label={NAMES[color]}
+          aria-label={t(`settings.colours.${color}`)}
           aria-checked={color === value}
           onPress={() => onChange(color)}
           style={[styles.disc, { backgroundColor: color, borderColor }]}

@@ -5,24 +5,17 @@ import { LabelCard } from '@/components/LabelCard';
 import { SheetScreen } from '@/components/SheetScreen';
 import { AyahCard } from '@/components/study/AyahCard';
 import { ValueSlider } from '@/components/ValueSlider';
+import { t } from '@/messages';
+import { formatNumber } from '@/messages/format';
 import { BASMALA } from '@/quran/surahText';
 import { selectReciter } from '@/store/catalog';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { FONT_SIZE, settingsChanged, type Settings } from '@/store/settings';
+import { ARABIC_FONTS, FONT_SIZE, settingsChanged, type Settings } from '@/store/settings';
 import { ColorDiscs } from './ColorDiscs';
 import { RemindersCard } from './RemindersCard';
 import { SwitchCard } from './SwitchCard';
 
-const FONTS = [
-  { value: 'AmiriQuran', label: 'Amiri Quran' },
-  { value: 'ScheherazadeNew', label: 'Naskh' },
-] as const;
-
-const MODES = [
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-  { value: 'system', label: 'System' },
-] as const;
+const MODES = ['light', 'dark', 'system'] as const;
 
 export function SettingsScreen() {
   const { navigate } = useNavigation();
@@ -35,36 +28,52 @@ export function SettingsScreen() {
   });
 
   return (
-    <SheetScreen title="Settings" back={false} scroll>
+    <SheetScreen title={t('common.tabs.Settings')} back={false} scroll>
       <AyahCard testID="settings-preview" text={BASMALA} />
-      <LabelCard icon="text-outline" label="Font size" value={String(settings.fontSize)}>
-        <ValueSlider label="Font size" {...FONT_SIZE} {...bind('fontSize')} />
+      <LabelCard
+        icon="text-outline"
+        label={t('settings.fontSize')}
+        value={formatNumber(settings.fontSize)}
+      >
+        <ValueSlider label={t('settings.fontSize')} {...FONT_SIZE} {...bind('fontSize')} />
       </LabelCard>
-      <LabelCard icon="create-outline" label="Arabic font">
-        <ChoiceChips label="Arabic font" choices={FONTS} {...bind('arabicFont')} />
+      <LabelCard icon="create-outline" label={t('settings.arabicFont')}>
+        <ChoiceChips
+          label={t('settings.arabicFont')}
+          choices={ARABIC_FONTS.map((value) => ({ value, label: t(`settings.fonts.${value}`) }))}
+          {...bind('arabicFont')}
+        />
       </LabelCard>
-      <LabelCard icon="color-palette-outline" label="Theme">
+      <LabelCard icon="color-palette-outline" label={t('settings.theme')}>
         <ColorDiscs {...bind('themeColor')} />
-        <ChoiceChips label="Light or dark" choices={MODES} {...bind('themeMode')} />
+        <ChoiceChips
+          label={t('settings.lightOrDark')}
+          choices={MODES.map((value) => ({ value, label: t(`settings.modes.${value}`) }))}
+          {...bind('themeMode')}
+        />
       </LabelCard>
-      <SwitchCard icon="swap-vertical" label="Auto-scroll" {...bind('autoScroll')} />
+      <SwitchCard icon="swap-vertical" label={t('settings.autoScroll')} {...bind('autoScroll')} />
       <LabelCard
         icon="mic-outline"
-        label="Default reciter"
+        label={t('settings.defaultReciter')}
         value={reciter?.name}
         onPress={() => navigate('Reciters')}
       />
       <LabelCard
         icon="language-outline"
-        label="Translations"
+        label={t('library.translations')}
         onPress={() => navigate('Translations')}
       />
-      <LabelCard icon="download-outline" label="Downloads" onPress={() => navigate('Downloads')} />
-      <SwitchCard icon="wifi-outline" label="Wi-Fi-only downloads" {...bind('wifiOnly')} />
+      <LabelCard
+        icon="download-outline"
+        label={t('library.downloads')}
+        onPress={() => navigate('Downloads')}
+      />
+      <SwitchCard icon="wifi-outline" label={t('settings.wifiOnly')} {...bind('wifiOnly')} />
       <RemindersCard />
       <LabelCard
         icon="information-circle-outline"
-        label="Credits"
+        label={t('settings.credits')}
         onPress={() => navigate('Credits')}
       />
     </SheetScreen>

@@ -1,6 +1,4 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { LIMITS } from '@core/community';
 import {
   loginSchema,
@@ -8,46 +6,46 @@ import {
   type Login,
   type Registration,
 } from '@core/communitySchemas';
-import type { Failure } from '@/community/Failure';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/community/FormField';
 import { ErrorNote } from '@/components/ErrorNote';
 import { FolderTabs } from '@/components/FolderTabs';
+import { FormField } from '@/components/form/FormField';
+import { useAppForm } from '@/components/form/useAppForm';
 import { IconButton } from '@/components/IconButton';
 import { SheetScreen } from '@/components/SheetScreen';
+import type { Failure } from '@/failures/Failure';
+import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectMember } from '@/store/account';
-import { signIn } from '@/store/community';
+import { communityApi } from '@/store/community';
 import { useAppSelector } from '@/store/hooks';
 
-const TABS = ['Sign in', 'Register'] as const;
+const TABS = ['signIn', 'register'] as const;
 const exactText = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const [tab, setTab] = useState<(typeof TABS)[number]>('Sign in');
+  const [tab, setTab] = useState<(typeof TABS)[number]>('signIn');
   const [passwordShown, setPasswordShown] = useState(false);
-  const isNew = tab === 'Register';
-  const { control, handleSubmit, setError, setFocus, clearErrors, formState } = useForm<
+  const isNew = tab === 'register';
+  const [signIn] = communityApi.useSignInMutation();
+  const { control, setFocus, clearErrors, submit, busy, error } = useAppForm<
     Login & Partial<Registration>
   >({
     defaultValues: { username: '', password: '', displayName: '' },
-    resolver: standardSchemaResolver(isNew ? registrationSchema : loginSchema),
+    schema: isNew ? registrationSchema : loginSchema,
+    async onSubmit(values) {
+      const failure = (await signIn(values)).error as Failure | undefined;
+      if (failure)
+        throw failure.code === 'username_taken' ? { ...failure, field: 'username' } : failure;
+    },
   });
   const isSignedIn = useAppSelector(selectMember) !== null;
   useEffect(() => {
     if (isSignedIn) navigation.goBack();
   }, [isSignedIn, navigation]);
 
-  const submit = handleSubmit((values) =>
-    signIn(values).catch(({ code, message }: Failure) =>
-      setError(code === 'username_taken' ? 'username' : 'root', { message }),
-    ),
-  );
-  const submits = {
-    returnKeyType: 'go',
-    onSubmitEditing: () => formState.isSubmitting || submit(),
-  } as const;
+  const submits = { returnKeyType: 'go', onSubmitEditing: submit } as const;
   const leadsTo = (name: keyof Registration) =>
     ({
       returnKeyType: 'next',
@@ -63,7 +61,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     <SheetScreen
       scroll
       title="Account"
-      above={<FolderTabs tabs={TABS} active={tab} onChange={switchTo} />}
+      above={
+        <FolderTabs
+          tabs={TABS}
+          labelOf={(name) => t(`community.accountTabs.${name}`)}
+          active={tab}
+          onChange={switchTo}
+        />
+      }
     >
       <FormField
         {...exactText}
@@ -100,12 +105,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           {...submits}
         />
       )}
-      <ErrorNote message={formState.errors.root?.message} />
+      <ErrorNote message={error} />
       <Button
         kind="primary"
         label={isNew ? 'Create account' : 'Sign in'}
-        busy={formState.isSubmitting}
-        onPress={() => submit()}
+        busy={busy}
+        onPress={submit}
       />
       <AppText variant="caption">
         {isNew

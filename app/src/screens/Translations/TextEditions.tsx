@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { Edition } from '@core/media';
 import { ChoiceRow } from '@/components/ChoiceRow';
-import { commandDownloads } from '@/components/commandDownloads';
 import { showToast } from '@/components/Toasts';
+import { useDownloadCommand } from '@/components/useDownloadCommand';
 import { useDownloadHold } from '@/components/useDownloadHold';
 import { describePack, joinDetails } from '@/downloads/describe';
 import { packId, textPack } from '@/downloads/pack';
@@ -16,6 +16,7 @@ export function TextEditions({ editions, lacking }: EditionListProps) {
   const { installed, shownIds } = useAppSelector((state) => state.translations);
   const packs = useAppSelector(selectPacks);
   const hold = useDownloadHold();
+  const commandDownloads = useDownloadCommand();
   // Those shown on opening lead the list, and no row moves when it is tapped.
   const [leadingIds] = useState(shownIds);
 

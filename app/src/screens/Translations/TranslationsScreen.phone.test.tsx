@@ -1,8 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderWithServer } from '@/downloads/testing/phoneLibrary';
+import { renderWithServer, store } from '@/downloads/testing/phoneLibrary';
 import { sampleEdition, sampleReciter } from '@/downloads/testing/samples';
 import { loadTranslations } from '@/quran/translations';
-import { store } from '@/store';
 import { selectShownEditions } from '@/store/translations';
 import { TranslationsScreen } from './TranslationsScreen';
 

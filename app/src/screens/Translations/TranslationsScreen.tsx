@@ -6,6 +6,7 @@ import { DownloadsLink } from '@/components/DownloadsLink';
 import { FolderTabs } from '@/components/FolderTabs';
 import { SheetScreen } from '@/components/SheetScreen';
 import { usePickerCatalog } from '@/components/usePickerCatalog';
+import { t } from '@/messages';
 import { space } from '@/theme/metrics';
 import { AudioEditions } from './AudioEditions';
 import { TextEditions } from './TextEditions';
@@ -25,7 +26,14 @@ export function TranslationsScreen() {
     <SheetScreen
       title="Translations"
       actions={<DownloadsLink />}
-      above={<FolderTabs tabs={Object.keys(TABS) as TabName[]} active={tab} onChange={setTab} />}
+      above={
+        <FolderTabs
+          tabs={Object.keys(TABS) as TabName[]}
+          labelOf={(name) => t(`library.tabs.${name}`)}
+          active={tab}
+          onChange={setTab}
+        />
+      }
     >
       <ScrollView key={tab} contentContainerStyle={styles.list}>
         <AppText variant="caption" style={styles.hint}>

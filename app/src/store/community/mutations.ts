@@ -1,63 +1,70 @@
 // What a member changes on the server. Each answer updates the screen itself, so nothing here
 // depends on the socket being up.
 import type { Account, Comment, Post, PostContent, ReportReason } from '@core/community';
-import type { ProfileChange } from '@core/communitySchemas';
-import { store } from '..';
+import type { Login, ProfileChange, Registration } from '@core/communitySchemas';
 import { memberSeen } from '../account';
-import { feedEvents, reloadAll, showChange } from './cache';
+import { feedCache, type CacheAccess } from './cache';
+import { asMember, deleteAccount, signIn, signOut, uidIn } from './membership';
 import { feedList, postPath, queries, userPath } from './queries';
-import { callAsMember, currentUid } from './session';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-/** The caller reports a failure; this only acts on success. */
+type Lifecycle<Data> = CacheAccess & { queryFulfilled: Promise<{ data: Data }> };
+
 const onAnswer =
-  <Data, Arg>(use: (data: Data, arg: Arg) => unknown) =>
-  (arg: Arg, { queryFulfilled }: { queryFulfilled: Promise<{ data: Data }> }) =>
-    void queryFulfilled.then(
-      ({ data }) => use(data, arg),
+  <Data, Arg>(use: (data: Data, access: CacheAccess, arg: Arg) => unknown) =>
+  (arg: Arg, access: Lifecycle<Data>) =>
+    void access.queryFulfilled.then(
+      ({ data }) => use(data, access, arg),
+      // The caller shows the failure.
       () => {},
     );
 
-function showAccount(account: Account): void {
-  if (account.uid === currentUid()) store.dispatch(memberSeen(account));
+function showAccount(account: Account, { dispatch, getState }: CacheAccess): void {
+  if (account.uid === uidIn(getState())) dispatch(memberSeen(account));
 }
 
-const onAccountChanged = onAnswer((account: Account) => {
-  showAccount(account);
-  reloadAll();
+const onAccountChanged = onAnswer((account: Account, access) => {
+  showAccount(account, access);
+  feedCache(access).reloadAll();
 });
-
-/** Learns of a change of role or name, or that the session has ended. */
-export async function refreshAccount(): Promise<void> {
-  const { data } = await callAsMember({ url: '/me' });
-  if (data) showAccount(data as Account);
-}
 
 export const communityApi = queries.injectEndpoints({
   endpoints: (build) => ({
+    signIn: build.mutation<null, Login | Registration>({ query: signIn }),
+    signOut: build.mutation<null, string>({ query: signOut }),
+    deleteAccount: build.mutation<null, string>({ query: deleteAccount }),
+    /** Learns of a change of role or name, or that the member was signed out. */
+    checkAccount: build.mutation<Account, void>({
+      query: () => asMember({ url: '/me' }),
+      onQueryStarted: onAnswer(showAccount),
+    }),
     publish: build.mutation<Post, PostContent>({
-      query: (data) => ({ method: 'POST', url: '/posts', data }),
-      onQueryStarted: onAnswer((post) => {
-        if (post.state === 'published') feedEvents['post:new']({ ...post, inFollowing: true });
+      query: (data) => asMember({ method: 'POST', url: '/posts', data }),
+      onQueryStarted: onAnswer((post, access) => {
+        if (post.state === 'published')
+          feedCache(access).events['post:new']({ ...post, inFollowing: true });
       }),
     }),
     deletePost: build.mutation<null, string>({
-      query: (id) => ({ method: 'DELETE', url: postPath(id) }),
-      onQueryStarted: onAnswer((_, postId) => feedEvents['post:hidden']({ postId })),
+      query: (id) => asMember({ method: 'DELETE', url: postPath(id) }),
+      onQueryStarted: onAnswer((_, access, postId) =>
+        feedCache(access).events['post:hidden']({ postId }),
+      ),
     }),
     toggleLike: build.mutation<Post, Post>({
-      query: ({ id, likedByMe }) => ({
-        method: likedByMe ? 'DELETE' : 'POST',
-        url: `${postPath(id)}/like`,
-      }),
-      async onQueryStarted(before, { queryFulfilled }) {
+      query: ({ id, likedByMe }) =>
+        asMember({
+          method: likedByMe ? 'DELETE' : 'POST',
+          url: `${postPath(id)}/like`,
+        }),
+      async onQueryStarted(before, access) {
         const showLikes = ({ likedByMe, likeCount }: Post) =>
-          showChange(before.id, { likedByMe, likeCount });
+          feedCache(access).showChange(before.id, { likedByMe, likeCount });
         const likedByMe = !before.likedByMe;
         showLikes({ ...before, likedByMe, likeCount: before.likeCount + (likedByMe ? 1 : -1) });
         showLikes(
-          await queryFulfilled.then(
+          await access.queryFulfilled.then(
             ({ data }) => data,
             () => before,
           ),
@@ -65,40 +72,48 @@ export const communityApi = queries.injectEndpoints({
       },
     }),
     comment: build.mutation<Comment & { commentCount: number }, Pick<Comment, 'postId' | 'body'>>({
-      query: ({ postId, ...data }) => ({
-        method: 'POST',
-        url: `${postPath(postId)}/comments`,
-        data,
-      }),
-      onQueryStarted: onAnswer(feedEvents['comment:new']),
+      query: ({ postId, ...data }) =>
+        asMember({
+          method: 'POST',
+          url: `${postPath(postId)}/comments`,
+          data,
+        }),
+      onQueryStarted: onAnswer((comment, access) =>
+        feedCache(access).events['comment:new'](comment),
+      ),
     }),
     deleteComment: build.mutation<null, { post: Post; id: string }>({
-      query: ({ post, id }) => ({ method: 'DELETE', url: `${postPath(post.id)}/comments/${id}` }),
-      onQueryStarted: onAnswer((_, { post }) =>
-        showChange(post.id, { commentCount: post.commentCount - 1 }),
+      query: ({ post, id }) =>
+        asMember({ method: 'DELETE', url: `${postPath(post.id)}/comments/${id}` }),
+      onQueryStarted: onAnswer((_, access, { post }) =>
+        feedCache(access).showChange(post.id, { commentCount: post.commentCount - 1 }),
       ),
       invalidatesTags: ['Comments'],
     }),
     report: build.mutation<unknown, { postId: string; reason: ReportReason }>({
-      query: ({ postId, ...data }) => ({ method: 'POST', url: `${postPath(postId)}/report`, data }),
+      query: ({ postId, ...data }) =>
+        asMember({ method: 'POST', url: `${postPath(postId)}/report`, data }),
     }),
     follow: build.mutation<unknown, { uid: string; follows: boolean }>({
-      query: ({ uid, follows }) => ({
-        method: follows ? 'POST' : 'DELETE',
-        url: `${userPath(uid)}/follow`,
-      }),
+      query: ({ uid, follows }) =>
+        asMember({
+          method: follows ? 'POST' : 'DELETE',
+          url: `${userPath(uid)}/follow`,
+        }),
       invalidatesTags: ['Profile', { type: 'Posts', id: feedList('following') }],
     }),
     changeProfile: build.mutation<Account, ProfileChange>({
-      query: (data) => ({ method: 'PATCH', url: '/me', data }),
+      query: (data) => asMember({ method: 'PATCH', url: '/me', data }),
       onQueryStarted: onAccountChanged,
     }),
     uploadAvatar: build.mutation<Account, FormData>({
-      query: (data) => ({ method: 'POST', url: '/me/avatar', data, timeout: UPLOAD_TIMEOUT_MS }),
+      query: (data) =>
+        asMember({ method: 'POST', url: '/me/avatar', data, timeout: UPLOAD_TIMEOUT_MS }),
       onQueryStarted: onAccountChanged,
     }),
     moderate: build.mutation<Post, { id: string; action: 'hide' | 'restore' }>({
-      query: ({ id, action }) => ({ method: 'POST', url: `/moderation${postPath(id)}/${action}` }),
+      query: ({ id, action }) =>
+        asMember({ method: 'POST', url: `/moderation${postPath(id)}/${action}` }),
       invalidatesTags: ['Queue', 'Posts'],
     }),
   }),

@@ -1,16 +1,9 @@
 import type { PostContent } from '@core/community';
 import { isValidRef, type AyahRange } from '@core/reference';
-import { rangeToShare } from '@/community/draft';
+import { rangeToShare, type ComposeSource } from '@/community/draft';
 import type { RootState } from '..';
 import { selectOwnPending } from '../account';
 import { selectPlaybackConfig } from '../playback/selectors';
-
-/** What Compose was opened for: an ayah, a refused post to edit, or else whatever is playing. */
-export interface ComposeSource {
-  surah?: number;
-  ayah?: number;
-  refusedId?: string;
-}
 
 export function selectPrefill(
   state: RootState,

@@ -1,5 +1,4 @@
 // What the community's screens read from the server.
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type {
   CommentPage,
   FeedTab,
@@ -9,9 +8,8 @@ import type {
   PostPage,
   UserProfile,
 } from '@core/community';
-import type { Failure } from '@/community/Failure';
-import type { Call } from '@/community/http';
-import { callAsMember } from './session';
+import { serverApi } from '../api';
+import { asMember } from './membership';
 
 export const TAGS = ['Posts', 'Comments', 'Profile', 'Queue'] as const;
 
@@ -28,38 +26,34 @@ const infiniteQueryOptions = {
   getNextPageParam: ({ nextCursor }: Page) => nextCursor,
 };
 
-const baseQuery: BaseQueryFn<Call, unknown, Failure> = callAsMember;
-
-export const queries = createApi({
-  reducerPath: 'community',
-  baseQuery,
-  tagTypes: TAGS,
-  refetchOnMountOrArgChange: true,
+export const queries = serverApi.injectEndpoints({
   endpoints: (build) => ({
     posts: build.infiniteQuery<PostPage, string, string>({
       infiniteQueryOptions,
-      query: ({ queryArg: url, pageParam: cursor }) => ({ url, params: { cursor } }),
+      query: ({ queryArg: url, pageParam: cursor }) => asMember({ url, params: { cursor } }),
       providesTags: (_pages, _error, id) => [{ type: 'Posts', id }],
     }),
     post: build.query<Post, string>({
-      query: (id) => ({ url: postPath(id) }),
+      query: (id) => asMember({ url: postPath(id) }),
       providesTags: (_post, _error, id) => [{ type: 'Posts', id }],
     }),
     comments: build.infiniteQuery<CommentPage, string, string>({
       infiniteQueryOptions,
-      query: ({ queryArg: id, pageParam: cursor }) => ({
-        url: `${postPath(id)}/comments`,
-        params: { cursor },
-      }),
+      query: ({ queryArg: id, pageParam: cursor }) =>
+        asMember({
+          url: `${postPath(id)}/comments`,
+          params: { cursor },
+        }),
       providesTags: (_pages, _error, id) => [{ type: 'Comments', id }],
     }),
     profile: build.query<UserProfile, string>({
-      query: (uid) => ({ url: userPath(uid) }),
+      query: (uid) => asMember({ url: userPath(uid) }),
       providesTags: ['Profile'],
     }),
     queue: build.infiniteQuery<ModerationPage, void, string>({
       infiniteQueryOptions,
-      query: ({ pageParam: cursor }) => ({ url: '/moderation/reports', params: { cursor } }),
+      query: ({ pageParam: cursor }) =>
+        asMember({ url: '/moderation/reports', params: { cursor } }),
       providesTags: ['Queue'],
     }),
   }),

@@ -1,5 +1,5 @@
 // An audio element's Media Source, on which MP3 frames are written and erased by time.
-import { createQueue } from '../../createQueue';
+import pLimit from 'p-limit';
 
 const TYPE = 'audio/mpeg';
 const A_YEAR_S = 31_536_000;
@@ -24,7 +24,7 @@ export class Tape {
     typeof MediaSource !== 'undefined' && MediaSource.isTypeSupported(TYPE);
 
   private readonly source = new MediaSource();
-  private readonly inTurn = createQueue();
+  private readonly inTurn = pLimit(1);
   private readonly buffer: Promise<SourceBuffer>;
 
   constructor(private readonly element: HTMLAudioElement) {

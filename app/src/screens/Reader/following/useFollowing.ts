@@ -7,8 +7,7 @@ import { sameRef, type AyahRef } from '@core/reference';
 import { SURAHS } from '@core/surahs';
 import { loadSurah } from '@/quran/surahText';
 import type { RootState } from '@/store';
-import { useAppSelector } from '@/store/hooks';
-import { playback } from '@/store/playback';
+import { useAppSelector, useServices } from '@/store/hooks';
 import { selectPlaying } from '@/store/playback/selectors';
 import { Follower } from './Follower';
 import { useReadingPlace } from './useReadingPlace';
@@ -29,6 +28,7 @@ const TICK_MS = 250;
 const AFTER_HIGHLIGHT_MS = 40;
 
 export function useFollowing({ opened, marksPlace, openedNow, open }: Options) {
+  const { playback } = useServices();
   const store = useStore<RootState>();
   const { surah, ayah } = opened;
   const [away, setAway] = useState(false);

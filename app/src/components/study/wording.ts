@@ -1,0 +1,18 @@
+// Folders, schedules and progress as the study screens say them.
+import { formatRange } from '@core/reference';
+import { t } from '@/messages';
+import { formatDate } from '@/messages/format';
+import type { Plan } from '@/study/plans';
+import { dueBy, type Schedule } from '@/study/schedule';
+
+export const folderName = (folder: string) => folder || t('study.defaultFolder');
+
+export function describeSchedule({ lastResult, intervalDays, dueAt }: Schedule, now: number) {
+  if (lastResult === 'new') return t('study.new');
+  const facts = { result: t(`study.ratings.${lastResult}`), count: intervalDays };
+  if (dueAt <= dueBy(now)) return t('study.dueToday', facts);
+  return t('study.dueOn', { ...facts, date: formatDate(dueAt) });
+}
+
+export const describeProgress = ({ range, recalled, total, due }: Plan) =>
+  t('study.planProgress', { range: formatRange(range), recalled, total, due });

@@ -1,0 +1,13 @@
+import { describeFailure } from '@/messages/describeFailure';
+import { showToast } from './Toasts';
+
+/** For a mutation that has no form to show its failure in. `success` may depend on the answer. */
+export function toastOutcome<Result>(
+  change: { unwrap(): Promise<Result> },
+  success?: string | ((result: Result) => string),
+): void {
+  change.unwrap().then(
+    (result) => success && showToast(typeof success === 'string' ? success : success(result)),
+    (failure) => showToast(describeFailure(failure)),
+  );
+}

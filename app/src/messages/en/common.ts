@@ -1,0 +1,26 @@
+export const common = {
+  /** The locale that numbers and dates are written in. */
+  formatLocale: 'en-GB',
+  appName: 'Quran Audio',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  loading: 'Loading',
+  save: 'Save',
+  tryAgain: 'Try again',
+  countedLabel: '{{label}} ({{length}}/{{max}})',
+  discard: 'Discard',
+  discardQuestion: 'Leave without keeping what you typed?',
+  screenNotLoaded: 'This screen could not be loaded. Check your connection.',
+  screenFailed: 'Something went wrong on this screen. What you saved is safe.',
+  seeAllSurahs: 'See all surahs',
+  tabs: {
+    Quran: 'Quran',
+    Search: 'Search',
+    Memorize: 'Memorize',
+    Community: 'Community',
+    Settings: 'Settings',
+  },
+} as const;
