@@ -6,6 +6,7 @@ import { keyValues } from '@/device/storage';
 import { onUncaught } from '@/device/uncaught';
 import { keepLogIn, logged } from '@/failures/log';
 import { t } from '@/messages';
+import { describeFailure } from '@/messages/describeFailure';
 import { createStore } from '@/store';
 import { refreshCatalog } from '@/store/catalog';
 import { startLibraryUpkeep } from '@/store/libraryUpkeep';
@@ -25,7 +26,9 @@ export async function startApp() {
   const services: Services = {
     playback: startPlayback(store, network),
     downloads: onDemand(async () =>
-      (await import('@/store/downloadManager')).startDownloads(store, showToast),
+      (await import('@/store/downloadManager')).startDownloads(store, (problem) =>
+        showToast(describeFailure(problem)),
+      ),
     ),
     community: onDemand(async () =>
       (await import('@/screens/communityScreens')).startCommunity(store, network),

@@ -8,6 +8,13 @@ export type Call = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data'
 // No absolute addresses, so that the token can go nowhere else.
 const server = axios.create({ baseURL: SERVER_URL, allowAbsoluteUrls: false, timeout: 15_000 });
 
+/** The catalogue picks a message's variant by `context`, and its plural by `count`. */
+const withSelectors = (facts: Record<string, unknown>) => ({
+  ...facts,
+  context: facts.subject ?? facts.limit,
+  count: facts.minutes,
+});
+
 /** Rejects with a Failure. */
 export async function callServer(call: Call, token?: string): Promise<unknown> {
   if (!HAS_USABLE_SERVER) throw new CodedError('noServerAddress');
@@ -20,8 +27,14 @@ export async function callServer(call: Call, token?: string): Promise<unknown> {
     if (!isAxiosError(error)) throw error;
     const { status, data } = error.response ?? {};
     if (typeof data?.message === 'string') {
-      const { code, message: serverMessage, field, ...facts } = data;
-      throw { status, code: String(code), serverMessage, field, facts } satisfies Failure;
+      const { code, message: wording, field, ...facts } = data;
+      throw {
+        status,
+        code: String(code),
+        wording,
+        field,
+        facts: withSelectors(facts),
+      } satisfies Failure;
     }
     if (status && status < 500)
       throw new CodedError('refusedWithStatus', { status, facts: { status } });

@@ -2,6 +2,7 @@
 import { io } from 'socket.io-client';
 import { SIGNED_OUT, type FeedEvents } from '@core/community';
 import { SERVER_URL } from '@/device/serverUrl';
+import { logProblem } from '@/failures/log';
 import { readToken } from './token';
 
 interface Listeners {
@@ -23,7 +24,10 @@ export function joinFeed(uid: string, { events, onJoined, onRejected }: Listener
     auth: (give) =>
       void readToken(uid).then(
         (token) => give({ token }),
-        () => give({}),
+        (error) => {
+          logProblem('reading the token', error);
+          give({});
+        },
       ),
   });
   for (const [name, listener] of Object.entries(events)) socket.on(name, listener);

@@ -1,3 +1,4 @@
+import { t } from '@/messages';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -15,7 +16,7 @@ export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onCance
   return (
     <Dialog
       title={title}
-      closeLabel="Cancel"
+      closeLabel={t('common.cancel')}
       onClose={onCancel}
       actions={<Button kind="primary" label={confirmLabel} onPress={onConfirm} />}
     >

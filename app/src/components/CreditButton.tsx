@@ -1,5 +1,6 @@
 // Opens the credit and terms of a recording or a translation.
 import { useState } from 'react';
+import { t } from '@/messages';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
@@ -17,11 +18,11 @@ export function CreditButton({ name, credit, terms }: Props) {
     <>
       <IconButton
         icon="information-circle-outline"
-        label={`Credit and terms for ${name}`}
+        label={t('library.creditAndTermsFor', { name })}
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Dialog title="Credit and terms" onClose={() => setOpen(false)}>
+        <Dialog title={t('library.creditAndTerms')} onClose={() => setOpen(false)}>
           <AppText variant="label">{name}</AppText>
           {credit ? <AppText selectable>{credit}</AppText> : null}
           {terms ? <AppText selectable>{terms}</AppText> : null}

@@ -2,6 +2,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import { t } from '@/messages';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface Props {
@@ -27,9 +28,9 @@ export function DiscardGuard({ unsaved, done }: Props) {
   if (!leaving) return null;
   return (
     <ConfirmDialog
-      title="Discard"
-      message="Leave without keeping what you typed?"
-      confirmLabel="Discard"
+      title={t('common.discard')}
+      message={t('common.discardQuestion')}
+      confirmLabel={t('common.discard')}
       onCancel={() => setLeaving(undefined)}
       onConfirm={() => {
         setLeaving(undefined);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@/messages';
 import { IconButton } from './IconButton';
 
 /** For a picker's header. */
@@ -8,7 +9,7 @@ export function DownloadsLink() {
     <IconButton
       icon="cloud-download-outline"
       size={26}
-      label="Downloads"
+      label={t('library.downloads')}
       onPress={() => navigation.navigate('Downloads')}
     />
   );

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/messages';
 import { column, space, TOUCH } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
@@ -25,7 +26,12 @@ export function Header({ title, titleAside, back = true, actions }: HeaderProps)
       <View style={styles.bar}>
         <View style={styles.side}>
           {back && (
-            <IconButton icon="arrow-back" size={26} label="Back" onPress={navigation.goBack} />
+            <IconButton
+              icon="arrow-back"
+              size={26}
+              label={t('common.back')}
+              onPress={navigation.goBack}
+            />
           )}
         </View>
         <View style={styles.title}>

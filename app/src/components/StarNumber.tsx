@@ -1,6 +1,7 @@
 // A number in the outline of an eight-pointed star: two squares, one turned 45 degrees.
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
+import { formatNumber } from '@/messages/format';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
 
@@ -20,7 +21,7 @@ export function StarNumber({ number }: { number: number }) {
         <Polygon points={POINTS} fill="none" stroke={usePalette().star} strokeWidth={1.5} />
       </Svg>
       <AppText variant="caption" maxFontSizeMultiplier={1.3}>
-        {number}
+        {formatNumber(number)}
       </AppText>
     </View>
   );

@@ -1,5 +1,6 @@
 // What stands in for content that is loading, empty or failed.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { t } from '@/messages';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText, type Tone } from './AppText';
@@ -24,7 +25,7 @@ export function StatusView({ icon, message, action, tone = 'onColor' }: Props) {
           {message}
         </AppText>
       ) : (
-        <ActivityIndicator aria-label="Loading" size="large" color={color} />
+        <ActivityIndicator aria-label={t('common.loading')} size="large" color={color} />
       )}
       {action && <Button kind="primary" {...action} />}
     </View>

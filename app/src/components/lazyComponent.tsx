@@ -1,8 +1,9 @@
 // A component whose code loads when it is first shown.
-import { type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { StatusView } from '@/components/StatusView';
-import { useLoaded } from '@/components/useLoaded';
+import { logProblem } from '@/failures/log';
+import { t } from '@/messages';
 import { usePalette } from '@/theme/usePalette';
 
 /**
@@ -14,12 +15,22 @@ export function lazyComponent<Props extends object>(load: () => Promise<Componen
   const preload = async () => void (Loaded ??= await load());
 
   function Loading(props: Props) {
-    const { error, retry } = useLoaded(preload);
+    const [state, setState] = useState(Loaded ? 'loaded' : 'loading');
+    useEffect(() => {
+      if (state !== 'loading') return;
+      preload().then(
+        () => setState('loaded'),
+        (error) => {
+          logProblem('loading a screen', error);
+          setState('failed');
+        },
+      );
+    }, [state]);
     const backgroundColor = usePalette().sheet;
     if (Loaded) return <Loaded {...props} />;
-    const failure = error && {
-      message: 'This screen could not be loaded. Check your connection.',
-      action: { label: 'Try again', onPress: retry },
+    const failure = state === 'failed' && {
+      message: t('common.screenNotLoaded'),
+      action: { label: t('common.tryAgain'), onPress: () => setState('loading') },
     };
     return (
       <View style={{ flex: 1, backgroundColor }}>

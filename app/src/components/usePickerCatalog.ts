@@ -1,4 +1,5 @@
 import type { Catalog } from '@core/media';
+import { t } from '@/messages';
 import { catalogApi, selectCatalog } from '@/store/catalog';
 import { useAppSelector } from '@/store/hooks';
 
@@ -12,6 +13,6 @@ export function usePickerCatalog(): Catalog & { lacking: string } {
   catalogApi.useCatalogQuery();
   return {
     ...catalog,
-    lacking: reached ? 'Not on this server' : 'Needs a connection to the server',
+    lacking: reached ? t('library.notOnServer') : t('library.needsConnection'),
   };
 }

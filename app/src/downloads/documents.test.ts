@@ -41,5 +41,5 @@ test('a text must be the edition asked for, and no older', () => {
   expect(read({ version: 3 }).version).toBe(3);
   expect(() => read({ version: 1 })).toThrow('damaged');
   expect(() => read({ id: 'en.other' })).toThrow('damaged');
-  expect(() => read({ formatVersion: 2 })).toThrow('newer version of this app');
+  expect(() => read({ formatVersion: 2 })).toThrow('formatTooNew');
 });

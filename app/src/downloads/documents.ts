@@ -1,56 +1,60 @@
 // Checks the server's JSON documents before anything is stored from them.
+import {
+  array,
+  integer,
+  is,
+  literal,
+  min,
+  number,
+  pattern,
+  size,
+  string,
+  type,
+  type Struct,
+} from 'superstruct';
 import { MEDIA_FORMAT_VERSION, type EditionText, type Manifest } from '@core/media';
 import { TOTAL_AYAHS } from '@core/surahs';
 import { DamagedFileError } from '@/device/transfer/Transfer';
+import { CodedError } from '@/failures/Failure';
 
-const MEDIA_NAME = /^\d{3}(\.json|\.mp3|\d{3}\.mp3)$/;
+const versioned = type({ formatVersion: number() });
 
-function readVersioned<Document>(json: string): Partial<Document> {
-  let document: Partial<Document & { formatVersion: unknown }> | null;
+const manifest = type({
+  revision: string(),
+  files: array(
+    type({
+      name: pattern(string(), /^\d{3}(\.json|\.mp3|\d{3}\.mp3)$/),
+      bytes: size(integer(), 1, Number.MAX_SAFE_INTEGER),
+      md5: string(),
+    }),
+  ),
+});
+
+function readDocument<Checked>(json: string, schema: Struct<Checked>) {
+  let document: unknown;
   try {
     document = JSON.parse(json);
   } catch {
     throw new DamagedFileError();
   }
-  if (typeof document?.formatVersion !== 'number') throw new DamagedFileError();
-  if (document.formatVersion > MEDIA_FORMAT_VERSION) {
-    throw new Error('it needs a newer version of this app');
-  }
+  if (!is(document, versioned)) throw new DamagedFileError();
+  if (document.formatVersion > MEDIA_FORMAT_VERSION) throw new CodedError('formatTooNew');
+  if (!is(document, schema)) throw new DamagedFileError();
   return document;
 }
 
-export function readManifest(json: string): Manifest {
-  const manifest = readVersioned<Manifest>(json);
-  const { revision, files } = manifest;
-  const sound =
-    typeof revision === 'string' &&
-    Array.isArray(files) &&
-    files.every(
-      (file) =>
-        typeof file?.name === 'string' &&
-        MEDIA_NAME.test(file.name) &&
-        Number.isSafeInteger(file.bytes) &&
-        file.bytes > 0 &&
-        typeof file.md5 === 'string',
-    );
-  if (!sound) throw new DamagedFileError();
-  return manifest as Manifest;
-}
+export const readManifest = (json: string): Manifest => readDocument(json, manifest);
 
 /** An older version than the catalogue names is a stale copy from some cache. */
-export function readEditionDocument(
+export const readEditionDocument = (
   json: string,
-  expected: Pick<EditionText, 'id' | 'version'>,
-): EditionText {
-  const text = readVersioned<EditionText>(json);
-  const { id, version, ayahs } = text;
-  const sound =
-    id === expected.id &&
-    typeof version === 'number' &&
-    version >= expected.version &&
-    Array.isArray(ayahs) &&
-    ayahs.length === TOTAL_AYAHS &&
-    ayahs.every((text) => typeof text === 'string');
-  if (!sound) throw new DamagedFileError();
-  return text as EditionText;
-}
+  { id, version }: Pick<EditionText, 'id' | 'version'>,
+): EditionText =>
+  readDocument(
+    json,
+    type({
+      id: literal(id),
+      version: min(number(), version),
+      ayahs: size(array(string()), TOTAL_AYAHS),
+    }),
+  );

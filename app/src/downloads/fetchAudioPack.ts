@@ -14,7 +14,7 @@ export async function fetchAudioPack(job: Job<AudioPack>): Promise<void> {
   const { source, failedFiles } = job.pack();
   const urlOf = (name: string) => job.resolveUrl(`${source.baseUrl}/${name}`);
 
-  const manifest = await withRetries(job, { name: 'the list of files', bytes: 0 }, async () =>
+  const manifest = await withRetries(job, { name: MANIFEST_NAME, bytes: 0 }, async () =>
     readManifest(await job.fetchText(urlOf(MANIFEST_NAME), signal)),
   );
   const inventory = takeInventory(job.pack(), manifest, await job.files.list(source.id));

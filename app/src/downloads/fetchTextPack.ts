@@ -6,7 +6,7 @@ import type { TextPack } from './pack';
 export async function fetchTextPack(job: Job<TextPack>): Promise<void> {
   const { source, bytesTotal } = job.pack();
   await requireSpace(job.transfer, bytesTotal);
-  const text = await withRetries(job, { name: 'the text', bytes: bytesTotal }, async () =>
+  const text = await withRetries(job, { name: source.name, bytes: bytesTotal }, async () =>
     readEditionDocument(await job.fetchText(job.resolveUrl(source.textUrl), job.signal), source),
   );
   if (job.signal.aborted) return;

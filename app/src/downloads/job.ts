@@ -2,6 +2,7 @@
 import type { EditionText } from '@core/media';
 import type { Files } from '@/device/files/Files';
 import { NotEnoughStorageError, type Transfer } from '@/device/transfer/Transfer';
+import { CodedError, toFailure } from '@/failures/Failure';
 import type { DownloadPack, TextSource } from './pack';
 
 export interface DownloadDevices {
@@ -59,7 +60,8 @@ export async function withRetries<Result>(
       await requireSpace(transfer, file.bytes);
       const delayMs = RETRY_DELAYS_MS[failures];
       if (delayMs === undefined) {
-        throw new Error(`Couldn't download ${file.name}: ${(error as Error | null)?.message}`);
+        const cause = toFailure(error, 'detail');
+        throw new CodedError('downloadFailed', { facts: { name: file.name }, cause });
       }
       if (!signal.aborted) await waitUnlessAborted(delayMs, signal);
     }

@@ -139,7 +139,7 @@ describe('failures', () => {
       await downloaded(rig);
       expect(gapsBetween(rig, file)).toEqual([2_000, 8_000, 30_000]);
       expect(rig.pack().state).toBe('failed');
-      expect(rig.problems).toEqual([expect.stringMatching(/^Couldn't download .*: HTTP 503$/)]);
+      expect(rig.problems).toEqual([expect.stringMatching(/^Couldn't download .*\. HTTP 503$/)]);
     },
   );
 
@@ -197,7 +197,10 @@ describe('storage', () => {
     const rig = createRig();
     rig.freeBytes = 2_463;
     await downloaded(rig);
-    expect(rig.pack()).toMatchObject({ state: 'notStarted', problem: 'Not enough storage' });
+    expect(rig.pack()).toMatchObject({
+      state: 'notStarted',
+      problem: { code: 'notEnoughStorage' },
+    });
     expect([rig.stored(), rig.problems]).toEqual([[], ['Not enough storage']]);
     rig.freeBytes = 2_464;
     expect((await downloaded(rig)).pack().state).toBe('complete');
@@ -216,7 +219,7 @@ describe('storage', () => {
     await roundTrips(2);
     rig.freeBytes = MP3_BYTES - 1;
     await roundTrips(2);
-    expect(rig.pack()).toMatchObject({ state: 'paused', problem: 'Not enough storage' });
+    expect(rig.pack()).toMatchObject({ state: 'paused', problem: { code: 'notEnoughStorage' } });
     rig.freeBytes = Math.ceil((rig.pack().bytesTotal - rig.pack().bytesDone) * 1.1);
     rig.manager.resume(rig.offer.id);
     await settle();

@@ -2,6 +2,7 @@
 import { SURAHS } from '@core/surahs';
 import type { Network } from '@/device/network/Network';
 import { NotEnoughStorageError } from '@/device/transfer/Transfer';
+import { CodedError, toFailure, type Failure } from '@/failures/Failure';
 import { fetchAudioPack } from './fetchAudioPack';
 import { fetchTextPack } from './fetchTextPack';
 import type { DownloadDevices, Job } from './job';
@@ -20,7 +21,7 @@ export interface ManagerOptions extends DownloadDevices {
   network: Network;
   wifiOnly(): boolean;
   /** A pack failed or was refused. */
-  onProblem(message: string): void;
+  onProblem(problem: Failure): void;
 }
 
 export type DownloadManager = ReturnType<typeof createDownloadManager>;
@@ -44,16 +45,16 @@ export function createDownloadManager(options: ManagerOptions) {
     if (pack) records.save({ ...pack, ...changes, updatedAt } as DownloadPack);
   }
 
-  function halt(pack: DownloadPack, state: DownloadPack['state'], problem?: string): void {
+  function halt(pack: DownloadPack, state: DownloadPack['state'], problem?: Failure): void {
     update(pack.id, { state, problem, ...(laneOf(pack) === 'audio' && { surahsQueued: [] }) });
     runs.get(pack.id)?.stop();
   }
 
   function haltWithProblem(pack: DownloadPack, error: unknown): void {
-    const { message } = error as Error;
+    const problem = toFailure(error);
     const refused = pack.filesDone === 0 ? 'notStarted' : 'paused';
-    halt(pack, error instanceof NotEnoughStorageError ? refused : 'failed', message);
-    onProblem(message);
+    halt(pack, error instanceof NotEnoughStorageError ? refused : 'failed', problem);
+    onProblem(problem);
   }
 
   async function run({ id, kind }: DownloadPack, controller: AbortController): Promise<void> {
@@ -168,7 +169,10 @@ export function createDownloadManager(options: ManagerOptions) {
         // The listener may have asked for it again meanwhile.
         if (find(id)?.state === 'notStarted') records.drop(id);
       } catch (error) {
-        haltWithProblem(pack, new Error(`Couldn't delete it: ${(error as Error).message}`));
+        haltWithProblem(
+          pack,
+          new CodedError('deleteFailed', { cause: toFailure(error, 'detail') }),
+        );
       } finally {
         removing.delete(id);
         reschedule();

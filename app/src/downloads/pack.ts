@@ -1,6 +1,7 @@
 // What is stored about each download. The store imports this file, so it stays light.
 import type { AudioSet, Edition, Reciter } from '@core/media';
 import type { Connection } from '@/device/network/Network';
+import type { Failure } from '@/failures/Failure';
 
 export type PackState = 'notStarted' | 'queued' | 'downloading' | 'paused' | 'complete' | 'failed';
 
@@ -20,7 +21,7 @@ interface PackBase extends Progress {
   name: string;
   state: PackState;
   /** Why it failed or was refused. */
-  problem?: string;
+  problem?: Failure;
   updatedAt: string;
 }
 
@@ -60,10 +61,12 @@ export const packId = (kind: DownloadPack['kind'], refId: string) => `${kind}:${
 
 export const isActive = ({ state }: DownloadPack) => state === 'queued' || state === 'downloading';
 
+export type Hold = 'offline' | 'metered';
+
 /** Why no pack may run now, if none may. */
-export function holdReason({ online, metered }: Connection, wifiOnly: boolean) {
-  if (!online) return 'Waiting for a connection';
-  return metered && wifiOnly ? 'Waiting for Wi-Fi' : undefined;
+export function holdReason({ online, metered }: Connection, wifiOnly: boolean): Hold | undefined {
+  if (!online) return 'offline';
+  return metered && wifiOnly ? 'metered' : undefined;
 }
 
 const unstarted = (kind: DownloadPack['kind'], refId: string, bytesTotal: number) => ({

@@ -17,7 +17,10 @@ export interface Failure {
   field?: string;
   /** The HTTP status, if the server was reached. */
   status?: number;
-  serverMessage?: string;
+  /** What led to it. Its words fill `{{reason}}`. */
+  cause?: Failure;
+  /** English from the server or an earlier release, for a code that the catalogue lacks. */
+  wording?: string;
 }
 
 /** A failure that was foreseen, and has words of its own. */

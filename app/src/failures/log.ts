@@ -29,8 +29,9 @@ function save(): void {
       await storage.setItem(KEY, lines.join('\n'));
       unsaved = unsaved.filter((line) => !taken.has(line));
     })
-    // Storage is full or shut. The lines stay in memory for the next try.
-    .catch(() => {});
+    .catch(() => {
+      // Storage is full or shut. The lines stay in memory for the next try.
+    });
 }
 
 /** `doing` says what failed, for a developer: "opening the study database". */

@@ -3,8 +3,8 @@ import { i18n } from '.';
 
 /** The words for whatever was thrown, or for a query's error. */
 export function describeFailure(thrown: unknown): string {
-  const { code, facts, serverMessage } = toFailure(thrown);
-  // A newer server may answer with a code that this app has no words for.
-  const defaultValue = serverMessage ?? i18n.t('failures.unknown');
-  return i18n.t(`failures.${code}`, { ...facts, defaultValue });
+  const { code, facts, cause, wording } = toFailure(thrown);
+  const reason = cause && describeFailure(cause);
+  const defaultValue = wording ?? i18n.t('failures.unknown');
+  return i18n.t(`failures.${code}`, { ...facts, reason, defaultValue });
 }

@@ -1,6 +1,7 @@
 // The translations on this device: the bundled English, and those installed in the database.
 import { getSurah, SURAHS, TOTAL_AYAHS } from '@core/surahs';
 import { CodedError, toFailure, type Failure } from '@/failures/Failure';
+import { logProblem } from '@/failures/log';
 import { loadSurah, readSurah } from './surahText';
 import type { OpenOptions } from './translationsDatabase';
 
@@ -49,6 +50,7 @@ async function readTexts(edition: InstalledEdition, surah?: number): Promise<str
     if (texts.length === (surah ? getSurah(surah).ayahCount : TOTAL_AYAHS)) return texts;
     throw new CodedError('translationMissing', { facts: { name: edition.name } });
   } catch (error) {
+    logProblem('reading a translation', error);
     // The bundled version stands in for its update.
     if (edition.id === BUNDLED_EDITION.id) return readBundled(surah);
     throw error;

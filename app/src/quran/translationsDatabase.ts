@@ -1,4 +1,5 @@
 import { openDatabase } from '@/device/database';
+import { logged } from '@/failures/log';
 import { TRANSLATION_MIGRATIONS, translationTables } from './translationsTables';
 
 export interface OpenOptions {
@@ -25,6 +26,6 @@ async function open() {
 export function openTables({ hurry }: OpenOptions = {}) {
   opening ??= open();
   if (!hurry || !refusal) return opening;
-  opening.catch(() => {});
+  opening.catch(logged('opening the translations'));
   return Promise.reject(refusal);
 }

@@ -1,6 +1,7 @@
 // The SQL of installed translations.
 import { refsInRange } from '@core/reference';
 import type { Database, Migrations } from '@/device/database/Database';
+import { logged } from '@/failures/log';
 
 export const TRANSLATION_MIGRATIONS: Migrations = [
   `CREATE TABLE translation_texts (
@@ -35,6 +36,6 @@ export const translationTables = (database: Database) => ({
   async remove(editionId: string): Promise<void> {
     await database.run('DELETE FROM translation_texts WHERE edition_id = ?', [editionId]);
     // SQLite would keep the space for itself. Compacting needs room, so on a full disk it waits.
-    await database.run('VACUUM').catch(() => {});
+    await database.run('VACUUM').catch(logged('compacting the translations'));
   },
 });

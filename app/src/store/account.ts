@@ -4,7 +4,7 @@ import { nullable, string, type } from 'superstruct';
 import type { Author, PostContent, Role } from '@core/community';
 import type { Failure } from '@/failures/Failure';
 import { listOf, single } from './storage/fields';
-import type { StoredSlice, Values } from './storage/StoredSlice';
+import { withCodedFailure, type StoredSlice, type Values } from './storage/StoredSlice';
 
 export type Member = Author & { role: Role };
 
@@ -51,14 +51,9 @@ const slice = createSlice({
 export const { memberSeen, signedOut, accountDeleted, postQueued, postRefused, postUnqueued } =
   slice.actions;
 
-/** Version 1 kept a refusal as the server's English sentence. */
 const codeRefusals = (saved: Values): Values => ({
   ...saved,
-  pending: [saved.pending].flat().map((post) => {
-    const { refusal } = Object(post);
-    if (typeof refusal !== 'string') return post;
-    return { ...Object(post), refusal: { code: 'refused', serverMessage: refusal } };
-  }),
+  pending: [saved.pending ?? []].flat().map((post) => withCodedFailure(post, 'refusal')),
 });
 
 export const storedAccount: StoredSlice<Account> = {

@@ -4,6 +4,7 @@ import { network } from '@/device/network';
 import { onServer } from '@/device/serverUrl';
 import { transfer } from '@/device/transfer';
 import { createDownloadManager } from '@/downloads/manager';
+import type { Failure } from '@/failures/Failure';
 import { fetchText } from '@/library/fetchText';
 import { openTranslationTables } from '@/quran/translations';
 import type { AppStore, RootState } from '.';
@@ -13,7 +14,7 @@ import { editionInstalled, editionRemoved } from './translations';
 
 const selectWifiOnly = (state: RootState) => state.settings.wifiOnly;
 
-export function startDownloads(store: AppStore, onProblem: (message: string) => void) {
+export function startDownloads(store: AppStore, onProblem: (problem: Failure) => void) {
   const manager = createDownloadManager({
     files: downloadedFiles,
     transfer,

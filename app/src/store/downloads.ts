@@ -6,7 +6,7 @@ import { SURAHS } from '@core/surahs';
 import { packId, type AudioPack, type DownloadPack } from '@/downloads/pack';
 import { selectReciter } from './catalog';
 import { between, recordOf } from './storage/fields';
-import type { StoredSlice } from './storage/StoredSlice';
+import { withCodedFailure, type StoredSlice, type Values } from './storage/StoredSlice';
 
 interface Downloads {
   packs: Record<string, DownloadPack>;
@@ -37,8 +37,18 @@ const audioPack = type({
   surahsDone: surahs,
 });
 
+const codeProblems = (saved: Values): Values => ({
+  packs: Object.fromEntries(
+    Object.entries(Object(saved.packs)).map(([id, pack]) => [
+      id,
+      withCodedFailure(pack, 'problem'),
+    ]),
+  ),
+});
+
 export const storedDownloads: StoredSlice<Downloads> = {
   slice,
+  migrations: [codeProblems],
   fields: { packs: recordOf(union([textPack, audioPack])) },
 };
 

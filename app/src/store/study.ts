@@ -10,7 +10,6 @@ import type { Note } from '@/study/notes';
 import type { Plan, PlanDraft } from '@/study/plans';
 import type { Rating, Schedule } from '@/study/schedule';
 import type { Study } from '@/study/Study';
-import type { RootState } from '.';
 import { deviceApi } from './api';
 
 export type SavedKind = 'bookmarks' | 'notes';
@@ -144,11 +143,13 @@ export const studyApi = deviceApi.injectEndpoints({
   }),
 });
 
+type State = { deviceApi: ReturnType<typeof deviceApi.reducer> };
+
 // One selector per surah, shared by its rows: a query hook in each would slow every recited word.
 const marksOf = weakMapMemoize((surah: number) => studyApi.endpoints.marks.select(surah));
 
-export const selectIsBookmarked = (state: RootState, { surah, ayah }: AyahRef) =>
+export const selectIsBookmarked = (state: State, { surah, ayah }: AyahRef) =>
   marksOf(surah)(state).data?.bookmarked.includes(ayah) ?? false;
 
-export const selectNoteId = (state: RootState, { surah, ayah }: AyahRef) =>
+export const selectNoteId = (state: State, { surah, ayah }: AyahRef) =>
   marksOf(surah)(state).data?.noteIds[ayah];

@@ -2,18 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { Author } from '@core/community';
+import { formatDateAndTime } from '@/messages/format';
 import { space, TOUCH } from '@/theme/metrics';
 import { AppText, type Tone } from '../AppText';
 import { Tappable } from '../Tappable';
 import { Avatar } from './Avatar';
-
-const dateAndTime = new Intl.DateTimeFormat('en', {
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-});
 
 interface Props {
   author: Author;
@@ -35,7 +28,7 @@ export function Byline({ author, createdAt, tone }: Props) {
           {author.displayName}
         </AppText>
         <AppText variant="caption" tone={tone}>
-          {dateAndTime.format(new Date(createdAt))}
+          {formatDateAndTime(createdAt)}
         </AppText>
       </View>
     </Tappable>

@@ -1,4 +1,6 @@
 import { StyleSheet } from 'react-native';
+import { t } from '@/messages';
+import { formatNumber } from '@/messages/format';
 import { space, TOUCH } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -12,10 +14,14 @@ interface Props extends TappableProps {
 
 export function CountButton({ icon, label, count, ...rest }: Props) {
   return (
-    <Tappable aria-label={`${label}, ${count}`} {...rest} style={styles.button}>
+    <Tappable
+      aria-label={t('community.counted', { label, number: count })}
+      {...rest}
+      style={styles.button}
+    >
       <Icon name={icon} />
       <AppText variant="label" maxFontSizeMultiplier={1.4}>
-        {count}
+        {formatNumber(count)}
       </AppText>
     </Tappable>
   );

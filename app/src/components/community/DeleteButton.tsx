@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { t } from '@/messages';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { IconButton } from '../IconButton';
 
@@ -7,12 +8,16 @@ export function DeleteButton({ what, onDelete }: { what: 'post' | 'comment'; onD
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <IconButton icon="trash-outline" label={`Delete ${what}`} onPress={() => setAsking(true)} />
+      <IconButton
+        icon="trash-outline"
+        label={t(`community.delete.${what}`)}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <ConfirmDialog
-          title={`Delete ${what}`}
-          message={`Delete this ${what}? This cannot be undone.`}
-          confirmLabel="Delete"
+          title={t(`community.delete.${what}`)}
+          message={t(`community.deleteQuestion.${what}`)}
+          confirmLabel={t('common.delete')}
           onCancel={() => setAsking(false)}
           onConfirm={() => {
             setAsking(false);

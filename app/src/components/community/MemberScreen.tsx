@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { SERVER_URL } from '@/device/serverUrl';
+import { t } from '@/messages';
 import { selectMember, type Member } from '@/store/account';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { SheetScreen } from '../SheetScreen';
@@ -20,11 +21,10 @@ export function MemberScreen({ children, ...screen }: Props) {
 
   const prompt = SERVER_URL
     ? {
-        message:
-          'Sign in to share what you are listening to, and to hear what others share. Reading and listening need no account.',
-        action: { label: 'Sign in', onPress: () => navigation.navigate('SignIn') },
+        message: t('community.signInPrompt'),
+        action: { label: t('community.signIn'), onPress: () => navigation.navigate('SignIn') },
       }
-    : { message: 'The community needs a server, and this build of the app was given none.' };
+    : { message: t('community.noServer') };
   return (
     <SheetScreen title={screen.title} back={screen.back}>
       <StatusView icon="people-outline" {...prompt} />

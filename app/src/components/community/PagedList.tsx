@@ -1,6 +1,7 @@
 // A list that the server gives page by page, with its loading, empty and failed states.
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -44,7 +45,9 @@ export function PagedList<Item>({ query, items, idOf, renderItem, empty, header 
         items ? <StatusView {...empty} /> : <QueryStatus query={{ ...query, refetch: refresh }} />
       }
       ListFooterComponent={
-        hasNextPage ? <Button label="Show more" busy={isFetching} onPress={fetchNextPage} /> : null
+        hasNextPage ? (
+          <Button label={t('community.showMore')} busy={isFetching} onPress={fetchNextPage} />
+        ) : null
       }
       onEndReached={() => hasNextPage && !isFetching && !problem && fetchNextPage()}
       refreshControl={

@@ -19,11 +19,17 @@ export function PendingPosts() {
     <Card key={content.id} testID="pending-post">
       <ErrorNote message={refusal ? describeFailure(refusal) : t('community.willRetry')} />
       <PostBody post={content} />
-      <AyahBar aside={<AppText variant="label">{refusal ? 'Not posted' : 'Pending'}</AppText>}>
+      <AyahBar
+        aside={
+          <AppText variant="label">
+            {refusal ? t('community.notPosted') : t('community.pending')}
+          </AppText>
+        }
+      >
         {refusal && (
           <IconButton
             icon="create-outline"
-            label="Edit post"
+            label={t('community.editPost')}
             onPress={() => navigation.navigate('Compose', { refusedId: content.id })}
           />
         )}

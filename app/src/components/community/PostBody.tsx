@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { passageOf, type PostContent } from '@core/community';
 import { formatRange } from '@core/reference';
 import { getSurah } from '@core/surahs';
+import { t } from '@/messages';
 import { selectCatalog } from '@/store/catalog';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { radius, space } from '@/theme/metrics';
@@ -30,7 +31,7 @@ export function PostBody({ post }: { post: PostContent }) {
   };
   return (
     <Tappable
-      aria-label={`Play ${title}, ${reciter}. ${post.caption}`.trim()}
+      aria-label={t('community.playPost', { title, reciter, caption: post.caption }).trim()}
       onPress={play}
       style={styles.body}
     >

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { Post } from '@core/community';
+import { t } from '@/messages';
 import { selectMember } from '@/store/account';
 import { communityApi } from '@/store/community';
 import { useAppSelector } from '@/store/hooks';
@@ -22,13 +23,13 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }) {
     <>
       <CountButton
         icon={post.likedByMe ? 'heart' : 'heart-outline'}
-        label={post.likedByMe ? 'Unlike' : 'Like'}
+        label={post.likedByMe ? t('community.unlike') : t('community.like')}
         count={post.likeCount}
         onPress={() => liking.isLoading || toastOutcome(toggleLike(post))}
       />
       <CountButton
         icon="chatbubble-outline"
-        label="Comments"
+        label={t('community.comments')}
         count={post.commentCount}
         onPress={() => navigation.navigate('Comments', { postId: post.id })}
       />
@@ -42,7 +43,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }) {
         {isOwn ? (
           <DeleteButton
             what="post"
-            onDelete={() => toastOutcome(deletePost(post.id), 'Post deleted')}
+            onDelete={() => toastOutcome(deletePost(post.id), t('community.postDeleted'))}
           />
         ) : (
           <ReportButton postId={post.id} />

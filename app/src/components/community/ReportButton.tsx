@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { REPORT_REASONS } from '@core/community';
-import { REASON_LABELS } from '@/community/reportReasons';
+import { t } from '@/messages';
 import { communityApi } from '@/store/community';
 import { AppText } from '../AppText';
 import { Dialog } from '../Dialog';
@@ -13,18 +13,26 @@ export function ReportButton({ postId }: { postId: string }) {
   const [report] = communityApi.useReportMutation();
   return (
     <>
-      <IconButton icon="flag-outline" label="Report post" onPress={() => setAsking(true)} />
+      <IconButton
+        icon="flag-outline"
+        label={t('community.reportPost')}
+        onPress={() => setAsking(true)}
+      />
       {asking && (
-        <Dialog title="Report post" closeLabel="Cancel" onClose={() => setAsking(false)}>
-          <AppText>What is wrong with it? The author is not told who reported it.</AppText>
+        <Dialog
+          title={t('community.reportPost')}
+          closeLabel={t('common.cancel')}
+          onClose={() => setAsking(false)}
+        >
+          <AppText>{t('community.reportQuestion')}</AppText>
           {REPORT_REASONS.map((reason) => (
             <MenuItem
               key={reason}
               icon="flag-outline"
-              label={REASON_LABELS[reason]}
+              label={t(`community.reasons.${reason}`)}
               onPress={() => {
                 setAsking(false);
-                toastOutcome(report({ postId, reason }), 'Reported. A moderator will review it.');
+                toastOutcome(report({ postId, reason }), t('community.reported'));
               }}
             />
           ))}

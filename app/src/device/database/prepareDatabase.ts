@@ -2,6 +2,7 @@
 // either let other queries in or, when exclusive, are missing on the web.
 import pLimit from 'p-limit';
 import { CodedError } from '@/failures/Failure';
+import { logged } from '@/failures/log';
 import type { Connection, Database, Migrations, Queries } from './Database';
 
 const VALUES_PER_INSERT = 2000;
@@ -14,7 +15,7 @@ async function atomically<Result>(connection: Connection, work: () => Promise<Re
     return result;
   } catch (error) {
     // On a full disk SQLite has rolled back already, and the first error is the one to report.
-    await connection.runScript('ROLLBACK').catch(() => undefined);
+    await connection.runScript('ROLLBACK').catch(logged('rolling back'));
     throw error;
   }
 }

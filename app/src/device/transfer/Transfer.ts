@@ -1,4 +1,5 @@
 // Brings files from the server into `downloadedFiles`.
+import { CodedError } from '@/failures/Failure';
 
 export interface FileOrder {
   url: string;
@@ -25,14 +26,14 @@ export interface Transfer {
   freeBytes(): Promise<number>;
 }
 
-export class DamagedFileError extends Error {
+export class DamagedFileError extends CodedError {
   constructor() {
-    super('it arrived damaged');
+    super('damaged');
   }
 }
 
-export class NotEnoughStorageError extends Error {
+export class NotEnoughStorageError extends CodedError {
   constructor() {
-    super('Not enough storage');
+    super('notEnoughStorage');
   }
 }

@@ -1,3 +1,5 @@
+import { CodedError } from '@/failures/Failure';
+
 /** As long as the phones wait. */
 const STALL_MS = 60_000;
 
@@ -10,8 +12,7 @@ export async function fetchBlob(
   signal.throwIfAborted();
   const request = new AbortController();
   const abort = () => request.abort(signal.reason);
-  const watchForStall = () =>
-    setTimeout(() => request.abort(new Error('the server stopped answering')), STALL_MS);
+  const watchForStall = () => setTimeout(() => request.abort(new CodedError('offline')), STALL_MS);
   signal.addEventListener('abort', abort);
   let stall = watchForStall();
 
@@ -19,7 +20,9 @@ export async function fetchBlob(
     // The HTTP cache would hold a second copy, and would repeat a damaged one.
     const init = { signal: request.signal, cache: 'no-store', priority: 'low' } as const;
     const response = await fetch(url, init);
-    if (!response.ok || !response.body) throw new Error(`HTTP ${response.status}`);
+    if (!response.ok || !response.body) {
+      throw new CodedError('httpStatus', { facts: { status: response.status } });
+    }
     const reader = response.body.getReader();
     const parts: Blob[] = [];
     for (let read = await reader.read(); !read.done; read = await reader.read()) {

@@ -2,6 +2,7 @@
 import { audioFileName, surahIndexName } from '@core/media';
 import { SURAHS } from '@core/surahs';
 import { createMemoryFiles } from '@/device/files/testing/memoryFiles';
+import { describeFailure } from '@/messages/describeFailure';
 import { createDownloadManager } from '../manager';
 import { reciterPack } from '../pack';
 import { sampleEdition, sampleEditionText, sampleReciter } from './samples';
@@ -103,7 +104,7 @@ export function createRig({ layout = 'per-ayah', surahs = [1, 112, 113, 114], ..
           subscribe: (listener) => (listeners.add(listener), () => {}),
         },
         wifiOnly: () => rig.wifiOnly,
-        onProblem: (message) => rig.problems.push(message),
+        onProblem: (problem) => rig.problems.push(describeFailure(problem)),
       });
     },
   };

@@ -1,6 +1,7 @@
 export const common = {
   /** The locale that numbers and dates are written in. */
   formatLocale: 'en-GB',
+  listSeparator: ', ',
   appName: 'Quran Audio',
   back: 'Back',
   cancel: 'Cancel',

@@ -1,4 +1,6 @@
 // The words for each failure code.
+import { serverErrors } from './serverErrors';
+
 export const failures = {
   unknown: 'That did not work. Try again.',
   unexpected: 'That did not work. Try again. ({{detail}})',
@@ -42,10 +44,16 @@ export const failures = {
   missing: 'The server does not have the file.',
   damaged: 'The file arrived damaged.',
 
+  detail: '{{detail}}',
+  notEnoughStorage: 'Not enough storage',
+  formatTooNew: 'It needs a newer version of this app.',
+  httpStatus: 'The server answered with error {{status}}.',
+  downloadFailed: "Couldn't download {{name}}. {{reason}}",
+  deleteFailed: "Couldn't delete it. {{reason}}",
+
   surahNotLoaded: 'This surah could not be loaded. Check your connection.',
   downloadsNotLoaded: "Couldn't start. Check your connection.",
   communityUnreachable: "Couldn't reach the community. Check your connection and try again.",
   refusedWithStatus: 'The server refused this (error {{status}}).',
-  picture_too_large: 'Choose a picture of at most {{maxMegabytes, number}} MB',
-  signed_out: 'Sign in to continue',
+  ...serverErrors,
 } as const;

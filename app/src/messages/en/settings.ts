@@ -26,4 +26,10 @@ export const settings = {
   },
   openPhoneSettings: 'Open phone settings',
   credits: 'Credits',
+  credited: { text: 'Text', fonts: 'Fonts', recordings: 'Recordings' },
+  problemLog: 'Problem log',
+  problemLogAbout: 'What went wrong lately. It stays on this device unless you copy it.',
+  problemLogEmpty: 'Nothing has gone wrong.',
+  copy: 'Copy',
+  copied: 'Copied',
 } as const;

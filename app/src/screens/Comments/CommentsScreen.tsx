@@ -6,6 +6,7 @@ import { ErrorNote } from '@/components/ErrorNote';
 import { FormField } from '@/components/form/FormField';
 import { useAppForm } from '@/components/form/useAppForm';
 import { IconButton } from '@/components/IconButton';
+import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
 import { communityApi } from '@/store/community';
 import { space } from '@/theme/metrics';
@@ -25,7 +26,7 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>) {
     },
   });
   return (
-    <MemberScreen title="Comments">
+    <MemberScreen title={t('community.comments')}>
       {({ uid }) => (
         <>
           <Thread postId={postId} viewerUid={uid} />
@@ -34,11 +35,18 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>) {
             hideLabel
             control={control}
             name="body"
-            label="Comment"
-            placeholder="Write a comment"
+            label={t('community.comment')}
+            placeholder={t('community.writeComment')}
             returnKeyType="send"
             onSubmitEditing={submit}
-            trailing={<IconButton icon="send" label="Send" disabled={busy} onPress={submit} />}
+            trailing={
+              <IconButton
+                icon="send"
+                label={t('community.send')}
+                disabled={busy}
+                onPress={submit}
+              />
+            }
             style={styles.field}
           />
           <DiscardGuard unsaved={unsaved} />

@@ -4,6 +4,7 @@ import { PostCard } from '@/components/community/PostCard';
 import { toastOutcome } from '@/components/toastOutcome';
 import { StatusView } from '@/components/StatusView';
 import type { Failure } from '@/failures/Failure';
+import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
 import { communityApi } from '@/store/community';
 import { CommentRow } from './CommentRow';
@@ -21,7 +22,7 @@ export function Thread({ postId, viewerUid }: { postId: string; viewerUid: strin
       items={query.currentData?.pages.flatMap(({ comments }) => comments)}
       idOf={({ id }) => id}
       header={post && <PostCard post={post} />}
-      empty={{ icon: 'chatbubble-outline', message: 'No comments yet. Write the first one.' }}
+      empty={{ icon: 'chatbubble-outline', message: t('community.noComments') }}
       renderItem={(comment) => (
         <CommentRow
           comment={comment}

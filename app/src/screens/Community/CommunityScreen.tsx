@@ -11,16 +11,7 @@ import { feedList } from '@/store/community';
 import { useAppSelector } from '@/store/hooks';
 import { FeedActions } from './FeedActions';
 
-const FEEDS = {
-  Following: {
-    list: feedList('following'),
-    emptyMessage: 'Your posts and those of members you follow show here. Find members in Discover.',
-  },
-  Discover: {
-    list: feedList('discover'),
-    emptyMessage: 'Nobody has posted yet. Share what you are listening to.',
-  },
-};
+const FEEDS = { Following: feedList('following'), Discover: feedList('discover') };
 
 type FeedName = keyof typeof FEEDS;
 
@@ -30,7 +21,7 @@ export function CommunityScreen() {
   const [shown, setShown] = useState<FeedName>('Following');
   return (
     <MemberScreen
-      title="Community"
+      title={t('common.tabs.Community')}
       back={false}
       above={
         <FolderTabs
@@ -45,7 +36,7 @@ export function CommunityScreen() {
           <IconButton
             icon="person-circle-outline"
             size={30}
-            label="My profile"
+            label={t('community.myProfile')}
             onPress={() => navigation.navigate('Profile', { uid })}
           />
         )
@@ -53,7 +44,8 @@ export function CommunityScreen() {
     >
       {({ role }) => (
         <PostList
-          {...FEEDS[shown]}
+          list={FEEDS[shown]}
+          emptyMessage={t(`community.emptyFeeds.${shown}`)}
           header={
             <>
               <FeedActions role={role} />

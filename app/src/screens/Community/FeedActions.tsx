@@ -4,6 +4,7 @@ import type { Role } from '@core/community';
 import { Button } from '@/components/Button';
 import { useRefresh } from '@/components/community/useRefresh';
 import { IconButton } from '@/components/IconButton';
+import { t } from '@/messages';
 import { space } from '@/theme/metrics';
 
 export function FeedActions({ role }: { role: Role }) {
@@ -13,19 +14,19 @@ export function FeedActions({ role }: { role: Role }) {
     <View style={styles.row}>
       <Button
         icon="create-outline"
-        label="New post"
+        label={t('community.newPost')}
         onPress={() => navigation.navigate('Compose')}
         style={styles.compose}
       />
       {role === 'moderator' && (
         <IconButton
           icon="shield-checkmark-outline"
-          label="Moderation queue"
+          label={t('community.moderationQueue')}
           onPress={() => navigation.navigate('Moderation')}
         />
       )}
       {/* A browser and a screen reader have no pull to refresh. */}
-      <IconButton icon="refresh" label="Refresh" onPress={refresh} />
+      <IconButton icon="refresh" label={t('community.refresh')} onPress={refresh} />
     </View>
   );
 }

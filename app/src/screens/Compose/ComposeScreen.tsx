@@ -35,31 +35,33 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>) {
         throw pending.refusal;
       }
       if (params?.refusedId) dispatch(postUnqueued(params.refusedId));
-      showToast(pending ? t('community.willRetry') : 'Posted');
+      showToast(pending ? t('community.willRetry') : t('community.posted'));
     },
   });
 
   return (
     <>
-      <MemberScreen scroll title="Share">
+      <MemberScreen scroll title={t('community.share')}>
         {() => (
           <>
             <PassageFields control={control} />
             {prefill.clippedFrom && (
               <AppText variant="caption">
-                Your loop {formatRange(prefill.clippedFrom)} was shortened: a post holds up to{' '}
-                {LIMITS.ayahsPerPost} ayahs of one surah.
+                {t('community.loopShortened', {
+                  range: formatRange(prefill.clippedFrom),
+                  max: LIMITS.ayahsPerPost,
+                })}
               </AppText>
             )}
             <FormField
               multiline
               control={control}
               name="caption"
-              label="Caption"
+              label={t('community.caption')}
               limit={LIMITS.caption}
             />
             <ErrorNote message={error} />
-            <Button kind="primary" label="Post" busy={busy} onPress={submit} />
+            <Button kind="primary" label={t('community.post')} busy={busy} onPress={submit} />
           </>
         )}
       </MemberScreen>

@@ -11,15 +11,12 @@ import { ErrorNote } from '@/components/ErrorNote';
 import { FormField } from '@/components/form/FormField';
 import { LabelCard } from '@/components/LabelCard';
 import { MenuItem } from '@/components/MenuItem';
+import { t } from '@/messages';
 import { selectCatalog } from '@/store/catalog';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 
-const NUMBERS = [
-  { name: 'surah', label: 'Surah' },
-  { name: 'ayahFrom', label: 'From ayah' },
-  { name: 'ayahTo', label: 'To ayah' },
-] as const;
+const NUMBERS = ['surah', 'ayahFrom', 'ayahTo'] as const;
 
 export function PassageFields({ control }: { control: Control<Draft, unknown, PostContent> }) {
   const [choosing, setChoosing] = useState(false);
@@ -27,18 +24,19 @@ export function PassageFields({ control }: { control: Control<Draft, unknown, Po
   const { errors } = useFormState({ control });
   const { field: reciter } = useController({ control, name: 'reciterId' });
   const surah = SURAHS[(readNumber(useWatch({ control, name: 'surah' })) ?? 0) - 1];
-  const fault = NUMBERS.find(({ name }) => errors[name]);
+  const fault = NUMBERS.find((name) => errors[name]);
   return (
     <>
       <AppText variant={surah ? 'title' : 'body'} style={styles.heading}>
-        {surah?.nameTranslit ?? 'Choose ayahs to share, or write only a caption.'}
+        {surah?.nameTranslit ?? t('community.chooseAyahs')}
       </AppText>
       <View style={styles.row}>
         {NUMBERS.map((field) => (
           // The message goes under the row, where it has room.
           <FormField
-            {...field}
-            key={field.name}
+            key={field}
+            name={field}
+            label={t(`community.passage.${field}`)}
             control={control}
             inputMode="numeric"
             selectTextOnFocus
@@ -48,18 +46,26 @@ export function PassageFields({ control }: { control: Control<Draft, unknown, Po
           />
         ))}
       </View>
-      <ErrorNote message={fault && `${fault.label}: ${errors[fault.name]?.message}`} />
+      <ErrorNote
+        message={
+          fault &&
+          t('community.fieldFault', {
+            field: t(`community.passage.${fault}`),
+            fault: errors[fault]?.message ?? '',
+          })
+        }
+      />
       <LabelCard
         icon="mic-outline"
-        label="Reciter"
+        label={t('community.reciter')}
         value={reciters.find(({ id }) => id === reciter.value)?.name}
         onPress={() => setChoosing(true)}
       />
       <ErrorNote message={errors.reciterId?.message} />
       {choosing && (
-        <Dialog title="Reciter" onClose={() => setChoosing(false)}>
+        <Dialog title={t('community.reciter')} onClose={() => setChoosing(false)}>
           {reciters.some(({ available }) => available) || (
-            <AppText>This server has no recordings yet. You can still post a caption.</AppText>
+            <AppText>{t('community.noRecordings')}</AppText>
           )}
           {reciters
             .filter(({ available }) => available)

@@ -3,6 +3,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import type { Edition, Reciter } from '@core/media';
 import { AppText } from '@/components/AppText';
 import { SheetScreen } from '@/components/SheetScreen';
+import { t } from '@/messages';
 import { selectCatalog } from '@/store/catalog';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
@@ -20,13 +21,13 @@ const creditsOf = (entries: (Reciter | Edition)[]): Credit[] =>
 export function CreditsScreen() {
   const { reciters, editions } = useAppSelector(selectCatalog);
   const sections = [
-    { title: 'Text', data: TEXT_CREDITS },
-    { title: 'Fonts', data: FONT_CREDITS },
-    { title: 'Recordings', data: creditsOf(reciters) },
-    { title: 'Translations', data: creditsOf(editions) },
+    { title: t('settings.credited.text'), data: TEXT_CREDITS },
+    { title: t('settings.credited.fonts'), data: FONT_CREDITS },
+    { title: t('settings.credited.recordings'), data: creditsOf(reciters) },
+    { title: t('library.translations'), data: creditsOf(editions) },
   ].filter(({ data }) => data.length > 0);
   return (
-    <SheetScreen title="Credits">
+    <SheetScreen title={t('settings.credits')}>
       <SectionList
         sections={sections}
         stickySectionHeadersEnabled={false}

@@ -4,20 +4,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Ribbon } from '@/components/Ribbon';
 import { SheetScreen } from '@/components/SheetScreen';
-import { formatBytes } from '@/downloads/describe';
 import { offeredPacks } from '@/downloads/offers';
-import type { DownloadPack } from '@/downloads/pack';
+import { t } from '@/messages';
+import { formatBytes } from '@/messages/format';
 import { catalogApi, selectCatalog } from '@/store/catalog';
 import { selectPacks } from '@/store/downloads';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 import { PackRow } from './PackRow';
 
-const SECTIONS: [DownloadPack['kind'], string][] = [
-  ['reciter', 'Reciters'],
-  ['translationAudio', 'Translation audio'],
-  ['translationText', 'Translation text'],
-];
+const KINDS = ['reciter', 'translationAudio', 'translationText'] as const;
 
 export function DownloadsScreen() {
   const catalog = useAppSelector(selectCatalog);
@@ -40,23 +36,21 @@ export function DownloadsScreen() {
   const usedBytes = stored.reduce((sum, { bytesDone }) => sum + bytesDone, 0);
 
   return (
-    <SheetScreen title="Downloads">
+    <SheetScreen title={t('library.downloads')}>
       <ScrollView contentContainerStyle={styles.list}>
         <AppText testID="storage-used" variant="label" style={styles.centered}>
-          Storage used: {formatBytes(usedBytes)}
+          {t('library.storageUsed', { size: formatBytes(usedBytes) })}
         </AppText>
         {offers.length === 0 && (
           <AppText style={styles.centered}>
-            {reached
-              ? 'This server has no recordings yet.'
-              : 'Connect to the server to see what you can download.'}
+            {reached ? t('library.noRecordings') : t('library.connectToSee')}
           </AppText>
         )}
-        {SECTIONS.flatMap(([kind, title]) => {
+        {KINDS.flatMap((kind) => {
           const own = rows.filter((pack) => pack.kind === kind);
           if (own.length === 0) return [];
           return [
-            <Ribbon key={kind}>{title}</Ribbon>,
+            <Ribbon key={kind}>{t(`library.kinds.${kind}`)}</Ribbon>,
             ...own.map((pack) => <PackRow key={pack.id} pack={pack} offer={offerOf(pack.id)} />),
           ];
         })}

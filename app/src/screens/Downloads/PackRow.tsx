@@ -10,9 +10,12 @@ import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { useDownloadCommand } from '@/components/useDownloadCommand';
 import { useDownloadHold } from '@/components/useDownloadHold';
-import { describePack, formatBytes } from '@/downloads/describe';
+import { describePack } from '@/downloads/describe';
 import type { DownloadManager } from '@/downloads/manager';
 import { isActive, type DownloadPack } from '@/downloads/pack';
+import { t } from '@/messages';
+import { describeFailure } from '@/messages/describeFailure';
+import { formatBytes } from '@/messages/format';
 import { BUNDLED_EDITION } from '@/quran/translations';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -25,27 +28,20 @@ interface Props {
 
 interface Action {
   icon: IconName;
-  verb: string;
+  verb: 'pause' | 'resume' | 'retry' | 'download' | 'downloadAll';
   run(manager: DownloadManager): void;
 }
-
-/** An edition's text and its audio share a name. */
-const NAME_PREFIXES = {
-  reciter: '',
-  translationAudio: 'the audio of ',
-  translationText: 'the text of ',
-};
 
 function mainAction({ pack, offer }: Props): Action | undefined {
   const { id, state } = pack;
   const resume = (manager: DownloadManager) => manager.resume(id);
-  if (isActive(pack)) return { icon: 'pause', verb: 'Pause', run: (manager) => manager.pause(id) };
-  if (state === 'paused') return { icon: 'play', verb: 'Resume', run: resume };
-  if (state === 'failed') return { icon: 'refresh', verb: 'Retry', run: resume };
+  if (isActive(pack)) return { icon: 'pause', verb: 'pause', run: (manager) => manager.pause(id) };
+  if (state === 'paused') return { icon: 'play', verb: 'resume', run: resume };
+  if (state === 'failed') return { icon: 'refresh', verb: 'retry', run: resume };
   const run = (manager: DownloadManager) => manager.start(offer ?? pack);
-  if (state === 'notStarted') return { icon: 'cloud-download-outline', verb: 'Download', run };
+  if (state === 'notStarted') return { icon: 'cloud-download-outline', verb: 'download', run };
   if (offer && pack.kind !== 'translationText' && pack.surahsWanted.length < SURAHS.length) {
-    return { icon: 'cloud-download-outline', verb: 'Download all of', run };
+    return { icon: 'cloud-download-outline', verb: 'downloadAll', run };
   }
 }
 
@@ -56,7 +52,8 @@ export const PackRow = memo(function PackRow({ pack, offer }: Props) {
   const borderColor = usePalette().base;
   const action = mainAction({ pack, offer });
   const isText = pack.kind === 'translationText';
-  const name = NAME_PREFIXES[pack.kind] + pack.name;
+  // An edition's text and its audio share a name.
+  const name = t(`library.packNames.${pack.kind}`, { name: pack.name });
   const begun = pack.state !== 'notStarted';
   // An update to the bundled text would only be fetched again.
   const deletable = (begun || pack.bytesDone > 0) && !(isText && pack.refId === BUNDLED_EDITION.id);
@@ -74,27 +71,27 @@ export const PackRow = memo(function PackRow({ pack, offer }: Props) {
         {begun && pack.state !== 'complete' && (
           <ProgressBar label={pack.name} share={pack.bytesDone / (pack.bytesTotal || 1)} />
         )}
-        <ErrorNote message={pack.problem} />
+        <ErrorNote message={pack.problem && describeFailure(pack.problem)} />
       </View>
       {deletable && (
         <IconButton
           icon="trash-outline"
-          label={`Delete ${name}`}
+          label={t('library.actions.delete', { name })}
           onPress={() => setConfirming(true)}
         />
       )}
       {action && (
         <IconButton
           icon={action.icon}
-          label={`${action.verb} ${name}`}
+          label={t(`library.actions.${action.verb}`, { name })}
           onPress={() => commandDownloads(action.run)}
         />
       )}
       {confirming && (
         <ConfirmDialog
-          title="Delete download"
-          message={`Delete ${name} from this device? This frees ${formatBytes(pack.bytesDone)}.`}
-          confirmLabel="Delete"
+          title={t('library.deleteDownload')}
+          message={t('library.deleteQuestion', { name, size: formatBytes(pack.bytesDone) })}
+          confirmLabel={t('common.delete')}
           onConfirm={remove}
           onCancel={() => setConfirming(false)}
         />

@@ -5,6 +5,7 @@ import { pickAvatar } from '@/community/pickAvatar';
 import { Button } from '@/components/Button';
 import { Avatar } from '@/components/community/Avatar';
 import { ErrorNote } from '@/components/ErrorNote';
+import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
 import { communityApi } from '@/store/community';
 import { space } from '@/theme/metrics';
@@ -24,7 +25,12 @@ export function AvatarEditor({ member }: { member: Author }) {
   return (
     <View style={styles.editor}>
       <Avatar of={member} size={88} />
-      <Button icon="image-outline" label="Change picture" busy={isLoading} onPress={change} />
+      <Button
+        icon="image-outline"
+        label={t('community.changePicture')}
+        busy={isLoading}
+        onPress={change}
+      />
       <ErrorNote message={problem} />
     </View>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { toastOutcome } from '@/components/toastOutcome';
+import { t } from '@/messages';
 import { communityApi } from '@/store/community';
 
 export function DeleteAccount({ uid }: { uid: string }) {
@@ -13,23 +14,23 @@ export function DeleteAccount({ uid }: { uid: string }) {
     setAsking(false);
     toastOutcome(deleteAccount(uid), () => {
       navigation.dispatch(StackActions.popToTop());
-      return 'Your account was deleted';
+      return t('community.accountDeleted');
     });
   }
   return (
     <>
       <Button
         icon="trash-outline"
-        label="Delete account"
+        label={t('community.deleteAccount')}
         busy={isLoading}
         onPress={() => setAsking(true)}
       />
 
       {asking && (
         <ConfirmDialog
-          title="Delete account"
-          message="Your profile, posts, comments, likes and follows will be removed for good. Bookmarks and notes stay on this device."
-          confirmLabel="Delete"
+          title={t('community.deleteAccount')}
+          message={t('community.deleteAccountQuestion')}
+          confirmLabel={t('common.delete')}
           onCancel={() => setAsking(false)}
           onConfirm={confirm}
         />

@@ -7,6 +7,7 @@ import { ErrorNote } from '@/components/ErrorNote';
 import { FormField } from '@/components/form/FormField';
 import { useAppForm } from '@/components/form/useAppForm';
 import { QueryStatus } from '@/components/QueryView';
+import { t } from '@/messages';
 import { selectMember } from '@/store/account';
 import { communityApi } from '@/store/community';
 import { useAppSelector } from '@/store/hooks';
@@ -25,7 +26,7 @@ export function EditProfileScreen() {
     onSubmit: (change) => save(change).unwrap(),
   });
   return (
-    <MemberScreen scroll title="Edit profile">
+    <MemberScreen scroll title={t('community.editProfile')}>
       {(member) =>
         profile ? (
           <>
@@ -33,12 +34,18 @@ export function EditProfileScreen() {
             <FormField
               control={control}
               name="displayName"
-              label="Display name"
+              label={t('community.displayName')}
               autoComplete="name"
             />
-            <FormField control={control} name="bio" label="Bio" multiline limit={LIMITS.bio} />
+            <FormField
+              control={control}
+              name="bio"
+              label={t('community.bio')}
+              multiline
+              limit={LIMITS.bio}
+            />
             <ErrorNote message={error} />
-            <Button kind="primary" label="Save" busy={busy} onPress={submit} />
+            <Button kind="primary" label={t('common.save')} busy={busy} onPress={submit} />
             <DeleteAccount uid={member.uid} />
             <DiscardGuard unsaved={unsaved} done={saving.isSuccess} />
           </>

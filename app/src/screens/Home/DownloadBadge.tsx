@@ -28,7 +28,7 @@ export function DownloadBadge({ surah, status }: { surah: Surah; status: SurahDo
     const offer = reciterPack(selectReciter(state)!);
     commandDownloads((manager) => manager.start(offer, [surah.number]));
     const hold = holdReason(network.current(), state.settings.wifiOnly);
-    if (hold) showToast(hold);
+    if (hold) showToast(t(`library.holds.${hold}`));
   }
 
   return (

@@ -2,6 +2,7 @@ import { MemberScreen } from '@/components/community/MemberScreen';
 import { PagedList } from '@/components/community/PagedList';
 import { useRefresh } from '@/components/community/useRefresh';
 import { IconButton } from '@/components/IconButton';
+import { t } from '@/messages';
 import { selectMember } from '@/store/account';
 import { communityApi } from '@/store/community';
 import { useAppSelector } from '@/store/hooks';
@@ -14,8 +15,8 @@ export function ModerationScreen() {
   });
   return (
     <MemberScreen
-      title="Moderation queue"
-      actions={<IconButton icon="refresh" label="Refresh" onPress={refresh} />}
+      title={t('community.moderationQueue')}
+      actions={<IconButton icon="refresh" label={t('community.refresh')} onPress={refresh} />}
     >
       {() => (
         <PagedList
@@ -25,7 +26,7 @@ export function ModerationScreen() {
           renderItem={(item) => <ReportedCard {...item} />}
           empty={{
             icon: 'shield-checkmark-outline',
-            message: 'Nothing to review. Reported posts show here.',
+            message: t('community.nothingToReview'),
           }}
         />
       )}

@@ -1,18 +1,18 @@
 // An address that leads to no ayah or screen.
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { NO_SUCH_AYAH } from '@core/reference';
 import { SheetScreen } from '@/components/SheetScreen';
 import { StatusView } from '@/components/StatusView';
+import { t } from '@/messages';
 
 export function NotFoundScreen() {
   const navigation = useNavigation();
   const goHome = () => navigation.dispatch(StackActions.popTo('Tabs'));
   return (
-    <SheetScreen title="Quran Audio">
+    <SheetScreen title={t('common.appName')}>
       <StatusView
         icon="help-circle-outline"
-        message={NO_SUCH_AYAH}
-        action={{ label: 'See all surahs', onPress: goHome }}
+        message={t('failures.no_such_ayah')}
+        action={{ label: t('common.seeAllSurahs'), onPress: goHome }}
       />
     </SheetScreen>
   );

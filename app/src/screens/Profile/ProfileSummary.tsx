@@ -4,6 +4,8 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Avatar } from '@/components/community/Avatar';
 import { toastOutcome } from '@/components/toastOutcome';
+import { t } from '@/messages';
+import { joinDetails } from '@/messages/format';
 import { communityApi } from '@/store/community';
 import { space } from '@/theme/metrics';
 
@@ -26,9 +28,10 @@ export function ProfileSummary({ uid, isOwn }: { uid: string; isOwn: boolean }) 
           </AppText>
           {profile.bio ? <AppText style={styles.text}>{profile.bio}</AppText> : null}
           <AppText variant="caption" style={styles.text}>
-            {profile.role === 'moderator' && 'Moderator · '}
-            {profile.followers} {profile.followers === 1 ? 'follower' : 'followers'} ·{' '}
-            {profile.following} following
+            {joinDetails(
+              profile.role === 'moderator' && t('community.moderator'),
+              t('community.follows', { count: profile.followers, following: profile.following }),
+            )}
           </AppText>
         </>
       )}
@@ -36,16 +39,16 @@ export function ProfileSummary({ uid, isOwn }: { uid: string; isOwn: boolean }) 
         {profile && isOwn && (
           <Button
             kind="primary"
-            label="Edit profile"
+            label={t('community.editProfile')}
             onPress={() => navigation.navigate('EditProfile')}
           />
         )}
         {/* Signing out must not wait for the server. */}
-        {isOwn && <Button label="Sign out" onPress={leave} />}
+        {isOwn && <Button label={t('community.signOut')} onPress={leave} />}
         {profile && !isOwn && (
           <Button
             kind={profile.followedByMe ? 'plain' : 'primary'}
-            label={profile.followedByMe ? 'Unfollow' : 'Follow'}
+            label={profile.followedByMe ? t('community.unfollow') : t('community.follow')}
             busy={isLoading}
             onPress={() => toastOutcome(follow({ uid, follows: !profile.followedByMe }))}
           />

@@ -4,6 +4,7 @@ import { formatRef } from '@core/reference';
 import { AyahBar } from '@/components/AyahBar';
 import { IconButton } from '@/components/IconButton';
 import { t } from '@/messages';
+import { formatNumber } from '@/messages/format';
 import type { Ayah } from '@/quran/surahText';
 import { BookmarkButton } from './BookmarkButton';
 import { NoteMark } from './NoteMark';
@@ -18,7 +19,10 @@ interface Props {
 export const RowBar = memo(function RowBar({ ayah, actions, onMenu }: Props) {
   const name = formatRef(ayah);
   return (
-    <AyahBar number={String(ayah.ayah)} aside={<NoteMark surah={ayah.surah} ayah={ayah.ayah} />}>
+    <AyahBar
+      number={formatNumber(ayah.ayah)}
+      aside={<NoteMark surah={ayah.surah} ayah={ayah.ayah} />}
+    >
       <IconButton
         icon="play-circle-outline"
         size={24}

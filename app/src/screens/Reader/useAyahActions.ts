@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { nameRef } from '@core/reference';
 import type { IconName } from '@/components/Icon';
 import { showToast } from '@/components/Toasts';
+import { logged } from '@/failures/log';
 import { t } from '@/messages';
 import type { Ayah } from '@/quran/surahText';
 import type { SurahTranslation } from '@/quran/translations';
@@ -22,7 +23,7 @@ export type AyahActions = ReturnType<typeof useAyahActions>;
 async function copyAyah(ayah: Ayah, translations: SurahTranslation[]): Promise<void> {
   const meanings = translations.map(({ texts }) => texts[ayah.ayah - 1]);
   const text = [ayah.textArabic, ...meanings, nameRef(ayah)].filter(Boolean).join('\n\n');
-  const copied = await setStringAsync(text).catch(() => false);
+  const copied = await setStringAsync(text).catch(logged('copying an ayah'));
   showToast(copied ? t('reader.copied', { ayah: nameRef(ayah) }) : t('reader.copyRefused'));
 }
 

@@ -12,6 +12,7 @@ import { selectReciter } from '@/store/catalog';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { ARABIC_FONTS, FONT_SIZE, settingsChanged, type Settings } from '@/store/settings';
 import { ColorDiscs } from './ColorDiscs';
+import { ProblemLogCard } from './ProblemLogCard';
 import { RemindersCard } from './RemindersCard';
 import { SwitchCard } from './SwitchCard';
 
@@ -76,6 +77,7 @@ export function SettingsScreen() {
         label={t('settings.credits')}
         onPress={() => navigate('Credits')}
       />
+      <ProblemLogCard />
     </SheetScreen>
   );
 }

@@ -60,7 +60,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   return (
     <SheetScreen
       scroll
-      title="Account"
+      title={t('community.account')}
       above={
         <FolderTabs
           tabs={TABS}
@@ -74,7 +74,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         {...exactText}
         control={control}
         name="username"
-        label="Username"
+        label={t('community.username')}
         autoComplete="username"
         {...leadsTo('password')}
       />
@@ -82,15 +82,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         {...exactText}
         control={control}
         name="password"
-        label="Password"
-        placeholder={isNew ? `At least ${LIMITS.password.min} characters` : undefined}
+        label={t('community.password')}
+        placeholder={isNew ? t('community.passwordHint', { min: LIMITS.password.min }) : undefined}
         autoComplete={isNew ? 'new-password' : 'current-password'}
         secureTextEntry={!passwordShown}
         {...(isNew ? leadsTo('displayName') : submits)}
         trailing={
           <IconButton
             icon={passwordShown ? 'eye-off-outline' : 'eye-outline'}
-            label={passwordShown ? 'Hide password' : 'Show password'}
+            label={passwordShown ? t('community.hidePassword') : t('community.showPassword')}
             onPress={() => setPasswordShown(!passwordShown)}
           />
         }
@@ -99,8 +99,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <FormField
           control={control}
           name="displayName"
-          label="Display name"
-          placeholder="What other members see"
+          label={t('community.displayName')}
+          placeholder={t('community.displayNameHint')}
           autoComplete="name"
           {...submits}
         />
@@ -108,14 +108,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <ErrorNote message={error} />
       <Button
         kind="primary"
-        label={isNew ? 'Create account' : 'Sign in'}
+        label={isNew ? t('community.createAccount') : t('community.signIn')}
         busy={busy}
         onPress={submit}
       />
       <AppText variant="caption">
-        {isNew
-          ? 'Your bookmarks, notes and plans stay on this device.'
-          : 'Forgot your password? The person who runs this server can reset it.'}
+        {isNew ? t('community.staysOnDevice') : t('community.forgotPassword')}
       </AppText>
     </SheetScreen>
   );

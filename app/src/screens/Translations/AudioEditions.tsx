@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { StatusView } from '@/components/StatusView';
-import { describeSize, joinDetails } from '@/downloads/describe';
+import { describeSize } from '@/downloads/describe';
+import { t } from '@/messages';
+import { joinDetails } from '@/messages/format';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { audioEditionChosen } from '@/store/translations';
 import { languageTitle, ordered, type EditionListProps } from './editionList';
@@ -11,10 +13,12 @@ export function AudioEditions({ editions, lacking }: EditionListProps) {
   const chosenId = useAppSelector((state) => state.translations.audioEditionId);
   const spoken = editions.filter(({ hasAudio }) => hasAudio);
   if (spoken.length === 0) {
-    return <StatusView icon="volume-mute-outline" message={`Spoken translations: ${lacking}`} />;
+    return (
+      <StatusView icon="volume-mute-outline" message={t('library.noSpoken', { reason: lacking })} />
+    );
   }
   return (
-    <View role="radiogroup" aria-label="Audio translation">
+    <View role="radiogroup" aria-label={t('library.audioTranslation')}>
       {ordered(spoken, () => 0).map((edition) => (
         <ChoiceRow
           key={edition.id}

@@ -4,8 +4,11 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { showToast } from '@/components/Toasts';
 import { useDownloadCommand } from '@/components/useDownloadCommand';
 import { useDownloadHold } from '@/components/useDownloadHold';
-import { describePack, joinDetails } from '@/downloads/describe';
+import { describePack } from '@/downloads/describe';
 import { packId, textPack } from '@/downloads/pack';
+import { t } from '@/messages';
+import { describeFailure } from '@/messages/describeFailure';
+import { joinDetails } from '@/messages/format';
 import { selectPacks } from '@/store/downloads';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { editionHidden, editionShown, MAX_SHOWN } from '@/store/translations';
@@ -25,16 +28,15 @@ export function TextEditions({ editions, lacking }: EditionListProps) {
   const rank = (edition: Edition) => (leadingIds.includes(edition.id) ? 2 : +isUsable(edition));
 
   function status(edition: Edition): string {
-    if (isInstalled(edition)) return 'On this device';
+    if (isInstalled(edition)) return t('library.onDevice');
     if (!edition.available) return lacking;
     const pack = packs[packId('translationText', edition.id)] ?? textPack(edition);
-    return pack.problem ?? describePack(pack, hold);
+    return pack.problem ? describeFailure(pack.problem) : describePack(pack, hold);
   }
 
   function toggle(id: string): void {
     if (shownIds.includes(id)) return void dispatch(editionHidden(id));
-    if (shownIds.length >= MAX_SHOWN)
-      return showToast('Three are shown already. Untick one first.');
+    if (shownIds.length >= MAX_SHOWN) return showToast(t('library.tooManyShown'));
     dispatch(editionShown(id));
     const absent = editions.find((edition) => edition.id === id && !isInstalled(edition));
     if (absent) commandDownloads((manager) => manager.start(textPack(absent)));
@@ -64,7 +66,7 @@ export function TextEditions({ editions, lacking }: EditionListProps) {
           role="checkbox"
           entry={edition}
           title={edition.name}
-          detail="On this device"
+          detail={t('library.onDevice')}
           chosen={shownIds.includes(edition.id)}
           onPress={() => toggle(edition.id)}
         />

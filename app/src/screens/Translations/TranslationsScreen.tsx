@@ -11,20 +11,17 @@ import { space } from '@/theme/metrics';
 import { AudioEditions } from './AudioEditions';
 import { TextEditions } from './TextEditions';
 
-const TABS = {
-  Text: { List: TextEditions, hint: 'Show up to three under each ayah.' },
-  Audio: { List: AudioEditions, hint: 'Heard when the play mode includes the translation.' },
-};
+const TABS = { Text: TextEditions, Audio: AudioEditions };
 
 type TabName = keyof typeof TABS;
 
 export function TranslationsScreen() {
   const [tab, setTab] = useState<TabName>('Text');
   const { editions, lacking } = usePickerCatalog();
-  const { List, hint } = TABS[tab];
+  const List = TABS[tab];
   return (
     <SheetScreen
-      title="Translations"
+      title={t('library.translations')}
       actions={<DownloadsLink />}
       above={
         <FolderTabs
@@ -37,7 +34,7 @@ export function TranslationsScreen() {
     >
       <ScrollView key={tab} contentContainerStyle={styles.list}>
         <AppText variant="caption" style={styles.hint}>
-          {hint}
+          {t(`library.hints.${tab}`)}
         </AppText>
         <List editions={editions} lacking={lacking} />
       </ScrollView>

@@ -1,6 +1,6 @@
 // How both tabs name and order editions.
 import type { Edition } from '@core/media';
-import { joinDetails } from '@/downloads/describe';
+import { joinDetails } from '@/messages/format';
 
 export interface EditionListProps {
   editions: Edition[];

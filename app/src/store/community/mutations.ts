@@ -16,8 +16,9 @@ const onAnswer =
   (arg: Arg, access: Lifecycle<Data>) =>
     void access.queryFulfilled.then(
       ({ data }) => use(data, access, arg),
-      // The caller shows the failure.
-      () => {},
+      () => {
+        // The caller shows the failure.
+      },
     );
 
 function showAccount(account: Account, { dispatch, getState }: CacheAccess): void {

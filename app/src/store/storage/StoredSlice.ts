@@ -15,6 +15,14 @@ export interface StoredSlice<State = Values> {
   perTab?: boolean;
 }
 
+/** For migrations: version 1 kept a failure as its English sentence. */
+export function withCodedFailure(item: unknown, field: string): unknown {
+  const wording = Object(item)[field];
+  return typeof wording === 'string'
+    ? { ...Object(item), [field]: { code: 'worded', wording } }
+    : item;
+}
+
 export const versionOf = ({ migrations = [] }: Pick<StoredSlice, 'migrations'>) =>
   migrations.length + 1;
 
