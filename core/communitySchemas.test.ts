@@ -34,6 +34,10 @@ test.each([
   [{ password: 'short' }, 'password: The password needs at least 8 characters'],
   [{ displayName: '🌙' }, 'displayName: The display name needs at least 2 characters'],
   [{ displayName: '🌙'.repeat(40) }, undefined],
+  [
+    { displayName: '\u3164\u3164\u2800' },
+    'displayName: The display name needs at least 2 characters',
+  ],
   [{ displayName: '\u200b\u200b' }, 'displayName: The display name needs at least 2 characters'],
 ])('registration %j', (fields, fault) => {
   expect(faultOf(registrationSchema, { ...account, ...fields })).toBe(fault);

@@ -61,6 +61,14 @@ test('missing files and bad addresses get {code, message}, and never the app', a
   }
 });
 
+test('no other site can frame the app, and it runs only its own scripts', async () => {
+  const { headers } = await (await start()).get('/read/1/1');
+  expect(headers).toMatchObject({ 'x-frame-options': 'DENY', 'x-content-type-options': 'nosniff' });
+  expect(headers['content-security-policy'].split(';')).toEqual(
+    expect.arrayContaining(["frame-ancestors 'none'", "script-src 'self' 'wasm-unsafe-eval'"]),
+  );
+});
+
 test('it starts with no web build, and says how to make one', async () => {
   const { get } = await start({ web: false });
   expect((await get('/health')).statusCode).toBe(200);

@@ -17,9 +17,11 @@ function help(): string {
   const lines = Object.entries(commands).map(
     ([name, { usage, summary }]) => `  ${`quran-audio ${name} ${usage}`.trim()}\n      ${summary}`,
   );
-  return ['Commands:', ...lines, 'Settings: PORT, HOST, DATA_DIR, MEDIA_LIBRARY, TRUST_PROXY'].join(
-    '\n',
-  );
+  return [
+    'Commands:',
+    ...lines,
+    'Settings: PORT, HOST, DATA_DIR, DATABASE_URL, MEDIA_LIBRARY, TRUST_PROXY',
+  ].join('\n');
 }
 
 function prepareDataDir(dataDir: string): void {

@@ -31,3 +31,15 @@ test('npm start falls back to the library beside the clone', () => {
     '/own.json',
   );
 });
+
+test('DATABASE_URL must be PostgreSQL, and a wrong one is not repeated', () => {
+  for (const url of [
+    'postgres://app:secret@db/quran',
+    'postgresql://app@/quran?host=/run/postgresql',
+  ]) {
+    expect(readSettings({ DATABASE_URL: url }).databaseUrl).toBe(url);
+  }
+  for (const url of ['mysql://app:secret@db/quran', 'postgres://app:secret@db:port/quran']) {
+    expect(() => readSettings({ DATABASE_URL: url })).toThrow(/^DATABASE_URL must(?!.*secret)/);
+  }
+});

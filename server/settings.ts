@@ -11,7 +11,9 @@ export interface Settings {
   port: number;
   host: string;
   dataDir: string;
-  /** The proxies whose X-Forwarded-For names the client. */
+  /** PostgreSQL's address. Without it, the community is a SQLite file in `dataDir`. */
+  databaseUrl?: string;
+  /** The proxies whose X-Forwarded-For names the client. Unset, it is one on this machine. */
   trustProxy?: string[];
   /** The library file to import when the server starts with no recordings. */
   mediaLibrary?: string;
@@ -35,6 +37,14 @@ function readHost(typed = '127.0.0.1'): string {
   );
 }
 
+function readDatabaseUrl(typed?: string): string | undefined {
+  // A socket's address names a user and no host, which URL alone would refuse.
+  const isUrl = (text: string) => URL.canParse(text.replace('@/', '@host/'));
+  if (!typed || (/^postgres(ql)?:\/\//.test(typed) && isUrl(typed))) return typed;
+  // It is not repeated, since it may hold a password.
+  throw new OperatorError('DATABASE_URL must look like postgres://USER:PASSWORD@HOST/DATABASE.');
+}
+
 export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
   const setting = (name: string) => env[name]?.trim() || undefined;
   const inClone = existsSync(packagePath('server/main.ts'));
@@ -56,6 +66,7 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     mediaLibrary:
       pathSetting('MEDIA_LIBRARY') ??
       (inClone && script === 'start' && existsSync(besideClone) ? besideClone : undefined),
+    databaseUrl: readDatabaseUrl(setting('DATABASE_URL')),
     trustProxy: readTrustedProxies(setting('TRUST_PROXY')),
     typedIn,
     command: inClone ? 'npm run cli --' : NAME,

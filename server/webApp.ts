@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { basename, extname, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { ApiError } from './ApiError';
 import { CACHE_FOR_EVER, REVALIDATE } from './cacheControl';
 import { sendNotFound } from './errors';
 
@@ -33,6 +34,6 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }): 
   app.setNotFoundHandler((request, reply) => {
     if (!asksForPage(request)) return sendNotFound(reply);
     if (existsSync(join(root, 'index.html'))) return reply.sendFile('index.html');
-    return sendNotFound(reply, 'The web app has not been built. Run: npm run build');
+    throw new ApiError('web_app_missing');
   });
 }

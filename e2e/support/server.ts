@@ -44,7 +44,14 @@ process.once('exit', () => {
 
 /** Starts the built command, deaf to the settings of whoever runs the tests. */
 export function launch(args: string[], env: Record<string, string>) {
-  const unset = { PORT: '0', HOST: '', MEDIA_LIBRARY: '', npm_lifecycle_event: '' };
+  const unset = {
+    PORT: '0',
+    HOST: '',
+    DATABASE_URL: '',
+    TRUST_PROXY: '',
+    MEDIA_LIBRARY: '',
+    npm_lifecycle_event: '',
+  };
   const child = spawn(process.execPath, [MAIN, ...args], {
     env: { ...process.env, ...unset, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -60,7 +67,7 @@ export function launch(args: string[], env: Record<string, string>) {
   return { child, output, ended };
 }
 
-async function serve(env: Record<string, string>) {
+export async function serve(env: Record<string, string>) {
   const { child, output, ended } = launch([], env);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {

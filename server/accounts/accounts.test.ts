@@ -1,9 +1,11 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { policyCommand } from '../community/policyCommand';
 import { clientOf, listen, PASSWORD, pictureForm, signUp } from '../community/testing/client';
-import { runCommunity } from '../community/testing/runCommunity';
+import { runCommunity, temporaryFolder } from '../community/testing/runCommunity';
+import { DAY_MS } from '../database/tables';
 import { passwordCommand, roleCommand } from './commands';
 
 vi.useFakeTimers({ toFake: ['setInterval'] });
@@ -38,19 +40,30 @@ test('signing out ends one session and leaves the others', async () => {
   expect((await second.get('/me')).status).toBe(200);
 });
 
-test('the database is private and holds no password or token', async () => {
-  const { token } = await signUp(url);
-  const files = readdirSync(settings.dataDir)
-    .filter((name) => name.startsWith('community.db'))
-    .map((name) => join(settings.dataDir, name));
-  const stored = Buffer.concat(files.map((file) => readFileSync(file)));
-  expect([PASSWORD, token, '$argon2id$'].map((text) => stored.includes(text))).toEqual([
-    false,
-    false,
-    true,
-  ]);
-  expect(new Set(files.map((file) => statSync(file).mode & 0o777))).toEqual(new Set([0o600]));
+const storedFiles = () => readdirSync(settings.dataDir).map((name) => join(settings.dataDir, name));
+const storedBytes = () => Buffer.concat(storedFiles().map((file) => readFileSync(file)));
+
+test.skipIf(settings.databaseUrl)('deleted text is in no file', async () => {
+  const member = await signUp(url);
+  const { id } = await member.publish({ caption: 'words to take back' });
+  expect(storedBytes().includes('words to take back')).toBe(true);
+  await member.delete(`/posts/${id}`);
+  expect(storedBytes().includes('words to take back')).toBe(false);
 });
+
+test.skipIf(settings.databaseUrl)(
+  'the database is private and holds no password or token',
+  async () => {
+    const { token } = await signUp(url);
+    const [files, stored] = [storedFiles(), storedBytes()];
+    expect([PASSWORD, token, '$argon2id$'].map((text) => stored.includes(text))).toEqual([
+      false,
+      false,
+      true,
+    ]);
+    expect(new Set(files.map((file) => statSync(file).mode & 0o777))).toEqual(new Set([0o600]));
+  },
+);
 
 test('a member changes their name and bio, but not their role', async () => {
   const [member, other] = [await signUp(url), await signUp(url)];
@@ -131,4 +144,65 @@ test('the password command sets a new password and ends sessions and sockets', a
   const closed = new Promise((resolve) => socket.once('disconnect', resolve));
   vi.advanceTimersByTime(30_000);
   expect(await closed).toBe('io server disconnect');
+});
+
+test('a session ends after 30 idle days, and using it starts them again', async () => {
+  const member = await signUp(url);
+  const statusAfter = async (days) => {
+    vi.setSystemTime(Date.now() + days * DAY_MS);
+    return (await member.get('/me')).status;
+  };
+  vi.useRealTimers();
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => vi.useRealTimers());
+  expect([await statusAfter(29), await statusAfter(29), await statusAfter(30.1)]).toEqual([
+    200, 200, 401,
+  ]);
+});
+
+test('changing the password needs the old one, and ends the other sessions', async () => {
+  const member = await signUp(url);
+  const { token } = (await logIn(member.username)).body;
+  const [own, other] = [await listen(url, member.token), await listen(url, token)];
+  const change = (currentPassword) =>
+    member.post('/me/password', { currentPassword, newPassword: 'another-password' });
+  expect((await change('not-the-one')).body.code).toBe('wrong_password');
+  expect((await change(PASSWORD)).status).toBe(204);
+
+  const answers = [
+    member.get('/me'),
+    clientOf(url, token).get('/me'),
+    logIn(member.username),
+    logIn(member.username, 'another-password'),
+  ];
+  expect((await Promise.all(answers)).map(({ status }) => status)).toEqual([200, 401, 401, 200]);
+  await expect.poll(() => other.socket.connected).toBe(false);
+  expect(own.socket.connected).toBe(true);
+});
+
+test('simultaneous avatar uploads all go through', async () => {
+  const member = await signUp(url);
+  const picture = await photo().png().toBuffer();
+  const answers = await Promise.all(
+    Array.from({ length: 12 }, () => member.post('/me/avatar', pictureForm(picture))),
+  );
+  expect(answers.map(({ status }) => status)).toEqual(Array(12).fill(200));
+});
+
+test('the operator replaces the rules, and gives a contact', async () => {
+  const file = join(temporaryFolder(), 'rules.txt');
+  const run = (...args) => policyCommand.run(args, settings);
+  writeFileSync(file, '\ufeffBe kind.\r\nاحترم الآخرين\r\n');
+  await run('rules', file);
+  await run('privacy', file);
+  await run('privacy', '--reset');
+  await run('contact', 'help@example.org');
+  writeFileSync(file, 'Be kind.', 'utf16le');
+  await expect(run('rules', file)).rejects.toThrow('Save it as UTF-8');
+  await expect(run('rules')).rejects.toThrow('Usage');
+  expect((await nobody.get('/policies')).body).toEqual({
+    rules: 'Be kind.\nاحترم الآخرين',
+    privacy: null,
+    contact: 'help@example.org',
+  });
 });

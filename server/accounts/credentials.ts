@@ -1,55 +1,72 @@
 // Making an account, and proving who one is.
 import { randomUUID } from 'node:crypto';
-import { hash, verify } from '@node-rs/argon2';
 import type { SignedIn } from '@core/community';
-import type { Login, Registration } from '@core/communitySchemas';
+import type { Login, PasswordChange, Registration } from '@core/communitySchemas';
 import { ApiError } from '../ApiError';
 import { timestamp, type Database } from '../database/tables';
+import { lock, transact } from '../database/transactions';
+import { hashPassword, verifyPassword } from './passwords';
 import { readAccount } from './profiles';
-import { startSession } from './sessions';
-
-/** Argon2id at OWASP's recommended cost. */
-export const hashPassword = (password: string) =>
-  hash(password, { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 });
+import { toSearchName } from './searchName';
+import { signedOut, startSession, writeAs, type Session } from './sessions';
 
 const signIn = async (db: Database, uid: string): Promise<SignedIn> => ({
   token: await startSession(db, uid),
   user: await readAccount(db, uid),
 });
 
+const findUser = (db: Database, username: string) =>
+  db
+    .selectFrom('users')
+    .select(['uid', 'passwordHash'])
+    .where('username', '=', username)
+    .executeTakeFirst();
+
 export async function register(db: Database, registration: Registration): Promise<SignedIn> {
   const { password, ...names } = registration;
   const passwordHash = await hashPassword(password);
   const uid = randomUUID();
-  return db.transaction().execute(async (transaction) => {
+  const searchName = toSearchName(names.displayName);
+  return transact(db, async (transaction) => {
     const { numInsertedOrUpdatedRows } = await transaction
       .insertInto('users')
-      .values({ uid, ...names, passwordHash, createdAt: timestamp() })
+      .values({ uid, ...names, searchName, passwordHash, createdAt: timestamp() })
       .onConflict((conflict) => conflict.column('username').doNothing())
       .executeTakeFirstOrThrow();
-    if (!numInsertedOrUpdatedRows) {
-      throw new ApiError(409, 'username_taken', 'That username is taken. Choose another.');
-    }
+    if (!numInsertedOrUpdatedRows) throw new ApiError('username_taken');
     return signIn(transaction, uid);
   });
 }
 
 export async function logIn(db: Database, { username, password }: Login): Promise<SignedIn> {
-  const findUser = (source: Database) =>
-    source
-      .selectFrom('users')
-      .select(['uid', 'passwordHash'])
-      .where('username', '=', username)
-      .executeTakeFirst();
-  const refusal = new ApiError(401, 'wrong_credentials', 'Wrong username or password');
-
-  const user = await findUser(db);
+  const refusal = new ApiError('wrong_credentials');
+  const user = await findUser(db, username);
   // An unknown name takes as long as a wrong password.
   if (!user) await hashPassword(password);
-  if (!user || !(await verify(user.passwordHash, password))) throw refusal;
-  return db.transaction().execute(async (transaction) => {
-    // The password may have been reset while it was being checked.
-    if ((await findUser(transaction))?.passwordHash !== user.passwordHash) throw refusal;
+  if (!user || !(await verifyPassword(user.passwordHash, password))) throw refusal;
+  return transact(db, async (transaction) => {
+    await lock(transaction, 'member', user.uid);
+    // The password may have been changed while it was being checked.
+    if ((await findUser(transaction, username))?.passwordHash !== user.passwordHash) throw refusal;
     return signIn(transaction, user.uid);
+  });
+}
+
+/** Ends the member's other sessions. */
+export async function changePassword(db: Database, session: Session, change: PasswordChange) {
+  const { uid, username, tokenHash } = session;
+  const user = await findUser(db, username);
+  if (!user) throw signedOut();
+  if (!(await verifyPassword(user.passwordHash, change.currentPassword))) {
+    throw new ApiError('wrong_password');
+  }
+  const passwordHash = await hashPassword(change.newPassword);
+  await writeAs(db, session, async (transaction) => {
+    await transaction.updateTable('users').set({ passwordHash }).where('uid', '=', uid).execute();
+    await transaction
+      .deleteFrom('sessions')
+      .where('uid', '=', uid)
+      .where('tokenHash', '!=', tokenHash)
+      .execute();
   });
 }

@@ -1,74 +1,79 @@
-// Profiles and follows. Counts are read from the rows they count, so they cannot drift.
+// Profiles. Counts are read from the rows they count, so they cannot drift.
 import type { Account, UserProfile } from '@core/community';
 import type { ProfileChange } from '@core/communitySchemas';
 import { ApiError } from '../ApiError';
-import { timestamp, type Database } from '../database/tables';
+import type { Database } from '../database/tables';
+import { selectMembers, toMember } from './memberLists';
+import { toSearchName } from './searchName';
+import { isShownTo } from './visibility';
 
-async function readMember(db: Database, uid: string, viewerUid: string): Promise<Account> {
-  const follows = db.selectFrom('follows').select(db.fn.countAll<number>().as('count'));
-  const followers = follows.where('followeeUid', '=', uid);
-  const row = await db
-    .selectFrom('users')
-    .leftJoin('avatars', 'avatars.uid', 'users.uid')
-    .select(['users.uid', 'username', 'displayName', 'key as avatarKey', 'bio', 'role'])
+export const noSuchMember = () => new ApiError('no_such_member');
+
+function selectProfile(db: Database, uid: string, viewerUid: string) {
+  const countFollows = (own: 'followerUid' | 'followeeUid', other: typeof own) =>
+    db
+      .selectFrom('follows')
+      .select(db.fn.countAll<number>().as('count'))
+      .where(own, '=', uid)
+      .where(isShownTo(viewerUid, `follows.${other}`))
+      .$asScalar();
+  return selectMembers(db, viewerUid)
     .select([
-      followers.$asScalar().as('followers'),
-      follows.where('followerUid', '=', uid).$asScalar().as('following'),
-      followers.where('followerUid', '=', viewerUid).$asScalar().as('followedByMe'),
-      'createdAt',
+      'role',
+      countFollows('followeeUid', 'followerUid').as('followers'),
+      countFollows('followerUid', 'followeeUid').as('following'),
+      'users.createdAt',
     ])
-    .where('users.uid', '=', uid)
-    .executeTakeFirst();
-  if (!row) throw new ApiError(404, 'no_such_member', 'This member has no account here');
-  return { ...row, followedByMe: row.followedByMe > 0 };
+    .where('users.uid', '=', uid);
 }
 
-export const readAccount = (db: Database, uid: string) => readMember(db, uid, uid);
+export async function readAccount(db: Database, uid: string): Promise<Account> {
+  const unseen = db
+    .selectFrom('posts')
+    .select(db.fn.countAll<number>().as('count'))
+    .where((where) => where.and({ authorUid: uid, state: 'hidden', hidingSeen: 0 }));
+  const { suspendedAt, ...row } = await selectProfile(db, uid, uid)
+    .leftJoin('suspensions', 'suspensions.uid', 'users.uid')
+    .select(['username', 'suspensions.createdAt as suspendedAt'])
+    .select(unseen.$asScalar().as('unseenHiddenPosts'))
+    .executeTakeFirstOrThrow(noSuchMember);
+  return { ...toMember(row), suspended: suspendedAt !== null };
+}
 
-export async function readProfile(
+/** A member who is hidden from the viewer answers as one who does not exist. */
+export const readProfile = async (
   db: Database,
   uid: string,
   viewerUid: string,
-): Promise<UserProfile> {
-  const { username, ...profile } = await readMember(db, uid, viewerUid);
-  return profile;
-}
+): Promise<UserProfile> =>
+  toMember(
+    await selectProfile(db, uid, viewerUid)
+      .where(isShownTo(viewerUid, 'users.uid'))
+      .executeTakeFirstOrThrow(noSuchMember),
+  );
+
+/** Finds hidden members too. */
+export const readRole = async (db: Database, uid: string) =>
+  (
+    await db
+      .selectFrom('users')
+      .select('role')
+      .where('uid', '=', uid)
+      .executeTakeFirstOrThrow(noSuchMember)
+  ).role;
 
 export async function changeProfile(db: Database, uid: string, change: ProfileChange) {
   if (Object.keys(change).length > 0) {
-    await db.updateTable('users').set(change).where('uid', '=', uid).execute();
+    const searchName = change.displayName && toSearchName(change.displayName);
+    await db
+      .updateTable('users')
+      .set({ ...change, searchName })
+      .where('uid', '=', uid)
+      .execute();
   }
   return readAccount(db, uid);
 }
 
-export async function follow(db: Database, followerUid: string, followeeUid: string) {
-  if (followerUid === followeeUid) {
-    throw new ApiError(400, 'own_profile', 'You cannot follow yourself');
-  }
-  await readProfile(db, followeeUid, followerUid);
-  await db
-    .insertInto('follows')
-    .values({ followerUid, followeeUid, createdAt: timestamp() })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  return readProfile(db, followeeUid, followerUid);
-}
-
-export async function unfollow(db: Database, followerUid: string, followeeUid: string) {
-  await db
-    .deleteFrom('follows')
-    .where((where) => where.and({ followerUid, followeeUid }))
-    .execute();
-  return readProfile(db, followeeUid, followerUid);
-}
-
-/** Everything of the member's goes by cascade. Answers the ids of the posts that leave the feed. */
-export async function deleteAccount(db: Database, uid: string): Promise<string[]> {
-  const posts = await db
-    .selectFrom('posts')
-    .select('id')
-    .where((where) => where.and({ authorUid: uid, state: 'published' }))
-    .execute();
-  await db.deleteFrom('users').where('uid', '=', uid).execute();
-  return posts.map(({ id }) => id);
-}
+/** Everything of the member's goes by cascade. Their reports stay, without a name. */
+export const deleteAccount = (db: Database, uid: string) =>
+  db.deleteFrom('users').where('uid', '=', uid).execute();

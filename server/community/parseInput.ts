@@ -1,4 +1,5 @@
 import type { output, ZodMiniType } from 'zod/mini';
+import { pageQuerySchema, problemOf } from '@core/communitySchemas';
 import { ApiError } from '../ApiError';
 
 /** The tidied input, or a 400 that names the first thing wrong with it. */
@@ -8,5 +9,10 @@ export function parseInput<Schema extends ZodMiniType>(
 ): output<Schema> {
   const { success, data, error } = schema.safeParse(input);
   if (success) return data;
-  throw new ApiError(400, 'invalid_input', error.issues[0]?.message ?? error.message);
+  const { message = '', path = [] } = error.issues[0] ?? {};
+  const problem = problemOf(message);
+  if (!problem) throw new ApiError('bad_request');
+  throw new ApiError('invalid_input', { ...problem, message, field: path.join('.') || null });
 }
+
+export const cursorOf = (query: unknown) => parseInput(pageQuerySchema, query).cursor;

@@ -36,7 +36,7 @@ test.each([
   [{ id: '1' }, 'The post id must be a UUID'],
 ])('refuses %j', async (fields, message) => {
   const answer = await (await signUp(url)).post('/posts', passagePost(fields));
-  expect([answer.status, answer.body]).toEqual([400, { code: expect.any(String), message }]);
+  expect([answer.status, answer.body]).toMatchObject([400, { code: expect.any(String), message }]);
 });
 
 test.each([
@@ -175,5 +175,72 @@ test("counts are right after concurrent likes and an account's deletion", async 
   expect(await counts()).toEqual({ likeCount: 6, commentCount: 0, followers: 7, following: 0 });
   expect(await author.feedIds()).not.toContain(leaversPost.id);
   expect((await author.get(`/users/${leaver.uid}`)).status).toBe(404);
-  await expect.poll(() => events).toEqual([['post:hidden', { postId: leaversPost.id }]]);
+  await expect
+    .poll(() => events.filter(([name]) => name !== 'post:likes'))
+    .toEqual([
+      ['post:hidden', { postId: leaversPost.id }],
+      ['member:hidden', { uid: leaver.uid }],
+    ]);
+});
+
+test('a refused input names its field and its problem', async () => {
+  const { body } = await (await signUp(url)).post('/posts', passagePost({ ayahTo: 21 }));
+  expect(body).toMatchObject({
+    code: 'invalid_input',
+    field: 'ayahTo',
+    problem: 'too_many_ayahs',
+    max: 20,
+  });
+});
+
+test('a caption of 490 line breaks takes three lines', async () => {
+  const post = await (await signUp(url)).publish({ caption: `a${'\n'.repeat(490)}b` });
+  expect(post.caption).toBe('a\n\nb');
+});
+
+test('a withdrawn post never shows, whether it arrives before, with or after that', async () => {
+  const author = await signUp(url);
+  const [before, together, after] = [passagePost(), passagePost(), passagePost()];
+  const withdraw = ({ id }) => author.post(`/posts/${id}/withdraw`);
+  await author.post('/posts', before);
+  const answers = await Promise.all([
+    ...[before, together, after, after].map(withdraw),
+    author.post('/posts', together),
+  ]);
+  expect(statuses(answers.slice(0, 4))).toEqual([204, 204, 204, 204]);
+  expect((await author.post('/posts', after)).body.state).toBe('deleted');
+  expect(await author.feedIds('following')).toEqual([]);
+});
+
+test('a retried comment appears once, and never returns after deletion', async () => {
+  const [author, other] = await signUpMany(url, 2);
+  const path = `/posts/${(await author.publish()).id}/comments`;
+  const { events } = await listen(url, other.token);
+  const comment = { id: passagePost().id, body: 'Ameen' };
+  const answers = await times(3, () => author.post(path, comment));
+  expect(statuses(answers)).toEqual([200, 200, 201]);
+  expect(answers.map(({ body }) => body.commentCount)).toEqual([1, 1, 1]);
+  expect((await other.post(path, comment)).body.code).toBe('comment_id_taken');
+
+  await author.delete(`${path}/${comment.id}`);
+  expect((await author.post(path, comment)).body.code).toBe('no_such_comment');
+  await expect
+    .poll(() => events.filter(([name]) => name.startsWith('comment')))
+    .toMatchObject([
+      ['comment:new', { id: comment.id, commentCount: 1 }],
+      ['comment:deleted', { commentId: comment.id, commentCount: 0 }],
+    ]);
+});
+
+test("another member's follow and likes are announced", async () => {
+  const [author, ...fans] = await signUpMany(url, 4);
+  const { id } = await author.publish();
+  const { events } = await listen(url, author.token);
+  await fans[0].post(`/users/${author.uid}/follow`);
+  await Promise.all(fans.map((fan) => fan.post(`/posts/${id}/like`)));
+  await expect.poll(() => events.at(-1)?.[1].posts).toContainEqual({ postId: id, likeCount: 3 });
+  expect(events).toContainEqual([
+    'follow:changed',
+    { followerUid: fans[0].uid, followeeUid: author.uid, follows: true },
+  ]);
 });

@@ -1,22 +1,16 @@
 // What only the built server, as a process of its own, can show.
 import { execFileSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { launch } from '../../e2e/support/server';
+import { serve } from '../../e2e/support/server';
 import { packagePath } from '../paths';
 import { clientOf, listen, passagePost, PASSWORD, signUp } from './testing/client';
-import { temporaryFolder } from './testing/runCommunity';
+import { emptyCommunity } from './testing/runCommunity';
 
-const DATA_DIR = temporaryFolder();
-
-async function serve() {
-  const server = launch([], { DATA_DIR });
-  const printedUrl = () => /running at (\S+)\n/.exec(server.output.stdout)?.[1];
-  await expect.poll(printedUrl, { timeout: 30_000 }).toBeDefined();
-  return { ...server, url: printedUrl() };
-}
+const env = await emptyCommunity();
 
 test('every acknowledged post survives kill -9 in the middle of a burst', async () => {
-  const first = await serve();
+  const first = await serve(env);
   const member = await signUp(first.url);
   const acknowledged = [];
   await Promise.allSettled(
@@ -27,7 +21,7 @@ test('every acknowledged post survives kill -9 in the middle of a burst', async 
   );
   await first.ended;
 
-  const second = await serve();
+  const second = await serve(env);
   const { posts } = (await clientOf(second.url, member.token).get('/feed?tab=following')).body;
   second.child.kill();
   await second.ended;
@@ -35,14 +29,14 @@ test('every acknowledged post survives kill -9 in the middle of a burst', async 
 });
 
 test('a password is piped in beside the server, which logs no secret and stops with a socket open', async () => {
-  const { url, child, ended } = await serve();
+  const { url, child, ended } = await serve(env);
   const member = await signUp(url);
   const logIn = (password) =>
     clientOf(url).post('/auth/login', { username: member.username, password });
   const printed = execFileSync(
     process.execPath,
     [packagePath('dist/main.js'), 'password', member.username, '--stdin'],
-    { env: { DATA_DIR }, input: 'piped-password\r\n', encoding: 'utf8' },
+    { env, input: 'piped-password\r\n', encoding: 'utf8' },
   );
   const { token } = (await logIn('piped-password')).body;
   await listen(url, token);
@@ -54,4 +48,6 @@ test('a password is piped in beside the server, which logs no secret and stops w
     (printed + stdout + stderr).includes(secret),
   );
   expect([code, logged]).toEqual([0, []]);
+  // A clean stop leaves one whole file.
+  expect(readdirSync(env.DATA_DIR)).toEqual(env.DATABASE_URL ? [] : ['community.db']);
 });

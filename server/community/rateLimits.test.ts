@@ -3,8 +3,8 @@ import { clientOf, PASSWORD, signUp, signUpMany } from './testing/client';
 import { runCommunity } from './testing/runCommunity';
 import { readTrustedProxies } from './trustedProxies';
 
-const direct = await runCommunity();
-const proxied = await runCommunity({ TRUST_PROXY: '127.0.0.1' });
+const direct = await runCommunity({ TRUST_PROXY: 'none' });
+const proxied = await runCommunity();
 
 const logIn = (url, forwardedFor, username, password) =>
   clientOf(url, undefined, { 'x-forwarded-for': forwardedFor }).post('/auth/login', {
@@ -40,11 +40,30 @@ test('a burst of right passwords leaves the account open', async () => {
   expect((await attempt()).status).toBe(200);
 });
 
-test('behind a trusted proxy, a guesser does not lock the member out', async () => {
+test('behind a proxy on this machine, a guesser does not lock the member out', async () => {
   const { username } = await signUp(proxied.url);
   for (let at = 0; at < 10; at++) await logIn(proxied.url, '192.0.2.1', username, 'guess');
   expect((await logIn(proxied.url, '192.0.2.9, 192.0.2.1', username, 'guess')).status).toBe(429);
   expect((await logIn(proxied.url, '192.0.2.2', username, PASSWORD)).status).toBe(200);
+});
+
+test('one client that is stopped for its guesses stops nobody else', async () => {
+  const { username } = await signUp(proxied.url);
+  // Any address of one /64 is one client.
+  const guess = (at) => logIn(proxied.url, `2001:db8::${at}`, `name${at}`, 'guess');
+  await Promise.all(Array.from({ length: 300 }, (_, at) => guess(at)));
+  expect((await guess(300)).body.limit).toBe('wrong_passwords_from_address');
+  expect((await logIn(proxied.url, '192.0.2.3:50000', username, PASSWORD)).status).toBe(200);
+});
+
+test('forged addresses do not lift the limit on guesses at one account', async () => {
+  const { username } = await signUp(proxied.url);
+  const guesses = await Promise.all(
+    Array.from({ length: 110 }, (_, at) =>
+      logIn(proxied.url, `198.51.100.${at}`, username, 'guess'),
+    ),
+  );
+  expect(guesses.filter(({ status }) => status === 401)).toHaveLength(100);
 });
 
 test('a member over the request limit holds up neither others nor the catalogue', async () => {

@@ -4,19 +4,19 @@ import {
   newCommentSchema,
   newPostSchema,
   newReportSchema,
-  pageQuerySchema,
+  postIdSchema,
 } from '@core/communitySchemas';
-import { readProfile } from '../accounts/profiles';
-import { ApiError } from '../ApiError';
+import { readAccount, readProfile } from '../accounts/profiles';
 import { addComment, deleteComment, readComments } from './comments';
-import type { ById, Community } from './context';
-import { readFeed, readPublishedPost } from './feed';
-import { readQueue, reportPost, rulePost } from './moderation';
-import { parseInput } from './parseInput';
-import { deletePost, publishPost, setLiked } from './posts';
+import { DO_AND_UNDO, type ById, type Community } from './context';
+import { noSuchPost, readFeed, readShownPost } from './feed';
+import { markHiddenPostsSeen, readHiddenPosts } from './moderation/hiddenPosts';
+import { reportComment, reportPost } from './moderation/reports';
+import { cursorOf, parseInput } from './parseInput';
+import { deletePost, publishPost, setLiked, withdrawPost } from './posts';
 
 export function addPostRoutes(app: FastifyInstance, community: Community): void {
-  const { db, room, limits, isReciter, write } = community;
+  const { db, live, isReciter, write, erase } = community;
 
   app.get('/feed', ({ query, session }) => {
     const { tab, cursor } = parseInput(feedQuerySchema, query);
@@ -24,92 +24,104 @@ export function addPostRoutes(app: FastifyInstance, community: Community): void 
   });
 
   app.get<ById>('/users/:id/posts', async ({ params, query, session }) => {
-    const { cursor } = parseInput(pageQuerySchema, query);
     const { uid } = await readProfile(db, params.id, session.uid);
-    return readFeed(db, session.uid, { authorUid: uid }, cursor);
+    return readFeed(db, session.uid, { authorUid: uid }, cursorOf(query));
   });
 
   app.post('/posts', async (request, reply) => {
     const content = parseInput(newPostSchema, request.body);
-    if (content.reciterId !== null && !(await isReciter(content.reciterId))) {
-      throw new ApiError(400, 'no_such_reciter', 'This server does not list that reciter');
-    }
-    const { post, isNew } = await write(request, (db, uid) => publishPost(db, uid, content));
-    if (isNew) await room.announcePost(post);
+    const isKnown = content.reciterId === null || (await isReciter(content.reciterId));
+    const { post, isNew } = await write(request, (db, uid) =>
+      publishPost(db, uid, content, isKnown),
+    );
+    if (isNew) await live.postPublished(post.id);
     return reply.code(isNew ? 201 : 200).send(post);
   });
 
-  app.get<ById>('/posts/:id', ({ params, session }) =>
-    readPublishedPost(db, params.id, session.uid),
-  );
+  app.get<ById>('/posts/:id', ({ params, session }) => readShownPost(db, params.id, session.uid));
 
   app.delete<ById>('/posts/:id', async (request, reply) => {
     const postId = request.params.id;
-    await write(request, (db, uid) => deletePost(db, uid, postId));
-    room.emit('post:hidden', { postId });
+    await erase(request, (db, uid) => deletePost(db, uid, postId));
+    await live.postRemoved(postId, request.session.uid);
+    return reply.code(204).send();
+  });
+
+  app.post<ById>('/posts/:id/withdraw', async (request, reply) => {
+    const postId = postIdSchema.safeParse(request.params.id).data;
+    if (!postId) throw noSuchPost();
+    const hadArrived = await erase(request, (db, uid) => withdrawPost(db, uid, postId));
+    if (hadArrived) await live.postRemoved(postId, request.session.uid);
     return reply.code(204).send();
   });
 
   app.route<ById>({
-    method: ['POST', 'DELETE'],
+    method: DO_AND_UNDO,
     url: '/posts/:id/like',
-    handler: (request) =>
-      write(request, (db, uid) => setLiked(db, uid, request.params.id, request.method === 'POST')),
-  });
-
-  app.get<ById>('/posts/:id/comments', ({ params, query, session }) =>
-    readComments(db, session.uid, params.id, parseInput(pageQuerySchema, query).cursor),
-  );
-
-  app.post<ById>('/posts/:id/comments', async (request, reply) => {
-    const { body } = parseInput(newCommentSchema, request.body);
-    await limits.comments.spend(request, reply);
-    const comment = await write(request, (db, uid) => addComment(db, uid, request.params.id, body));
-    room.emit('comment:new', comment);
-    return reply.code(201).send(comment);
-  });
-
-  app.delete<{ Params: { id: string; commentId: string } }>(
-    '/posts/:id/comments/:commentId',
-    async (request, reply) => {
-      const { id, commentId } = request.params;
-      await write(request, (db, uid) => deleteComment(db, uid, id, commentId));
-      return reply.code(204).send();
+    async handler(request) {
+      const liked = request.method === 'POST';
+      const { post, changed } = await write(request, (db, uid) =>
+        setLiked(db, uid, request.params.id, liked),
+      );
+      if (changed) live.likesChanged(post.id);
+      return post;
     },
-  );
+  });
 
   app.post<ById>('/posts/:id/report', async (request, reply) => {
     const { reason } = parseInput(newReportSchema, request.body);
-    const postId = request.params.id;
-    const { report, hidesPost } = await write(request, (db, uid) =>
-      reportPost(db, uid, postId, reason),
+    const { report, hidden } = await write(request, (db, uid) =>
+      reportPost(db, uid, request.params.id, reason),
     );
-    if (hidesPost) room.emit('post:hidden', { postId });
+    if (hidden) await live.postModerated(hidden);
     return reply.code(201).send(report);
   });
+
+  app.get('/me/hidden-posts', ({ query, session }) =>
+    readHiddenPosts(db, session.uid, cursorOf(query)),
+  );
+
+  app.post('/me/hidden-posts/seen', (request) =>
+    write(request, async (db, uid) => {
+      await markHiddenPostsSeen(db, uid);
+      return readAccount(db, uid);
+    }),
+  );
 }
 
-export async function moderationRoutes(app: FastifyInstance, { db, room, write }: Community) {
-  app.addHook('onRequest', async ({ session }) => {
-    if (session.role === 'moderator') return;
-    throw new ApiError(403, 'moderators_only', 'Only moderators can review reports');
+interface ByComment {
+  Params: { id: string; commentId: string };
+}
+
+export function addCommentRoutes(app: FastifyInstance, community: Community): void {
+  const { db, live, limits, write, erase } = community;
+
+  app.get<ById>('/posts/:id/comments', ({ params, query, session }) =>
+    readComments(db, session.uid, params.id, cursorOf(query)),
+  );
+
+  app.post<ById>('/posts/:id/comments', async (request, reply) => {
+    const sent = parseInput(newCommentSchema, request.body);
+    await limits.spend('comments', request.session.uid);
+    const { comment, commentCount, isNew } = await write(request, (db, uid) =>
+      addComment(db, uid, request.params.id, sent),
+    );
+    if (isNew) await live.commentAdded(comment);
+    return reply.code(isNew ? 201 : 200).send({ ...comment, commentCount });
   });
 
-  app.get('/moderation/reports', ({ query, session }) => {
-    const { cursor } = parseInput(pageQuerySchema, query);
-    return db.transaction().execute((snapshot) => readQueue(snapshot, session.uid, cursor));
+  app.delete<ByComment>('/posts/:id/comments/:commentId', async (request, reply) => {
+    const { id, commentId } = request.params;
+    await live.commentDeleted(
+      await erase(request, (db) => deleteComment(db, request.session, id, commentId)),
+    );
+    return reply.code(204).send();
   });
 
-  for (const [action, state] of [
-    ['hide', 'hidden'],
-    ['restore', 'published'],
-  ] as const) {
-    app.post<ById>(`/moderation/posts/:id/${action}`, async (request) => {
-      const postId = request.params.id;
-      const { post, changed } = await write(request, (db, uid) => rulePost(db, uid, postId, state));
-      if (changed && state === 'hidden') room.emit('post:hidden', { postId });
-      if (changed && state === 'published') await room.announcePost(post);
-      return post;
-    });
-  }
+  app.post<ByComment>('/posts/:id/comments/:commentId/report', async (request, reply) => {
+    const { reason } = parseInput(newReportSchema, request.body);
+    const { id, commentId } = request.params;
+    const report = await write(request, (db, uid) => reportComment(db, uid, id, commentId, reason));
+    return reply.code(201).send(report);
+  });
 }

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { clientOf, passagePost, PASSWORD } from '../community/testing/client';
 import { runCommunity, temporaryFolder } from '../community/testing/runCommunity';
-import { databasePath, openDatabase } from './openDatabase';
+import { openDatabase } from './openDatabase';
+import { databasePath } from './sqlite';
 
 describe.each(readdirSync('fixtures'))('the database of release %s', async (release) => {
   const DATA_DIR = temporaryFolder();
@@ -32,6 +33,12 @@ describe.each(readdirSync('fixtures'))('the database of release %s', async (rele
     expect(comments).toMatchObject([{ body: 'A comment', author: { displayName: 'Member 2' } }]);
   });
 
+  test('has members that search finds', async () => {
+    expect((await first.get('/users?q=MEMBER 2')).body.users).toMatchObject([
+      { displayName: 'Member 2' },
+    ]);
+  });
+
   test('keeps its roles and reports', async () => {
     expect((await (await logIn('member3')).get('/moderation/reports')).body.items).toMatchObject([
       { post: { state: 'published' }, reports: [{ reason: 'other', state: 'open' }] },
@@ -52,17 +59,17 @@ describe.each(readdirSync('fixtures'))('the database of release %s', async (rele
 const [fromLater, damaged] = [temporaryFolder(), temporaryFolder()];
 
 test('a database from a later release is refused', async () => {
-  const db = await openDatabase(fromLater);
+  const db = await openDatabase({ dataDir: fromLater });
   await sql`insert into kysely_migration values ('999-later', '2099-01-01')`.execute(db);
   await db.destroy();
-  await expect(openDatabase(fromLater)).rejects.toThrow('a later release wrote it');
+  await expect(openDatabase({ dataDir: fromLater })).rejects.toThrow('a later release wrote it');
 });
 
 test('a damaged file is refused by name, and left as it is', async () => {
   const path = databasePath(damaged);
   const junk = 'Not a database. '.repeat(100);
   writeFileSync(path, junk);
-  await expect(openDatabase(damaged)).rejects.toThrow(
+  await expect(openDatabase({ dataDir: damaged })).rejects.toThrow(
     `Cannot open ${path}: file is not a database`,
   );
   expect(readFileSync(path, 'utf8')).toBe(junk);

@@ -1,75 +1,49 @@
-// Opens the community's SQLite file, creating or upgrading it as needed.
-import { closeSync, existsSync, openSync } from 'node:fs';
-import { join } from 'node:path';
-import {
-  CompiledQuery,
-  Kysely,
-  Migrator,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-  type Migration,
-  type SqliteDatabase,
-} from 'kysely';
-import Libsql from 'libsql';
+// Opens the community's database: PostgreSQL when the settings name one, or else the SQLite file.
+import { existsSync } from 'node:fs';
 import { OperatorError } from '../OperatorError';
-import * as community from './migrations/001-community';
-import type { Database, Tables } from './tables';
+import type { Settings } from '../settings';
+import { unseal } from './backup/seal';
+import { causeOf } from './DatabaseAway';
+import { migrate } from './migrate';
+import { connectPostgres, createPool, describePostgres, requireUtf8 } from './postgres';
+import { connectSqlite, databasePath } from './sqlite';
+import type { Database } from './tables';
 
-const MIGRATIONS: Record<string, Migration> = { '001-community': community };
+export type DatabaseSettings = Pick<Settings, 'dataDir' | 'databaseUrl'>;
 
-export const databasePath = (dataDir: string) => join(dataDir, 'community.db');
+export const describeDatabase = ({ dataDir, databaseUrl }: DatabaseSettings) =>
+  databaseUrl ? describePostgres(databaseUrl) : databasePath(dataDir);
 
-/** Takes the write lock at once, so a check and its write hold against the operator's commands. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
+/** False when opening it would only make an empty file, as after a mistyped DATA_DIR. */
+export const mayHoldCommunity = ({ dataDir, databaseUrl }: DatabaseSettings) =>
+  databaseUrl !== undefined || existsSync(databasePath(dataDir));
 
-/** Runs migrations in a transaction, so one that is interrupted leaves nothing behind. */
-class AtomicAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
-function connect(path: string): Database {
-  // The file holds password hashes. SQLite gives its journal the same mode.
-  if (!existsSync(path)) closeSync(openSync(path, 'a', 0o600));
-  const sqlite = new Libsql(path);
-  sqlite.exec(`
-    pragma busy_timeout = 5000;
-    pragma journal_mode = wal;
-    pragma synchronous = full;
-    pragma foreign_keys = on;
-    pragma secure_delete = on;
-  `);
-  const config = { database: sqlite as SqliteDatabase };
-  const dialect = Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
-    createAdapter: () => new AtomicAdapter(),
-  });
-  return new Kysely<Tables>({ dialect });
-}
-
-async function migrate(db: Database): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
-  if (!error) return;
-  await db.destroy();
-  const fromLaterRelease = /previously executed migration .* is missing/.test(String(error));
-  throw fromLaterRelease ? new Error('a later release wrote it. Run that release.') : error;
-}
-
-export async function openDatabase(dataDir: string): Promise<Database> {
-  const path = databasePath(dataDir);
+/** Creates or upgrades its tables as needed, unless it is to be left `asFound`. */
+export async function openDatabase(
+  settings: DatabaseSettings,
+  { asFound = false } = {},
+): Promise<Database> {
+  const { dataDir, databaseUrl } = settings;
+  let db: Database | undefined;
   try {
-    const db = connect(path);
-    await migrate(db);
+    db = databaseUrl
+      ? connectPostgres(createPool(databaseUrl))
+      : connectSqlite(databasePath(dataDir));
+    await (databaseUrl ? requireUtf8(db) : unseal(db));
+    if (!asFound) await migrate(db);
     return db;
   } catch (cause) {
-    throw new OperatorError(`Cannot open ${path}: ${(cause as Error).message}`, { cause });
+    await db?.destroy();
+    throw new OperatorError(`Cannot open ${describeDatabase(settings)}: ${causeOf(cause)}`, {
+      cause,
+    });
+  }
+}
+
+export async function closeAfter<Result>(db: Database, work: (db: Database) => Promise<Result>) {
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
   }
 }

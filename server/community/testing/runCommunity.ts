@@ -2,20 +2,30 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, vi } from 'vitest';
+import { afterAll, inject, vi } from 'vitest';
 import { roleCommand } from '../../accounts/commands';
 import { buildApp } from '../../app';
+import { DAY_MS } from '../../database/tables';
+import { createDatabase } from '../../database/testing/postgres';
 import { readSettings } from '../../settings';
-import { clientOf, signUp } from './client';
+import { clientOf, signUp, signUpMany } from './client';
 
-export function temporaryFolder(): string {
-  const folder = mkdtempSync(join(tmpdir(), 'quran-community-'));
-  afterAll(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
+const root = mkdtempSync(join(tmpdir(), 'quran-community-'));
+afterAll(() => rmSync(root, { recursive: true, force: true }));
+
+export const temporaryFolder = () => mkdtempSync(join(root, 'data-'));
+
+/** The settings of an empty community, in the kind of database that this run is for. */
+export async function emptyCommunity() {
+  const postgresUrl = inject('postgresUrl');
+  return {
+    DATA_DIR: temporaryFolder(),
+    DATABASE_URL: postgresUrl ? await createDatabase(postgresUrl) : '',
+  };
 }
 
 export async function runCommunity(env: Record<string, string> = {}) {
-  const settings = readSettings({ DATA_DIR: env.DATA_DIR ?? temporaryFolder(), ...env });
+  const settings = readSettings(env.DATA_DIR ? env : { ...(await emptyCommunity()), ...env });
   const app = await buildApp(settings, temporaryFolder());
   const url = await app.listen({ port: 0, host: '127.0.0.1' });
   afterAll(() => app.close());
@@ -27,5 +37,11 @@ export async function runCommunity(env: Record<string, string> = {}) {
     await roleCommand.run([member.username, 'moderator'], settings);
     return member;
   }
-  return { url, settings, nobody: clientOf(url), signUpModerator };
+
+  /** Members whose first day has passed. */
+  function signUpRegulars(count: number) {
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() - 2 * DAY_MS });
+    return signUpMany(url, count).finally(() => vi.useRealTimers());
+  }
+  return { url, settings, nobody: clientOf(url), signUpModerator, signUpRegulars };
 }

@@ -1,17 +1,9 @@
 // A released migration never changes, so it spells out its limits instead of importing them.
-import { sql, type ColumnDefinitionBuilder, type Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
+import { createPagedTable, ofPost, ofUser, primary, required, unique } from './columns';
 
-type Column = ColumnDefinitionBuilder;
-
-const required = (column: Column) => column.notNull();
-const unique = (column: Column) => column.notNull().unique();
-const primary = (column: Column) => column.notNull().primaryKey();
-// The one column kind that PostgreSQL spells differently.
-const serial = (column: Column) => column.primaryKey().autoIncrement();
-const ofUser = (column: Column) => column.notNull().references('users.uid').onDelete('cascade');
-const ofPost = (column: Column) => column.notNull().references('posts.id').onDelete('cascade');
-
-export async function up({ schema }: Kysely<unknown>): Promise<void> {
+export async function up(db: Kysely<unknown>): Promise<void> {
+  const { schema } = db;
   const statements = [
     schema
       .createTable('users')
@@ -48,9 +40,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addCheckConstraint('follows_another', sql`"followerUid" <> "followeeUid"`),
     schema.createIndex('follows_by_followee').on('follows').column('followeeUid'),
 
-    schema
-      .createTable('posts')
-      .addColumn('position', 'integer', serial)
+    createPagedTable(db, 'posts')
       .addColumn('id', 'text', unique)
       .addColumn('authorUid', 'text', ofUser)
       .addColumn('surah', 'integer')
@@ -83,9 +73,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
       .addPrimaryKeyConstraint('likes_once', ['postId', 'uid']),
     schema.createIndex('likes_by_user').on('likes').column('uid'),
 
-    schema
-      .createTable('comments')
-      .addColumn('position', 'integer', serial)
+    createPagedTable(db, 'comments')
       .addColumn('id', 'text', unique)
       .addColumn('postId', 'text', ofPost)
       .addColumn('authorUid', 'text', ofUser)

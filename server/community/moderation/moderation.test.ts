@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { listen, signUpMany } from './testing/client';
-import { runCommunity } from './testing/runCommunity';
+import { listen } from '../testing/client';
+import { runCommunity } from '../testing/runCommunity';
 
-const { url, signUpModerator } = await runCommunity();
+const { url, signUpModerator, signUpRegulars } = await runCommunity();
 const moderator = await signUpModerator();
-const [author, ...readers] = await signUpMany(url, 11);
+const [author, ...readers] = await signUpRegulars(11);
 
 const report = (member, { id }, reason = 'spam') => member.post(`/posts/${id}/report`, { reason });
 const rule = (action, { id }) => moderator.post(`/moderation/posts/${id}/${action}`);
@@ -27,6 +27,7 @@ test('simultaneous reports hide a post once, at five', async () => {
     .poll(() => events)
     .toEqual([
       ['post:hidden', { postId: post.id }],
+      ['post:moderated', { postId: post.id, state: 'hidden' }],
       ['post:new', { ...marker, inFollowing: true }],
     ]);
 });
@@ -73,7 +74,12 @@ test('Restore resolves the reports, so it takes five new ones to hide the post a
   const { events } = await listen(url, author.token);
   await rule('restore', post);
   expect(await queued(post)).toBeUndefined();
-  await expect.poll(() => events).toEqual([['post:new', { ...post, inFollowing: true }]]);
+  await expect
+    .poll(() => events)
+    .toEqual([
+      ['post:new', { ...post, inFollowing: true }],
+      ['post:moderated', { postId: post.id, state: 'published' }],
+    ]);
 
   for (const reader of readers.slice(5, 9)) await report(reader, post);
   expect(await author.feedIds()).toContain(post.id);
