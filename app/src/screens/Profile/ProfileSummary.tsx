@@ -7,16 +7,17 @@ import { toastOutcome } from '@/components/toastOutcome';
 import { t } from '@/messages';
 import { joinDetails } from '@/messages/format';
 import { communityApi } from '@/store/community';
+import { useServices } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 
 export function ProfileSummary({ uid, isOwn }: { uid: string; isOwn: boolean }) {
   const navigation = useNavigation();
   const { currentData: profile } = communityApi.useProfileQuery(uid);
   const [follow, { isLoading }] = communityApi.useFollowMutation();
-  const [signOut] = communityApi.useSignOutMutation();
+  const { community } = useServices();
   const leave = () => {
     navigation.goBack();
-    void signOut(uid);
+    void community().then(({ signOut }) => signOut(uid));
   };
   return (
     <View style={styles.summary}>

@@ -14,12 +14,11 @@ import { FormField } from '@/components/form/FormField';
 import { useAppForm } from '@/components/form/useAppForm';
 import { IconButton } from '@/components/IconButton';
 import { SheetScreen } from '@/components/SheetScreen';
-import type { Failure } from '@/failures/Failure';
+import { toFailure } from '@/failures/Failure';
 import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectMember } from '@/store/account';
-import { communityApi } from '@/store/community';
-import { useAppSelector } from '@/store/hooks';
+import { useAppSelector, useServices } from '@/store/hooks';
 
 const TABS = ['signIn', 'register'] as const;
 const exactText = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -28,16 +27,18 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('signIn');
   const [passwordShown, setPasswordShown] = useState(false);
   const isNew = tab === 'register';
-  const [signIn] = communityApi.useSignInMutation();
+  const { community } = useServices();
   const { control, setFocus, clearErrors, submit, busy, error } = useAppForm<
     Login & Partial<Registration>
   >({
     defaultValues: { username: '', password: '', displayName: '' },
     schema: isNew ? registrationSchema : loginSchema,
     async onSubmit(values) {
-      const failure = (await signIn(values)).error as Failure | undefined;
-      if (failure)
+      const { signIn } = await community();
+      await signIn(values).catch((thrown) => {
+        const failure = toFailure(thrown);
         throw failure.code === 'username_taken' ? { ...failure, field: 'username' } : failure;
+      });
     },
   });
   const isSignedIn = useAppSelector(selectMember) !== null;

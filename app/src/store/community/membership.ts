@@ -8,7 +8,11 @@ import { CodedError, toFailure } from '@/failures/Failure';
 import { logged } from '@/failures/log';
 import type { RootState } from '..';
 import { accountDeleted, memberSeen, selectMember, signedOut } from '../account';
-import type { Work } from '../api';
+
+interface Access {
+  dispatch: Dispatch;
+  getState(): unknown;
+}
 
 export const uidIn = (state: unknown) => selectMember(state as RootState)?.uid;
 
@@ -19,8 +23,8 @@ async function forgetMember(uid: string, dispatch: Dispatch): Promise<void> {
 
 /** A 401 clears the token, which brings back the sign-in prompt. */
 export const asMember =
-  (call: Call): Work =>
-  async ({ dispatch, getState }) => {
+  (call: Call) =>
+  async ({ dispatch, getState }: Access): Promise<unknown> => {
     const uid = uidIn(getState());
     const token = uid && (await readToken(uid));
     try {
@@ -33,29 +37,26 @@ export const asMember =
     throw new CodedError(SIGNED_OUT, { status: 401 });
   };
 
-export const signIn =
-  (data: Login | Registration): Work =>
-  async ({ dispatch }) => {
+/** Not mutations: a change of member empties the server's cache, which would abort them. */
+export const createMembership = (store: Access) => ({
+  async signIn(data: Login | Registration): Promise<void> {
     const url = 'displayName' in data ? '/auth/register' : '/auth/login';
     const { token, user } = (await callServer({ method: 'POST', url, data })) as SignedIn;
     await saveToken(user.uid, token);
-    dispatch(memberSeen(user));
-  };
+    store.dispatch(memberSeen(user));
+  },
 
-/** Takes effect here at once, whether or not the server can be told. */
-export const signOut =
-  (uid: string): Work =>
-  async ({ dispatch }) => {
-    dispatch(signedOut(uid));
+  /** Takes effect here at once, whether or not the server can be told. */
+  async signOut(uid: string): Promise<void> {
+    store.dispatch(signedOut(uid));
     const token = await readToken(uid);
     await clearToken(uid);
     await callServer({ method: 'POST', url: '/auth/logout' }, token).catch(logged('signing out'));
-  };
+  },
 
-export const deleteAccount =
-  (uid: string): Work =>
-  async (api) => {
-    await asMember({ method: 'DELETE', url: '/me' })(api);
-    api.dispatch(accountDeleted(uid));
-    await forgetMember(uid, api.dispatch);
-  };
+  async deleteAccount(uid: string): Promise<void> {
+    await asMember({ method: 'DELETE', url: '/me' })(store);
+    store.dispatch(accountDeleted(uid));
+    await forgetMember(uid, store.dispatch);
+  },
+});

@@ -1,10 +1,10 @@
 // What a member changes on the server. Each answer updates the screen itself, so nothing here
 // depends on the socket being up.
 import type { Account, Comment, Post, PostContent, ReportReason } from '@core/community';
-import type { Login, ProfileChange, Registration } from '@core/communitySchemas';
+import type { ProfileChange } from '@core/communitySchemas';
 import { memberSeen } from '../account';
 import { feedCache, type CacheAccess } from './cache';
-import { asMember, deleteAccount, signIn, signOut, uidIn } from './membership';
+import { asMember, uidIn } from './membership';
 import { feedList, postPath, queries, userPath } from './queries';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -32,9 +32,6 @@ const onAccountChanged = onAnswer((account: Account, access) => {
 
 export const communityApi = queries.injectEndpoints({
   endpoints: (build) => ({
-    signIn: build.mutation<null, Login | Registration>({ query: signIn }),
-    signOut: build.mutation<null, string>({ query: signOut }),
-    deleteAccount: build.mutation<null, string>({ query: deleteAccount }),
     /** Learns of a change of role or name, or that the member was signed out. */
     checkAccount: build.mutation<Account, void>({
       query: () => asMember({ url: '/me' }),

@@ -9,7 +9,7 @@ import type { AppStore } from '..';
 import { postQueued, postRefused, postUnqueued, selectNextToSend } from '../account';
 import { onChange } from '../listen';
 import { feedCache } from './cache';
-import { uidIn } from './membership';
+import { createMembership, uidIn } from './membership';
 import { communityApi } from './mutations';
 
 export type Community = ReturnType<typeof startCommunity>;
@@ -59,6 +59,7 @@ export function startCommunity(store: AppStore, network: Network) {
   reconnect();
 
   return {
+    ...createMembership(store),
     refresh,
     /** Saves the post, then tries to send it. Answers it if it is still pending afterwards. */
     async share(content: PostContent) {
