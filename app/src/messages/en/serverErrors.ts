@@ -1,5 +1,20 @@
 // The server's error codes that a member can meet. The others keep the server's own English.
 export const serverErrors = {
+  /** What is wrong with one field. It is shown beside that field. */
+  input: {
+    empty: 'Fill this in',
+    missing: 'Fill this in',
+    missing_reciterId: 'Choose a reciter for these ayahs',
+    too_short: 'Use at least {{min, number}} characters',
+    too_long: 'Use at most {{max, number}} characters',
+    bad_character: 'This has a character that is not text',
+    bad_username: 'The username takes letters, digits and . _ - @, with no spaces',
+    empty_post: 'Write a caption or choose ayahs to share',
+    no_such_surah: 'No such surah',
+    no_such_ayah: 'No such ayah',
+    reversed_range: 'The range ends before it starts',
+    too_many_ayahs: 'A post holds at most {{max, number}} ayahs',
+  },
   no_such_reciter: 'This server does not list that reciter',
   bad_picture:
     'Choose a JPEG, PNG, WebP or GIF picture of at most {{maxMegapixels, number}} megapixels',

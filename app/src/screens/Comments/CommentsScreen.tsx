@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { newCommentSchema } from '@core/communitySchemas';
+import { worded } from '@/community/worded';
 import { MemberScreen } from '@/components/community/MemberScreen';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorNote } from '@/components/ErrorNote';
@@ -17,7 +18,7 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>) {
   const [comment] = communityApi.useCommentMutation();
   const { control, getValues, resetField, submit, busy, unsaved, error } = useAppForm({
     defaultValues: { body: '' },
-    schema: newCommentSchema,
+    schema: worded(newCommentSchema),
     async onSubmit({ body }): Promise<void> {
       const typed = getValues('body');
       await comment({ postId, body }).unwrap();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { LIMITS } from '@core/community';
 import { formatRange } from '@core/reference';
 import { draftSchema, toDraft } from '@/community/draft';
+import { worded } from '@/community/worded';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { MemberScreen } from '@/components/community/MemberScreen';
@@ -26,7 +27,7 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>) {
   const [id] = useState(newUuid);
   const { control, submit, busy, done, unsaved, error } = useAppForm({
     defaultValues: { ...toDraft(prefill), id },
-    schema: draftSchema,
+    schema: worded(draftSchema),
     async onSubmit(content) {
       const pending = await (await community()).share(content);
       if (pending?.refusal) {

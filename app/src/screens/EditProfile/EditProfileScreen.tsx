@@ -1,5 +1,6 @@
 import { LIMITS } from '@core/community';
 import { profileChangeSchema } from '@core/communitySchemas';
+import { worded } from '@/community/worded';
 import { Button } from '@/components/Button';
 import { MemberScreen } from '@/components/community/MemberScreen';
 import { DiscardGuard } from '@/components/DiscardGuard';
@@ -22,7 +23,7 @@ export function EditProfileScreen() {
   const { control, submit, busy, unsaved, error } = useAppForm({
     values: { displayName: profile?.displayName ?? '', bio: profile?.bio ?? '' },
     resetOptions: { keepDirtyValues: true },
-    schema: profileChangeSchema,
+    schema: worded(profileChangeSchema),
     onSubmit: (change) => save(change).unwrap(),
   });
   return (

@@ -6,6 +6,7 @@ import {
   type Login,
   type Registration,
 } from '@core/communitySchemas';
+import { worded } from '@/community/worded';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorNote } from '@/components/ErrorNote';
@@ -32,7 +33,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     Login & Partial<Registration>
   >({
     defaultValues: { username: '', password: '', displayName: '' },
-    schema: isNew ? registrationSchema : loginSchema,
+    schema: worded(isNew ? registrationSchema : loginSchema),
     async onSubmit(values) {
       const { signIn } = await community();
       await signIn(values).catch((thrown) => {
