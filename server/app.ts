@@ -26,11 +26,18 @@ export async function buildApp(
     trustProxy: trustProxy ?? isLocalProxy,
   });
   app.setErrorHandler(sendError);
-  await app.register(helmet, SECURITY_HEADERS);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff');
+    done();
+  });
   app.get('/health', () => ({ status: 'ok' }));
 
   await app.register(mediaRoutes, { dataDir });
-  await app.register(communityPlugin, { dataDir, databaseUrl });
-  await app.register(webApp, { root: webRoot });
+  // Audio is no page, and is asked for too often to carry a page's headers.
+  await app.register(async (pages) => {
+    await pages.register(helmet, SECURITY_HEADERS);
+    await pages.register(communityPlugin, { dataDir, databaseUrl });
+    await pages.register(webApp, { root: webRoot });
+  });
   return app;
 }
