@@ -14,7 +14,7 @@ const IGNORED = new RegExp(
 
 // prettier-ignore
 const VARIANTS_OF: Record<string, string> = {
-  'ا': 'ٱ', 'ي': 'ىیے', 'ك': 'کڪ', 'ه': 'ةۃہھە',
+  'ا': 'ٱ', 'ي': 'ىیےېۍ', 'ن': 'ں', 'ك': 'کڪ', 'ه': 'ةۃہھە',
   i: 'ı', o: 'ø', l: 'ł', d: 'đɗ', b: 'ɓ', k: 'ƙ', ss: 'ß', ae: 'æ', oe: 'œ', σ: 'ς',
   "'": '‘’ʻʼʾʿ`', '"': '“”„', '-': '‐–—',
 };
@@ -25,13 +25,31 @@ const PLAIN_FORM = new Map(
 );
 const VARIANT = new RegExp(`[${Object.values(VARIANTS_OF).join('')}]`, 'g');
 
-export const foldText = (text: string) =>
+/** Leaves the spaces as they are. */
+export const foldLetters = (text: string) =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED, '')
     .replace(VARIANT, (form) => PLAIN_FORM.get(form) ?? form)
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim()
     // Korean syllables and voiced kana become single letters again.
     .normalize('NFC');
+
+export const foldText = (text: string) =>
+  foldLetters(text)
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim();
+
+/** Where people may type a space or nothing: an apostrophe, a hyphen or a half-space. */
+export const SOFT_BREAK = "'";
+
+// % _ * \ and $ count as letters, so that none can act as a wildcard.
+const PUNCTUATION =
+  /[!-#&()+,./:-@[\]^{-~\u00a1-\u00bf\u060c\u061b\u061f\u066a-\u066d\u06d4\u0964\u0965\u1360-\u1368\u2010-\u205e\u3001-\u3004\u3008-\u3020\u30fb]/g;
+
+/** Folded words without their punctuation, set apart by one space or one soft break. */
+export const foldWords = (text: string, fold = foldLetters) =>
+  fold(text.replace(/\u200c/g, SOFT_BREAK))
+    .replace(PUNCTUATION, ' ')
+    .replace(/[\s'-]{2,}|[^\S ]|-/g, (gap) => (/\s/.test(gap) ? ' ' : SOFT_BREAK))
+    .replace(/^[ ']|[ ']$/g, '');

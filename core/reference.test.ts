@@ -45,8 +45,8 @@ test('any ayah is read back in any digits and with any usual separator', () =>
   fc.assert(
     fc.property(
       anyRef,
-      fc.constantFrom(0x30, 0x660, 0x6f0, 0xff10),
-      fc.constantFrom(':', ' ', '.', ' : ', '：'),
+      fc.constantFrom(0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xbe6, 0xe50, 0x1040, 0xff10),
+      fc.constantFrom(':', ' ', '.', ' : ', '：', '/'),
       (ref, zero, separator) => {
         const typed = [ref.surah, ref.ayah]
           .join(separator)

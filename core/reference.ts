@@ -71,15 +71,27 @@ export function refsInRange({ from, to }: AyahRange): AyahRef[] {
 }
 
 const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
-const EASTERN_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
-const TYPED = /^(\d+)(?:(?:\s*[:.,\u060c\u066b]\s*|\s+)(\d+)(?:\s*[-–—]\s*\d+)?)?$/;
+// The zero of each script's ten digits: Arabic, Persian, N'Ko, ten of South Asia, Thai, Lao, Tibetan,
+// Burmese, Shan, Khmer, Mongolian, Javanese, Rohingya and Adlam.
+// prettier-ignore
+const ZEROS = [
+  0x660, 0x6f0, 0x7c0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xde6, 0xe50,
+  0xed0, 0xf20, 0x1040, 0x1090, 0x17e0, 0x1810, 0xa9d0, 0x10d30, 0x1e950,
+];
+const TYPED = /^(\d+)(?:(?:\s*[:.,/\u060c\u066b]\s*|\s+)(\d+)(?:\s*[-–—]\s*\d+)?)?$/;
+
+function plainDigit(sign: string): string {
+  const code = sign.codePointAt(0)!;
+  const zero = ZEROS.find((one) => code >= one && code <= one + 9);
+  return zero ? String(code - zero) : sign;
+}
 
 /** Typed numbers in ASCII digits, whichever keyboard they came from. */
 export const inPlainDigits = (typed: string) =>
   typed
     .normalize('NFKC')
     .replace(INVISIBLE, '')
-    .replace(EASTERN_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\u0660-\u{1e959}]/gu, plainDigit)
     .trim();
 
 /** Reads a reference as people type it: "2:255", "2 255", "٢:٢٥٥", "36:1-5" or just "4". */

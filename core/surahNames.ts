@@ -24,8 +24,11 @@ const SURAH_WORD = /^(s(u|oo|ou|o)r(ah?|eh?|ate?|at[uia][a-z]{0,2}|esi)|chapter|
 const LINK_WORD = /^([aeu](l|sh|ch|sy|dh|dz|th|ts|[tdrzsn])|[eil]|ye|the|of)$/;
 const JOINED_ARTICLE = /^[aeu](l|(sh|ch|sy|dh|dz|th|ts|[tdrzsn])(?=\2))/;
 
+/** Folding would make a plain s of these. */
+export const withShSpelt = (text: string) => text.replace(/[şš]/gi, 'sh');
+
 const wordsOf = (text: string) =>
-  foldText(text.replace(/[şšŞŠ]/g, 'sh'))
+  foldText(withShSpelt(text))
     .replace(/['\u0621]/g, '')
     .match(/[a-z]+|[\u0621-\u064a]+|[^\s!-@[-`{-~]+/g) ?? [];
 

@@ -57,6 +57,13 @@ test('search marks the match and opens the Reader there', async () => {
   expect(await screen.findByTestId('ayah-108-1')).toBeOnTheScreen();
 });
 
+test('quick-jump suggests a surah by its name, and opens the first', async () => {
+  await fill('Go to an ayah', 'kausar 2');
+  expect(await screen.findByTestId('place-108-2')).toHaveTextContent(/Al-Kawthar 108:2/);
+  await operate(screen.findByTestId('quick-jump'), 'submitEditing');
+  expect(await screen.findByTestId('ayah-108-2')).toBeOnTheScreen();
+});
+
 test('a bookmark redraws no row, and is listed on Home', async () => {
   const { AyahBar } = require('@/components/AyahBar');
   await operate(screen.findByTestId('surah-1'));

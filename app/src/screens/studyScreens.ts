@@ -1,4 +1,5 @@
 // These load as one piece, so that the web build keeps what they share out of the start-up bundle.
+export { findPlaces } from '@core/places';
 export { SavedLists } from './Bookmarks/SavedLists';
 export { CreditsScreen } from './Credits/CreditsScreen';
 export { AddToPlanScreen } from './Memorize/AddToPlanScreen';
@@ -7,5 +8,6 @@ export { NewPlanScreen } from './MemorizeForm/NewPlanScreen';
 export { PlanScreen } from './MemorizePlan/PlanScreen';
 export { ReviewScreen } from './MemorizeSession/ReviewScreen';
 export { NoteScreen } from './Note/NoteScreen';
+export { PlaceSuggestions } from './Search/PlaceSuggestions';
 export { SearchScreen } from './Search/SearchScreen';
 export { SettingsScreen } from './Settings/SettingsScreen';

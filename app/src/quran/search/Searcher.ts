@@ -1,114 +1,171 @@
 // Searches the Arabic and the installed translations, each made ready once.
-import { foldText } from '@core/foldText';
+import pLimit from 'p-limit';
+import { foldWords } from '@core/foldText';
 import { refOfNumber, type AyahRef } from '@core/reference';
+import { TOTAL_AYAHS } from '@core/surahs';
 import type { InstalledEdition } from '../translations';
-import { findArabic, parseArabicIndex, type ArabicIndex, type ArabicMatch } from './arabicIndex';
+import { addAyah, arabicQueries } from './arabic';
+import { findAll, type Column, type Finder, type Query, type Span } from './Finder';
+import { addText, lettersOf, textQuery } from './plainText';
 
-const MAX_RESULTS = 500;
+export const MAX_RESULTS = 500;
 export const QUERY_LENGTH = { min: 2, max: 3000 };
 
 export type Scope = 'both' | 'arabic' | 'translations';
 
+export interface Match {
+  /** As displayed. */
+  text: string;
+  folded: string;
+  /** In the folded text. */
+  spans: Span[];
+}
+
 export interface Hit extends AyahRef {
-  arabicWords?: ArabicMatch['words'];
+  arabic?: Match;
   /** From the first of the editions that matches. */
-  translation?: { edition: InstalledEdition; text: string };
+  translation?: Match & { edition: InstalledEdition };
+}
+
+/** In Quran order. The two groups together keep at most MAX_RESULTS hits. */
+export interface HitGroup {
+  hits: Hit[];
+  total: number;
 }
 
 export interface Found {
-  /** Folded. */
-  query: string;
-  /** The first MAX_RESULTS ayahs, in Quran order. */
-  hits: Hit[];
-  total: number;
-  /** Why an edition was left out. */
-  problems: string[];
+  phrase: HitGroup;
+  /** Ayahs with all the words, but not as the phrase. Not looked for once the phrase fills the list. */
+  anyOrder: HitGroup;
 }
 
 interface Sources {
   readArabicIndex(): Promise<string>;
+  readArabicTexts(): Promise<string[]>;
   readEdition(edition: InstalledEdition): Promise<string[]>;
 }
 
-interface FoldedEdition {
-  texts: string[];
-  folded: string[];
+/** The Arabic has a column for each of its two spellings. */
+interface Corpus {
+  shown: string[];
+  columns: Column[];
 }
+
+type ArabicCorpus = Corpus & { everydayWords: Set<string> };
+type Asked = { corpus: Corpus; query: Query; edition?: InstalledEdition };
 
 const WORK_SLICE_MS = 8;
 
 export function queryFault(typed: string): 'tooShort' | 'tooLong' | null {
   if ([...typed].length > QUERY_LENGTH.max) return 'tooLong';
-  return [...foldText(typed)].length < QUERY_LENGTH.min ? 'tooShort' : null;
+  return [...lettersOf(foldWords(typed))].length < QUERY_LENGTH.min ? 'tooShort' : null;
 }
 
-/** Folding a whole edition takes long on a phone, so the screen gets turns in between. */
-async function foldEdition(texts: string[]): Promise<FoldedEdition> {
-  const folded: string[] = [];
-  while (folded.length < texts.length) {
+/** Folding a whole text takes long on a phone, so the screen gets turns in between. */
+async function buildColumn(texts: string[], add: typeof addText): Promise<Column> {
+  const column: Column = { texts: [], keys: [] };
+  while (column.texts.length < texts.length) {
     await new Promise((resolve) => setTimeout(resolve));
     const until = Date.now() + WORK_SLICE_MS;
-    do folded.push(foldText(texts[folded.length]!));
-    while (folded.length < texts.length && Date.now() < until);
+    do add(column, texts[column.texts.length]!);
+    while (column.texts.length < texts.length && Date.now() < until);
   }
-  return { texts, folded };
+  return column;
+}
+
+function matchIn({ shown, columns }: Corpus, finders: Finder[], index: number): Match | undefined {
+  for (const column of index < shown.length && finders.length > 0 ? columns : []) {
+    const spans = findAll(finders, column, index);
+    if (spans) return { text: shown[index]!, folded: column.texts[index]!, spans };
+  }
+}
+
+/** Adds each ayah that it finds to `seen`, and passes over those that are there. */
+function collect(asked: Asked[], pick: (query: Query) => Finder[], seen: Set<number>): HitGroup {
+  const searches = asked.map((one) => ({ ...one, finders: pick(one.query) }));
+  const group: HitGroup = { hits: [], total: 0 };
+  for (let index = 0; index < TOTAL_AYAHS; index++) {
+    if (seen.has(index)) continue;
+    const isKept = seen.size < MAX_RESULTS;
+    let hit: Omit<Hit, keyof AyahRef> | undefined;
+    for (const { corpus, finders, edition } of searches) {
+      const match = matchIn(corpus, finders, index);
+      if (!match) continue;
+      hit = edition ? { ...hit, translation: { ...match, edition } } : { arabic: match };
+      if (edition || !isKept) break;
+    }
+    if (!hit) continue;
+    seen.add(index);
+    group.total += 1;
+    if (isKept) group.hits.push({ ...refOfNumber(index + 1), ...hit });
+  }
+  return group;
+}
+
+function askArabic(arabic: ArabicCorpus, typed: string): Asked[] {
+  const readings = arabicQueries(typed, arabic.everydayWords).map((query) => ({
+    query,
+    corpus: { shown: arabic.shown, columns: arabic.columns.slice(0, query.spellings) },
+  }));
+  const hasPhrase = ({ corpus, query }: Asked) =>
+    corpus.shown.some((_, at) => matchIn(corpus, [query.phrase], at));
+  const asked = readings.find(hasPhrase) ?? readings[0];
+  return asked ? [asked] : [];
 }
 
 const keyOf = ({ id, version }: InstalledEdition) => `${id} ${version}`;
 
+async function readArabic(sources: Sources): Promise<ArabicCorpus> {
+  const [index, shown] = await Promise.all([sources.readArabicIndex(), sources.readArabicTexts()]);
+  const lines = index.split('\n').map((line) => line.split('\t'));
+  const everydayWords = new Set(lines.pop()![0]!.split(' '));
+  const spelling = (at: number) =>
+    buildColumn(
+      lines.map((line) => line[at]!),
+      addAyah,
+    );
+  return { shown, everydayWords, columns: [await spelling(0), await spelling(1)] };
+}
+
 export class Searcher {
-  private arabic?: Promise<ArabicIndex>;
-  private readonly editions = new Map<string, Promise<FoldedEdition>>();
+  private arabic?: ArabicCorpus;
+  private readonly editions = new Map<string, Corpus>();
+  private readonly inTurn = pLimit(1);
 
   constructor(private readonly sources: Sources) {}
 
-  /** Gets ready ahead of the first query, and lets go of editions that are gone. */
-  async prepare(editions: InstalledEdition[]): Promise<void> {
-    const kept = editions.map(keyOf);
-    for (const key of this.editions.keys()) if (!kept.includes(key)) this.editions.delete(key);
-    // A failure is reported by the search that meets it again.
-    await this.loadArabic().catch(() => undefined);
-    for (const edition of editions) await this.loadEdition(edition).catch(() => undefined);
-  }
-
-  /** `typed` must have no `queryFault`. */
-  async search(typed: string, scope: Scope, editions: InstalledEdition[]): Promise<Found> {
-    const query = foldText(typed);
-    const matches = new Map<number, Omit<Hit, keyof AyahRef>>();
-    const problems: string[] = [];
-    if (scope !== 'translations') {
-      for (const { index, words } of findArabic(await this.loadArabic(), query, typed)) {
-        matches.set(index, { arabicWords: words });
+  /** Reads what is not yet in memory, and lets go of editions that are gone. Answers those unread. */
+  prepare = (editions: InstalledEdition[]) =>
+    this.inTurn(async () => {
+      const kept = editions.map(keyOf);
+      for (const key of this.editions.keys()) if (!kept.includes(key)) this.editions.delete(key);
+      this.arabic ??= await readArabic(this.sources);
+      const unread: { edition: InstalledEdition; error: unknown }[] = [];
+      for (const edition of editions.filter((one) => !this.editions.has(keyOf(one)))) {
+        try {
+          const shown = await this.sources.readEdition(edition);
+          this.editions.set(keyOf(edition), {
+            shown,
+            columns: [await buildColumn(shown, addText)],
+          });
+        } catch (error) {
+          unread.push({ edition, error });
+        }
       }
-    }
+      return unread;
+    });
+
+  /** Answers at once, from what has been prepared. `typed` must have no `queryFault`. */
+  search(typed: string, scope: Scope, editions: InstalledEdition[]): Found {
+    const asked = scope === 'translations' || !this.arabic ? [] : askArabic(this.arabic, typed);
+    const query = textQuery(typed);
     for (const edition of scope === 'arabic' ? [] : editions) {
-      const loaded = await this.loadEdition(edition).catch(({ message }: Error) => {
-        problems.push(`${edition.name} was not searched. ${message}`);
-      });
-      loaded?.folded.forEach((folded, index) => {
-        if (!folded.includes(query)) return;
-        const translation = { edition, text: loaded.texts[index]! };
-        matches.set(index, { translation, ...matches.get(index) });
-      });
+      const corpus = this.editions.get(keyOf(edition));
+      if (corpus) asked.push({ corpus, query, edition });
     }
-    const hits = [...matches.keys()]
-      .sort((a, b) => a - b)
-      .slice(0, MAX_RESULTS)
-      .map((index) => ({ ...refOfNumber(index + 1), ...matches.get(index) }));
-    return { query, hits, total: matches.size, problems };
-  }
-
-  private loadArabic(): Promise<ArabicIndex> {
-    this.arabic ??= this.sources.readArabicIndex().then(parseArabicIndex);
-    this.arabic.catch(() => (this.arabic = undefined));
-    return this.arabic;
-  }
-
-  private loadEdition(edition: InstalledEdition): Promise<FoldedEdition> {
-    const key = keyOf(edition);
-    const loading = this.editions.get(key) ?? this.sources.readEdition(edition).then(foldEdition);
-    this.editions.set(key, loading);
-    loading.catch(() => this.editions.delete(key));
-    return loading;
+    const seen = new Set<number>();
+    const phrase = collect(asked, (one) => [one.phrase], seen);
+    const rest = seen.size < MAX_RESULTS ? asked.filter((one) => one.query.words.length > 0) : [];
+    return { phrase, anyOrder: collect(rest, (one) => one.words, seen) };
   }
 }

@@ -1,13 +1,12 @@
 // The stretch of displayed text around a match. Words are kept whole, so their letters stay joined.
-import { foldText } from '@core/foldText';
-import { wordSpans } from '@core/words';
-import type { ArabicMatch } from './arabicIndex';
+import { foldWords } from '@core/foldText';
+import { signedWords } from '@core/words';
+import type { Span } from './Finder';
+import { lettersOf } from './plainText';
+import type { Match } from './Searcher';
 
-export interface Snippet {
-  before: string;
-  match: string;
-  after: string;
-}
+/** Pieces of text in order, with "…" where some is left out. */
+export type Snippet = { text: string; marked: boolean }[];
 
 const CONTEXT_WORDS = 4;
 const CONTEXT_CHARACTERS = 60;
@@ -15,43 +14,91 @@ const CONTEXT_CHARACTERS = 60;
 const IN_WORD =
   /[\w\u00c0-\u060b\u0620-\u06d3\u06d5-\u0963\u0966-\u0dff\u1200-\u135f\u1e00-\u1fff]/;
 
-const cut = (text: string, from: number, start: number, end: number, to: number): Snippet => ({
-  before: (from > 0 ? '…\u00a0' : '') + text.slice(from, start).trimStart(),
-  match: text.slice(start, end),
-  after: text.slice(end, to).trimEnd() + (to < text.length ? '\u00a0…' : ''),
-});
-
-export function arabicSnippet(text: string, [first, last]: ArabicMatch['words']): Snippet {
-  const spans = wordSpans(text);
-  const from = first > CONTEXT_WORDS + 1 ? spans[first - 1 - CONTEXT_WORDS]!.start : 0;
-  const to =
-    last + CONTEXT_WORDS < spans.length ? spans[last - 1 + CONTEXT_WORDS]!.end : text.length;
-  return cut(text, from, spans[first - 1]!.start, spans[last - 1]!.end, to);
+function merged(spans: Span[]): Span[] {
+  const apart: Span[] = [];
+  for (const [start, end] of [...spans].sort(([a], [b]) => a - b)) {
+    const last = apart.at(-1);
+    if (last && start <= last[1] + 1) last[1] = Math.max(last[1], end);
+    else apart.push([start, end]);
+  }
+  return apart;
 }
 
-/** How much of `text` folds to at most `foldedLength`. */
-function unfoldedLength(text: string, foldedLength: number): number {
+function cut(text: string, marks: Span[], windows: Span[]): Snippet {
+  const pieces = merged(windows).flatMap(([from, to], at, all) => {
+    const edges = [
+      from,
+      ...merged(marks)
+        .flat()
+        .filter((edge) => edge >= from && edge <= to),
+      to,
+    ];
+    const inside = edges
+      .slice(1)
+      .map((end, i) => ({ text: text.slice(edges[i], end), marked: i % 2 === 1 }));
+    const isLast = at === all.length - 1;
+    return [
+      { text: from === 0 ? '' : at === 0 ? '…\u00a0' : '\u00a0… ', marked: false },
+      ...inside,
+      { text: isLast && to < text.length ? '\u00a0…' : '', marked: false },
+    ];
+  });
+  return pieces.filter((piece) => piece.text);
+}
+
+/** The first and last displayed word of each match, from 1. A space after a soft break is inside one. */
+export const markedWords = ({ folded, spans }: Match): [first: number, last: number][] =>
+  spans.map(([start, end]) => {
+    const wordAt = (offset: number) => folded.slice(0, offset).split(/(?<!') /).length;
+    return [wordAt(start + 1), wordAt(folded.slice(0, end).trimEnd().length)];
+  });
+
+export function arabicSnippet(match: Match): Snippet {
+  const words = signedWords(match.text);
+  const endOf = (word: number) => words.slice(0, word).join(' ').length;
+  const around = (context: number) =>
+    markedWords(match).map(([first, last]): Span => [
+      first - context > 1 ? endOf(first - context - 1) + 1 : 0,
+      endOf(last + context),
+    ]);
+  return cut(match.text, around(0), around(CONTEXT_WORDS));
+}
+
+/** The length of the shortest beginning of `text` that folds to more than `letters` letters. */
+function lengthBeyond(text: string, letters: number): number {
   let [low, high] = [0, text.length];
   while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (foldText(text.slice(0, middle)).length <= foldedLength) low = middle;
-    else high = middle - 1;
+    const middle = Math.floor((low + high) / 2);
+    if (lettersOf(foldWords(text.slice(0, middle))).length > letters) high = middle;
+    else low = middle + 1;
   }
   return low;
 }
 
 function toWordEdge(text: string, offset: number, step: 1 | -1): number {
   let edge = Math.min(text.length, Math.max(0, offset));
-  while (IN_WORD.test(text.charAt(edge - 1)) && IN_WORD.test(text.charAt(edge))) edge += step;
+  const isInside = () =>
+    /[\udc00-\udfff\u0300-\u036f\u0e31\u0e34-\u0e3a\u0e47-\u0e4e]/.test(text.charAt(edge)) ||
+    (IN_WORD.test(text.charAt(edge - 1)) && IN_WORD.test(text.charAt(edge)));
+  while (edge > 0 && isInside()) edge += step;
   return edge;
 }
 
-/** `query` is folded, and occurs in the folded text. */
-export function translationSnippet(text: string, query: string): Snippet {
-  const offset = foldText(text).indexOf(query);
-  const start = toWordEdge(text, unfoldedLength(text, offset), -1);
-  const lastLetter = Math.max(start + 1, unfoldedLength(text, offset + query.length));
-  const end = toWordEdge(text, text.slice(0, lastLetter).trimEnd().length, 1);
-  const from = toWordEdge(text, start - CONTEXT_CHARACTERS, -1);
-  return cut(text, from, start, end, toWordEdge(text, end + CONTEXT_CHARACTERS, 1));
+export function textSnippet({ text, folded, spans }: Match): Snippet {
+  const lettersBefore = (offset: number) => lettersOf(folded.slice(0, offset)).length;
+  const widened = ([start, end]: Span, by: number): Span => [
+    toWordEdge(text, start - by, -1),
+    toWordEdge(text, end + by, 1),
+  ];
+  const marks = spans.map(([start, end]) =>
+    widened(
+      [lengthBeyond(text, lettersBefore(start)) - 1, lengthBeyond(text, lettersBefore(end) - 1)],
+      0,
+    ),
+  );
+  return cut(
+    text,
+    marks,
+    marks.map((mark) => widened(mark, CONTEXT_CHARACTERS)),
+  );
 }

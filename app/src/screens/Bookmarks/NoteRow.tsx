@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { nameRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
@@ -9,7 +10,8 @@ import type { Note } from '@/study/notes';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
-export function NoteRow({ note }: { note: Note }) {
+/** `children` stand in for the note's text. */
+export function NoteRow({ note, children }: { note: Note; children?: ReactNode }) {
   const navigation = useNavigation();
   const { id, surah, ayah, body, updatedAt } = note;
   return (
@@ -20,7 +22,7 @@ export function NoteRow({ note }: { note: Note }) {
       style={[styles.card, { backgroundColor: usePalette().card }]}
     >
       <AppText variant="label">{nameRef(note)}</AppText>
-      <AppText numberOfLines={4}>{body}</AppText>
+      <AppText numberOfLines={4}>{children ?? body}</AppText>
       <AppText variant="caption">{formatDate(updatedAt)}</AppText>
     </Tappable>
   );

@@ -1,0 +1,108 @@
+// Finds a phrase in folded text, however the two are spaced.
+import { SOFT_BREAK } from '@core/foldText';
+
+/** Offsets into a text; the end is exclusive. */
+export type Span = [start: number, end: number];
+
+/** Folded texts, each with a key that rules most queries out at the cost of one `includes`. */
+export interface Column {
+  texts: string[];
+  keys: string[];
+}
+
+export interface WordPattern {
+  /** A regular expression for each letter, or SOFT_BREAK. */
+  letters: string[];
+  /** Letters of the text that the word may pass over. */
+  skips: string;
+  /** On its own it is never two words typed as one. */
+  isOneWord?: boolean;
+}
+
+export interface Query {
+  phrase: Finder;
+  /** Each different word on its own; empty for a query of one word. */
+  words: Finder[];
+  /** How many of a text's spellings to look in; all by default. */
+  spellings?: number;
+}
+
+/** Arabic's and Persian's one-letter prefixes are written onto the word. */
+const WORD_START = "(?<=(?:^|[ '])[وؤفبلكاأن]{0,3})";
+/** A final hamza is often left untyped. */
+const wordEnd = ({ skips }: WordPattern) => `(?=[${skips}]*ء?(?:[ ']|$))`;
+
+const spelt = ({ letters, skips }: WordPattern, spaces = '') =>
+  letters.map((letter) => (letter === SOFT_BREAK ? ' ?' : letter)).join(`[${spaces}${skips}']*`);
+
+/**
+ * A match may begin and end inside a word. Where its first or last word is spaced otherwise than the
+ * text, it must reach that word's edge: "alot" finds "a lot", but "there" does not find "the return".
+ */
+function phraseSource(words: WordPattern[]): string {
+  const [first, last] = [words[0]!, words.at(-1)!];
+  const opening = WORD_START + spelt(first, ' ');
+  if (words.length === 1) {
+    return first.isOneWord ? spelt(first) : `${spelt(first)}|${opening}${wordEnd(first)}`;
+  }
+  return [
+    `(?:${spelt(first)}${wordEnd(first)}|${opening})`,
+    ...words.slice(1, -1).map((word) => spelt(word, ' ')),
+    `(?:(?<=[ '])${spelt(last)}|${spelt(last, ' ')}${wordEnd(last)})`,
+  ].reduce((source, next, at) => `${source}[ ء${words[at - 1]!.skips}']*${next}`);
+}
+
+export class Finder {
+  private pattern?: RegExp;
+
+  /** Every text that matches has `key` in its own key. */
+  constructor(
+    private readonly key: string,
+    private readonly words: WordPattern[],
+    private readonly wholeWord = false,
+  ) {}
+
+  mayBeIn = ({ keys }: Column, index: number) => keys[index]!.includes(this.key);
+
+  find({ texts }: Column, index: number): Span | undefined {
+    const [word] = this.words as [WordPattern];
+    this.pattern ??= new RegExp(
+      this.wholeWord ? WORD_START + spelt(word) + wordEnd(word) : phraseSource(this.words),
+    );
+    const match = this.pattern.exec(texts[index]!);
+    return match ? [match.index, match.index + match[0].length] : undefined;
+  }
+}
+
+/** Where each of `finders` is in a text, if they all are. */
+export function findAll(finders: Finder[], column: Column, index: number): Span[] | undefined {
+  for (const finder of finders) if (!finder.mayBeIn(column, index)) return undefined;
+  const spans: Span[] = [];
+  for (const finder of finders) {
+    const span = finder.find(column, index);
+    if (!span) return undefined;
+    spans.push(span);
+  }
+  return spans;
+}
+
+const SHORT_WORD_LETTERS = 2;
+
+/** Thai, Lao, Burmese, Khmer, Chinese, Japanese and Korean, where spaces say little about words. */
+export const UNSPACED =
+  '[\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u9fff\\uac00-\\ud7af]';
+const HAS_UNSPACED = new RegExp(UNSPACED);
+
+export function buildQuery(
+  words: string[],
+  keyOf: (folded: string) => string,
+  patternOf: (word: string) => WordPattern,
+): Query {
+  // Out of its phrase, "is" would be found in nearly every text.
+  const isShort = (word: string) => word.length <= SHORT_WORD_LETTERS && !HAS_UNSPACED.test(word);
+  const apart = words.length > 1 ? [...new Set(words)].sort((a, b) => b.length - a.length) : [];
+  return {
+    phrase: new Finder(keyOf(words.join('')), words.map(patternOf)),
+    words: apart.map((word) => new Finder(keyOf(word), [patternOf(word)], isShort(word))),
+  };
+}

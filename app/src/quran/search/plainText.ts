@@ -1,0 +1,19 @@
+// Searching a translation or a note, in any language.
+import { foldWords, SOFT_BREAK } from '@core/foldText';
+import { buildQuery, UNSPACED, type Column, type Query } from './Finder';
+
+const NEEDLESS_SPACE = new RegExp(` (?=${UNSPACED})`, 'g');
+
+export const lettersOf = (folded: string) => folded.replace(/[ ']/g, '');
+
+export function addText({ texts, keys }: Column, text: string): void {
+  const folded = foldWords(text).replace(NEEDLESS_SPACE, SOFT_BREAK);
+  texts.push(folded);
+  keys.push(lettersOf(folded));
+}
+
+export const textQuery = (typed: string): Query =>
+  buildQuery(foldWords(typed).split(' '), lettersOf, (word) => ({
+    letters: [...word].map((letter) => letter.replace(/[$*\\]/, '\\$&')),
+    skips: '',
+  }));
