@@ -21,7 +21,7 @@ const foldKeepingHamza = (text: string) =>
     .replace(/ۃ/g, 'ة')
     // An ayah is often pasted with its number.
     .replace(/[0-9\u0660-\u0669\u06f0-\u06f9]/g, ' ')
-    .replace(/[^أؤئةى\u0670]+/g, foldLetters)
+    .replace(/[^\u0670أؤئةى]+/g, foldLetters)
     .replace(/([ىا])\u0670/g, '$1');
 
 export const arabicLetters = (text: string) => foldWords(text, foldKeepingHamza);

@@ -10,8 +10,8 @@ export interface Place {
   /** Of the page or juz, or else of the surah. */
   number: number;
   opens: AyahRef;
-  /** False while a name is only begun or is mistyped. */
-  isSure: boolean;
+  /** A whole name may be spelt exactly or only sound alike; one that is begun or mistyped is a guess. */
+  fit: 'exact' | 'alike' | 'guess';
 }
 
 const MAX_TYPED_LENGTH = 100;
@@ -37,27 +37,28 @@ function numberedPlace(kind: Place['kind'], numbers: string): Place[] {
   if (kind === 'juz' || kind === 'page') {
     const juzStart = juz && { surah: juz.startSurah, ayah: juz.startAyah };
     const opens = kind === 'juz' ? juzStart : pageStart && refOfNumber(pageStart);
-    return opens && /^\d+$/.test(numbers) ? [{ kind, number, opens, isSure: true }] : [];
+    return opens && /^\d+$/.test(numbers) ? [{ kind, number, opens, fit: 'exact' }] : [];
   }
   const opens = parseRef(numbers);
   if (!opens) return [];
   return [
-    { kind: /\D/.test(numbers) ? 'ayah' : 'surah', number: opens.surah, opens, isSure: true },
+    { kind: /\D/.test(numbers) ? 'ayah' : 'surah', number: opens.surah, opens, fit: 'exact' },
   ];
 }
 
 function namedPlaces(name: string, numbers: string, isAyahNumber: boolean): Place[] {
   const matches = matchSurahs(name);
-  const isSure = matches[0]?.fit === 'whole';
+  const isWhole = matches[0]?.fit === 'whole';
   const [first, second] = numbers.replace(/-.*/, '').match(/\d+/g)?.map(Number) ?? [];
   const isOneAyah = isAyahNumber && second === undefined;
   // "Nas 10" is no such ayah, rather than one of An-Nisa.
-  const surahs = first === undefined || !isSure ? matches : matches.slice(0, 1);
-  return surahs.flatMap(({ surah }, rank): Place[] => {
+  const surahs = first === undefined || !isWhole ? matches : matches.slice(0, 1);
+  return surahs.flatMap(({ surah, distance }, rank): Place[] => {
     const said = isOneAyah ? { surah, ayah: first ?? 1 } : parseRef(numbers || String(surah));
     if (said?.surah !== surah || !isValidRef(said)) return [];
     const kind = (isOneAyah ? first : second) === undefined ? 'surah' : 'ayah';
-    return [{ kind, number: surah, opens: said, isSure: isSure && rank === 0 }];
+    const fit = !isWhole || rank > 0 ? 'guess' : distance > 0 ? 'alike' : 'exact';
+    return [{ kind, number: surah, opens: said, fit }];
   });
 }
 

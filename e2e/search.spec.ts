@@ -48,6 +48,9 @@ test('search says when a query is too short, too broad or finds nothing', async 
   );
   await page.getByRole('radio', { name: 'Translations' }).click();
   await expect(page.getByText('No results')).toBeVisible();
+  await searchFor(page, 'Allah');
+  await expect(page.getByTestId('result-1-1')).toBeVisible();
+  await expect(page.getByTestId(/^place-/)).toHaveCount(0);
   await searchFor(page, 'بِ');
   await expect(page.getByText('Type at least 2 characters')).toBeVisible();
   await searchFor(page, 'x'.repeat(3001));
@@ -75,7 +78,7 @@ test('search offers the place, notes and words in another order, each under a he
 }) => {
   const server = await startServer();
   await page.goto(`${server.url}/read/1/1`);
-  await page.getByTestId('ayah-1-1').getByRole('button', { name: /^More/ }).click();
+  await press(page, 'More for 1:1');
   await press(page, 'Add note');
   await page.getByRole('textbox', { name: 'Note' }).fill('Read The Cave on Friday');
   await press(page, 'Save');

@@ -16,12 +16,12 @@ import type { SourceAyah } from './source';
 
 /** The nouns whose ة the Quran sometimes writes as ت. */
 const OPEN_TA_NOUN =
-  /^([وف]?[بل]?(?:رحم|نعم|امر[اأ]|سن|لعن|معصي|كلم|بقي|قر|فطر|شجر|جن|ابن|بين|غي[ا\u0670]ب|جم[ا\u0670]ل|مرضا))ت$/;
+  /^([وف]?[بل]?(?:رحم|نعم|امر[اأ]|سن|لعن|معصي|كلم|بقي|قر|فطر|شجر|جن|ابن|بين|غي[\u0670ا]ب|جم[\u0670ا]ل|مرضا))ت$/;
 const YA_READ_AS_YA = /(?<![\u064b\u064e]\u0651?[\u06e2\u06ed]?)ى(?!\u0670)|ى(?=[\u064b-\u0652])/g;
 const SEATED: Record<string, string> = { ا: 'أ', و: 'ؤ', ي: 'ئ' };
 const SILENT_ALEF = /ا\u06df/g;
 /** A consonant, once or twice: the Uthmani script writes الليل with one lam. */
-const CONSONANT = /([^اأءوؤيئى\u0670'])\1?/g;
+const CONSONANT = /([^\u0670اأءوؤيئى'])\1?/g;
 
 const markOpenTa = (word: string) => word.replace(OPEN_TA_NOUN, `$1${OPEN_TA}`);
 

@@ -69,7 +69,7 @@ function inAnySpelling(word: string): WordPattern {
 export function arabicQueries(typed: string, everydayWords: Set<string>): Query[] {
   // A lone و, ف, ب or ل belongs to the next word.
   const letters = arabicLetters(typed).replace(/(^| )([وفبل]) /g, `$1$2${SOFT_BREAK}`);
-  if (letters.length > MAX_LETTERS || !/^[\u0621-\u064a][\u0621-\u064a\u0670 ']+$/.test(letters)) {
+  if (letters.length > MAX_LETTERS || !/^[\u0621-\u064a][\u0670\u0621-\u064a ']+$/.test(letters)) {
     return [];
   }
   const isKnown = (word: string) =>

@@ -25,7 +25,9 @@ function merged(spans: Span[]): Span[] {
 }
 
 function cut(text: string, marks: Span[], windows: Span[]): Snippet {
-  const pieces = merged(windows).flatMap(([from, to], at, all) => {
+  const pieces = merged(windows).flatMap(([start, end], at, all) => {
+    const from = end - text.slice(start, end).trimStart().length;
+    const to = start + text.slice(start, end).trimEnd().length;
     const edges = [
       from,
       ...merged(marks)
@@ -35,12 +37,12 @@ function cut(text: string, marks: Span[], windows: Span[]): Snippet {
     ];
     const inside = edges
       .slice(1)
-      .map((end, i) => ({ text: text.slice(edges[i], end), marked: i % 2 === 1 }));
+      .map((edge, i) => ({ text: text.slice(edges[i], edge), marked: i % 2 === 1 }));
     const isLast = at === all.length - 1;
     return [
-      { text: from === 0 ? '' : at === 0 ? '…\u00a0' : '\u00a0… ', marked: false },
+      { text: start === 0 ? '' : at === 0 ? '…\u00a0' : '\u00a0… ', marked: false },
       ...inside,
-      { text: isLast && to < text.length ? '\u00a0…' : '', marked: false },
+      { text: isLast && end < text.length ? '\u00a0…' : '', marked: false },
     ];
   });
   return pieces.filter((piece) => piece.text);
@@ -78,7 +80,7 @@ function lengthBeyond(text: string, letters: number): number {
 function toWordEdge(text: string, offset: number, step: 1 | -1): number {
   let edge = Math.min(text.length, Math.max(0, offset));
   const isInside = () =>
-    /[\udc00-\udfff\u0300-\u036f\u0e31\u0e34-\u0e3a\u0e47-\u0e4e]/.test(text.charAt(edge)) ||
+    /[\u0300-\u036f\u0e31-\u0e3a\u0e47-\u0e4e\udc00-\udfff]/.test(text.charAt(edge)) ||
     (IN_WORD.test(text.charAt(edge - 1)) && IN_WORD.test(text.charAt(edge)));
   while (edge > 0 && isInside()) edge += step;
   return edge;

@@ -9,7 +9,7 @@ import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
 import { searcher } from '@/quran/search';
 import { noteSearch } from '@/quran/search/notes';
-import { QUERY_LENGTH, queryFault, type Scope } from '@/quran/search/Searcher';
+import { QUERY_LENGTH, queryFault, type Found, type Scope } from '@/quran/search/Searcher';
 import { useAppSelector } from '@/store/hooks';
 import { searchApi, selectSearchedEditions } from '@/store/search';
 import { space } from '@/theme/metrics';
@@ -18,6 +18,14 @@ import { Results } from './Results';
 interface Props {
   query: string;
   scope: Scope;
+}
+
+/** A word of the text is not taken for a name that only sounds like it: "Allah" is not Al-A'la. */
+function offeredPlace(query: string, { phrase }: Found) {
+  const [place] = findPlaces(query);
+  return place?.fit === 'exact' || (place?.fit === 'alike' && phrase.total === 0)
+    ? place
+    : undefined;
 }
 
 export const Answer = memo(function Answer({ query, scope }: Props) {
@@ -29,11 +37,12 @@ export const Answer = memo(function Answer({ query, scope }: Props) {
 
   const searchNotes = useMemo(() => noteSearch(saved.data ?? []), [saved.data]);
   const notes = useMemo(() => (fault ? [] : searchNotes(query)), [fault, searchNotes, query]);
-  const place = useMemo(() => findPlaces(query).find(({ isSure }) => isSure), [query]);
   const found = useMemo(
     () => unread && !fault && searcher.search(query, scope, editions),
     [unread, fault, query, scope, editions],
   );
+
+  const place = useMemo(() => (found ? offeredPlace(query, found) : undefined), [query, found]);
 
   if (fault)
     return <StatusView icon="search-outline" message={t(`search.${fault}`, QUERY_LENGTH)} />;
