@@ -1,24 +1,12 @@
-// Steps for tests and benchmarks that listen, and a record of what the page's audio really does.
+// Steps for tests and benchmarks that listen, and a view of the page's audio elements.
 import type { Page } from '@playwright/test';
-
-export interface Sounded {
-  type: 'playing' | 'ended' | 'pause' | 'seeking';
-  at: number;
-  src: string;
-  durationMs: number;
-  positionMs: number;
-  speed: number;
-  /** For `playing`: the highlighted row a moment later. */
-  row?: string | null;
-}
 
 declare global {
   interface Window {
     audioElements: HTMLAudioElement[];
-    sounded: Sounded[];
     mediaActions: Record<string, () => void>;
-    /** Where audio that was sounding was first stopped. */
-    cutAtMs?: number;
+    /** How often the lock screen has named another ayah. */
+    ayahsAnnounced: number;
     highlightedRow(): string | null;
   }
 }
@@ -26,28 +14,23 @@ declare global {
 /** Plain JavaScript, so that no compiler's helpers are needed in the page. */
 const WATCH_AUDIO = `
   window.audioElements = [];
-  window.sounded = [];
   window.mediaActions = {};
+  window.ayahsAnnounced = 0;
   window.highlightedRow = () =>
-    document.querySelector('[data-testid=playing-marker]')?.parentElement.parentElement.dataset.testid ?? null;
+    document.querySelector('[data-testid=playing-marker]')
+      ?.closest('[data-testid^=ayah-], [data-testid^=basmala-]').dataset.testid ?? null;
   const setHandler = navigator.mediaSession.setActionHandler.bind(navigator.mediaSession);
   navigator.mediaSession.setActionHandler = (action, handler) => setHandler(action, (mediaActions[action] = handler));
+  window.MediaMetadata = class extends MediaMetadata {
+    constructor(caption) {
+      super(caption);
+      if (caption.title !== navigator.mediaSession.metadata?.title) ayahsAnnounced++;
+    }
+  };
   window.Audio = class extends Audio {
     constructor() {
       super();
       audioElements.push(this);
-      for (const type of ['playing', 'ended', 'pause', 'seeking']) {
-        this.addEventListener(type, () => {
-          const { src, duration, currentTime, playbackRate: speed } = this;
-          const event = { type, at: performance.now(), src, speed, durationMs: duration * 1000, positionMs: currentTime * 1000 };
-          sounded.push(event);
-          if (type === 'playing') setTimeout(() => (event.row = highlightedRow()), 500);
-        });
-      }
-    }
-    pause() {
-      if (!this.paused) window.cutAtMs ??= this.currentTime * 1000;
-      super.pause();
     }
   };`;
 
@@ -64,6 +47,22 @@ export async function openApp(page: Page, url: string, saved: Record<string, obj
   await page.goto(url);
 }
 
+export const untilSounding = (page: Page, pastMs = 0) =>
+  page.waitForFunction(
+    (pastMs) =>
+      window.audioElements.some(
+        ({ paused, currentTime }) => !paused && currentTime * 1000 > pastMs,
+      ),
+    pastMs,
+    { timeout: 60_000 },
+  );
+
+/** From the expanded player. */
+export async function choose(page: Page, option: string, choice: string): Promise<void> {
+  await page.getByRole('button', { name: option }).click();
+  await page.getByRole('radio', { name: choice, exact: true }).click();
+}
+
 export const playPause = (page: Page) => page.getByTestId('play-pause').click();
 
 export const highlightedRow = (page: Page) => page.evaluate(() => window.highlightedRow());
@@ -71,28 +70,13 @@ export const highlightedRow = (page: Page) => page.evaluate(() => window.highlig
 export const untilHighlighted = (page: Page, row: string) =>
   page.waitForFunction((row) => window.highlightedRow() === row, row, { timeout: 60_000 });
 
-/** The position of the element that is sounding; null in silence. */
+/** The clock of the element that is sounding, from the start of the file it began with; null in silence. */
 export const soundingAtMs = (page: Page) =>
   page.evaluate(() => {
     const sounding = window.audioElements.filter(({ paused }) => !paused);
     if (sounding.length > 1) throw new Error('Two files sound at once');
     return sounding[0] ? sounding[0].currentTime * 1000 : null;
   });
-
-/** The first files that started, once each has been matched with its highlight. */
-export async function firstPlayed(page: Page, count: number): Promise<Sounded[]> {
-  const played = await page.waitForFunction(
-    (count) => {
-      const started = window.sounded.filter(
-        ({ type, row }) => type === 'playing' && row !== undefined,
-      );
-      return started.length >= count && started.slice(0, count);
-    },
-    count,
-    { timeout: 90_000 },
-  );
-  return (await played.jsonValue()) as Sounded[];
-}
 
 /** An element's top and bottom, measured from the top of the Reader's list. */
 export async function placeInList(page: Page, testId: string) {

@@ -39,10 +39,12 @@ export interface ToneLibrary {
 const FRAME_MS = 24;
 const BASMALA_MS = 1920;
 const SAMPLE_RATE = 48_000;
-const BASMALA_HZ = 262;
+export const BASMALA_HZ = 262;
+/** A translation is this much higher than its ayah. */
+export const TRANSLATION_HZ = 770;
 
 /** Neighbouring ayahs differ in pitch, so that a test can hear which one is sounding. */
-const pitchOf = (ref: AyahRef) => 440 + 110 * (ayahNumber(ref) % 6);
+export const pitchOf = (ref: AyahRef) => 440 + 110 * (ayahNumber(ref) % 6);
 
 const encoded = new Map<string, Buffer>();
 
@@ -88,7 +90,7 @@ function spreadWords(text: string, startMs: number, endMs: number) {
 }
 
 /** Writes one set into `folder/id`, and returns its entry for the library file. */
-async function writeSet(folder: string, set: ToneSet) {
+async function writeSet(folder: string, set: ToneSet, raisedHz = 0) {
   const { id, layout = 'per-ayah', durationMs = 1200, silenceMs = 0, bitrateKbps = 32 } = set;
   const write = (name: string, content: Buffer | string) =>
     writeFileSync(join(folder, id, name), content);
@@ -106,7 +108,7 @@ async function writeSet(folder: string, set: ToneSet) {
     }
     const startMs = lengthMs(parts);
     const askedMs = typeof durationMs === 'number' ? durationMs : durationMs(ref);
-    parts.push(await toneMp3(pitchOf(ref), askedMs, set));
+    parts.push(await toneMp3(pitchOf(ref) + raisedHz, askedMs, set));
     const endMs = lengthMs(parts);
     const words = spreadWords(texts[ayahNumber(ref) - 1]?.text ?? '', startMs + silenceMs, endMs);
 
@@ -148,7 +150,11 @@ export async function writeToneLibrary(
   for (const set of sets) recordings.push(await writeSet(folder, set));
   const translations = [];
   if (translationAudio) {
-    const { id, audio } = await writeSet(folder, { ...translationAudio, id: 'en.sahih' });
+    const { id, audio } = await writeSet(
+      folder,
+      { ...translationAudio, id: 'en.sahih' },
+      TRANSLATION_HZ,
+    );
     translations.push({ id, language: 'en', name: 'Saheeh International', audio });
   }
   const path = join(folder, 'library.json');
