@@ -1,7 +1,8 @@
 // The real store, playback and track-player JavaScript, over stand-ins for the phone and the server.
 import { act, configure, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, KeyboardAvoidingView, Platform } from 'react-native';
 import { nativeTrackPlayer as native } from '@/device/player/testing/nativeTrackPlayer';
+import nativeSpeech from '@/device/speech/testing/nativeSpeech';
 import { decode, fakeSet, fileOf } from '@/playback/testing/fakeMedia';
 
 const SERVER = 'https://quran.test';
@@ -20,6 +21,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 200 }),
 }));
+jest.mock('expo-speech/build/ExponentSpeech', () =>
+  require('@/device/speech/testing/nativeSpeech'),
+);
 jest.useFakeTimers();
 configure({ asyncUtilTimeout: 20_000 });
 // The presets' components have none of a real view's measurements.
@@ -27,9 +31,10 @@ require('react-native').Text.prototype.getBoundingClientRect = () => ({ height: 
 
 const reciter = { ...fakeSet('tones', { name: 'Tones' }), style: 'tones', available: true };
 const served = (url) => fileOf(reciter, url.split('/').at(-1));
+let serverStatus = 200;
 globalThis.fetch = async (url) => ({
-  ok: true,
-  status: 200,
+  ok: serverStatus === 200,
+  status: serverStatus,
   headers: new Map(),
   arrayBuffer: async () =>
     new Uint8Array(
@@ -41,6 +46,7 @@ globalThis.fetch = async (url) => ({
 
 const { cacheFiles } = require('@/device/files');
 const { listeningChanged } = require('@/store/listening');
+const { audioEditionChosen } = require('@/store/translations');
 
 const starting = require('./startApp').startApp();
 let store, playback;
@@ -131,6 +137,49 @@ describe('with no screen mounted', () => {
     );
   });
 
+  describe('a translation with no recording', () => {
+    beforeEach(() => {
+      nativeSpeech.reset();
+      store.dispatch(audioEditionChosen('en.sahih'));
+      store.dispatch(listeningChanged({ mode: 'both' }));
+      playback.playFrom({ surah: 1, ayah: 1 });
+    });
+    afterEach(() => store.dispatch(listeningChanged({ mode: 'recitation' })));
+    const MEANING = 'In the name of Allah, the Entirely Merciful, the Especially Merciful.';
+
+    test('is read by a local voice over a silent track, between its ayah and the next', async () => {
+      await wait(4000);
+      expect([sounding(), nativeSpeech.saying]).toEqual(['silence', MEANING]);
+      expect(nativeSpeech.lastOptions).toMatchObject({ voice: 'en-us-x-sfg-local', rate: 1 });
+      expect(native.metadata).toMatchObject({ title: 'Al-Fatihah 1:1', artist: 'Synthetic voice' });
+      await wait(2000);
+      expect([sounding(), nativeSpeech.saying]).toEqual(['1:2', null]);
+    });
+
+    test.each([['remote-pause'], ['remote-duck', { paused: true }]])(
+      'stops at %s, and Play reads on',
+      async (event, payload = {}) => {
+        await wait(4000);
+        expect([await after(event, payload), nativeSpeech.saying]).toEqual([null, null]);
+        await wait(10_000);
+        expect([await after('remote-play'), nativeSpeech.saying]).toEqual(['silence', MEANING]);
+        expect([await after('remote-next'), nativeSpeech.saying]).toEqual(['1:2', null]);
+      },
+    );
+
+    test.each(['neverStarts', 'neverReportsEnd', 'fails'])(
+      'never holds the recitation up when the voice %s',
+      async (habit) => {
+        nativeSpeech.habit = habit;
+        const heard = new Set();
+        for (let tick = 0; tick < 16; tick++) heard.add((await wait(500), sounding()));
+        expect(heard).toContain('1:2');
+        playback.pause();
+        await wait(61_000);
+      },
+    );
+  });
+
   test('a loop goes on until the sleep timer ends it', async () => {
     const range = { from: { surah: 2, ayah: 2 }, to: { surah: 2, ayah: 3 } };
     store.dispatch(listeningChanged({ range, sleepAt: Date.now() + 60_000 }));
@@ -177,9 +226,19 @@ test('Home opens the Reader, which highlights each ayah as it sounds, and the ex
   expect(sounding()).toBe('1:2');
 
   fireEvent.press(screen.getByLabelText('Listening options'));
-  fireEvent(await screen.findByLabelText('Speed'), 'accessibilityAction', {
+  fireEvent.press(await screen.findByText('Speed'));
+  fireEvent(await screen.findByRole('adjustable', { name: 'Speed' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await wait(100);
   expect(native.engine.speed).toBe(1.05);
+  // Android's window does not shrink for the keyboard, so a dialog makes room on both platforms.
+  expect(screen.UNSAFE_getByType(KeyboardAvoidingView).props.behavior).toBe('padding');
+
+  serverStatus = 500;
+  act(() => playback.playFrom({ surah: 50, ayah: 2 }));
+  await wait(1000);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'The server is having trouble. Try again in a moment.',
+  );
 });

@@ -1,6 +1,6 @@
 // Interface text. White by default, as on the coloured browsing screens.
-import { memo } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Children, memo, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, Text, type TextProps } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
 
 export type Tone = 'onColor' | 'ink' | 'accent' | 'control' | 'danger' | 'onIdleTab';
@@ -10,6 +10,15 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
+/** On phones `aria-live` does nothing for a Text, so the screen reader is told directly. */
+function AnnouncedText(props: TextProps) {
+  const said = Children.toArray(props.children).join('');
+  useEffect(() => {
+    if (said) AccessibilityInfo.announceForAccessibility(said);
+  }, [said]);
+  return <Text {...props} />;
+}
+
 export const AppText = memo(function AppText({
   variant = 'body',
   tone = 'onColor',
@@ -17,7 +26,8 @@ export const AppText = memo(function AppText({
   ...rest
 }: Props) {
   const palette = usePalette();
-  return <Text {...rest} style={[styles[variant], { color: palette[tone] }, style]} />;
+  const Kind = rest['aria-live'] ? AnnouncedText : Text;
+  return <Kind {...rest} style={[styles[variant], { color: palette[tone] }, style]} />;
 });
 
 const styles = StyleSheet.create({

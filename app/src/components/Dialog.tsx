@@ -1,6 +1,6 @@
 // A rounded card over a scrim, its title in a pill that sticks out above the top edge.
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/theme/metrics';
@@ -24,7 +24,6 @@ export function Dialog({ title, closeLabel = 'Close', actions, onClose, children
   return (
     <Modal
       isVisible
-      avoidKeyboard
       statusBarTranslucent
       aria-label={title}
       animationIn="fadeIn"
@@ -33,27 +32,35 @@ export function Dialog({ title, closeLabel = 'Close', actions, onClose, children
       backdropTransitionInTiming={150}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      style={{ marginTop: top + space.l, marginBottom: bottom + space.l }}
+      style={styles.screen}
     >
-      <View style={[styles.title, { backgroundColor: palette.card }]}>
-        <AppText role="heading" variant="label" style={styles.titleText}>
-          {title}
-        </AppText>
-      </View>
-      <View style={[styles.card, { backgroundColor: palette.sheet }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        <View style={styles.buttons}>
-          <Button label={closeLabel} onPress={onClose} />
-          {actions}
+      {/* The modal's own avoidKeyboard does nothing on Android, whose window no longer shrinks. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.column, { marginTop: top + space.l, marginBottom: bottom + space.l }]}
+      >
+        <View style={[styles.title, { backgroundColor: palette.card }]}>
+          <AppText role="heading" variant="label" style={styles.titleText}>
+            {title}
+          </AppText>
         </View>
-      </View>
+        <View style={[styles.card, { backgroundColor: palette.sheet }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <View style={styles.buttons}>
+            <Button label={closeLabel} onPress={onClose} />
+            {actions}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { marginVertical: 0 },
+  column: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   title: {
     zIndex: 1,
     alignSelf: 'center',

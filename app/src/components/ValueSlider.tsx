@@ -59,7 +59,7 @@ export function ValueSlider({
     <View
       {...(keyboard as object)}
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={min}
       aria-valuemax={max}

@@ -48,7 +48,8 @@ test('every pack comes back, with every file that it counts', async () => {
 });
 
 test('the installed translation is still shown, with all its ayahs', async () => {
-  const { installed, shownIds, audioEditionId } = state.translations;
+  const { installed, shownIds } = state.translations;
+  const audioEditionId = require('@/store/playback/selectors').selectAudioEditionId(state);
   expect([shownIds, audioEditionId]).toEqual([['en.sahih', 'ur.sample'], 'en.sahih']);
   expect(installed[1]).toMatchObject({ id: 'ur.sample', language: 'ur', direction: 'rtl' });
   expect(await readEditionText(installed[1])).toEqual(

@@ -17,8 +17,8 @@ export type StackParams = {
   Reader: AyahRef;
   /** With where Play would start, when that is not playback's own place. */
   Player: AyahRef | undefined;
-  Reciters: undefined;
-  Translations: undefined;
+  Reciters: AyahRef | undefined;
+  Translations: { tab: 'Audio' } | undefined;
   Downloads: undefined;
   SignIn: undefined;
   Profile: { uid: string };

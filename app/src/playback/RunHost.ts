@@ -39,6 +39,6 @@ export type Outcome =
   | { is: 'failed'; problem: ProblemKind };
 
 export function trackOf(host: RunHost, clip: Queued): Track {
-  const { id, url, bytes, entry, cutFrom, segments } = clip;
-  return { id, url, bytes, entry, cutFrom, ...host.captionOf(segments[0]!.step) };
+  const { id, url, bytes, entry, cutFrom, script, segments } = clip;
+  return { id, url, bytes, entry, cutFrom, script, ...host.captionOf(segments[0]!.step) };
 }

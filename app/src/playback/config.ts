@@ -16,6 +16,8 @@ export interface PlaybackConfig extends PlanOptions {
   /** Recites what the reciter lacks, and the ayah at which he was called on. */
   standIn?: { reciter: NamedSet; at: AyahRef };
   translationAudio?: NamedSet;
+  /** An edition with no recording, which the listener has picked to hear from a synthetic voice. */
+  translationVoice?: { editionId: string; language: string };
 }
 
 export function reciterAt({ reciter, standIn }: PlaybackConfig, ref: AyahRef) {

@@ -1,6 +1,6 @@
 // Where playback must go when its config changes under it.
 import { inRange } from '@core/reference';
-import { reciterAt, setOf, type PlaybackConfig } from './config';
+import { reciterAt, type PlaybackConfig } from './config';
 import { belongsInMode, enterAyah, nextStep, restartAyah, sameStep, type Step } from './plan';
 import type { Start } from './Playhead';
 
@@ -10,6 +10,9 @@ export interface Position extends Start {
 }
 
 const differs = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
+
+const translationHeard = ({ translationAudio, translationVoice }: PlaybackConfig) =>
+  translationAudio?.id ?? translationVoice?.editionId;
 
 /** Undefined when the step may go on as it is. */
 export function positionAfterChange(
@@ -38,7 +41,7 @@ export function positionAfterChange(
   const reciterBefore = reciterAt(before, ref);
   if (reciterBefore && reciterBefore.id !== reciterAt(config, ref)?.id)
     return { step: kind === 'recitation' || kind === 'basmala' ? step : restartAyah(config, step) };
-  if (kind === 'translation' && setOf(before, step)?.id !== setOf(config, step)?.id)
+  if (kind === 'translation' && translationHeard(before) !== translationHeard(config))
     return { step };
 
   if (kind === 'silence' && config.reciteBack !== before.reciteBack) {

@@ -25,7 +25,7 @@ test('everything that was saved comes back', async () => {
       reciteBack: 1,
       range: { from: ayah, to: { surah: 2, ayah: 9 } },
     },
-    place: { heard: { ...ayah, positionMs: 367 }, read: ayah },
+    place: { recent: [{ ...ayah, positionMs: 367 }] },
     account: {
       member: { displayName: 'Member 1' },
       pending: [{ content: { surah: 2, ayahFrom: 5, ayahTo: 9, caption: 'Written offline' } }],

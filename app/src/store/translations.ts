@@ -1,6 +1,6 @@
 // Which translations are installed, shown and heard.
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { array, enums, string, type } from 'superstruct';
+import { array, enums, nullable, string, type } from 'superstruct';
 import { BUNDLED_EDITION, type InstalledEdition } from '@/quran/translations';
 import { between, listOf, single } from './storage/fields';
 import type { StoredSlice } from './storage/StoredSlice';
@@ -11,7 +11,8 @@ interface Translations {
   installed: InstalledEdition[];
   /** May name an edition whose text is still on its way. */
   shownIds: string[];
-  audioEditionId: string;
+  /** Null until the listener picks one. */
+  audioEditionId: string | null;
 }
 
 type State = { translations: Translations };
@@ -19,7 +20,7 @@ type State = { translations: Translations };
 const initialState: Translations = {
   installed: [BUNDLED_EDITION],
   shownIds: [BUNDLED_EDITION.id],
-  audioEditionId: BUNDLED_EDITION.id,
+  audioEditionId: null,
 };
 
 const slice = createSlice({
@@ -41,7 +42,7 @@ const slice = createSlice({
     editionHidden(state, { payload }: PayloadAction<string>) {
       state.shownIds = state.shownIds.filter((id) => id !== payload);
     },
-    audioEditionChosen(state, { payload }: PayloadAction<string>) {
+    audioEditionChosen(state, { payload }: PayloadAction<string | null>) {
       state.audioEditionId = payload;
     },
   },
@@ -63,8 +64,15 @@ export const storedTranslations: StoredSlice<Translations> = {
   fields: {
     installed: listOf<InstalledEdition>(edition, ({ id }) => id),
     shownIds: single(array(string())),
-    audioEditionId: single(string()),
+    audioEditionId: single(nullable(string())),
   },
+  migrations: [
+    // Version 1 saved its default, the bundled English, as though it had been picked.
+    ({ audioEditionId: id, ...saved }) => ({
+      ...saved,
+      audioEditionId: id === BUNDLED_EDITION.id ? null : id,
+    }),
+  ],
 };
 
 export const selectShownEditions = createSelector(

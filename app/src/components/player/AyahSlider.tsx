@@ -1,42 +1,18 @@
 // The slider that counts ayahs, captioned with the current one and the last.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatRange, nameRef, type AyahRef } from '@core/reference';
+import { nameRef, type AyahRef } from '@core/reference';
 import { getSurah } from '@core/surahs';
-import { REPEAT_FOREVER } from '@/playback/options';
-import type { RootState } from '@/store';
+import { t } from '@/messages';
+import { formatNumber } from '@/messages/format';
 import { useAppSelector } from '@/store/hooks';
-import { selectPlaybackConfig } from '@/store/playback/selectors';
 import { space } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { ValueSlider } from '../ValueSlider';
-
-const STEP_NAMES = {
-  basmala: 'Basmala',
-  silence: 'Your turn',
-  translation: 'Translation',
-  recitation: '',
-};
-
-/** "Your turn · 2 of 3 · Loop 112:1–4" */
-function selectStatus(state: RootState): string {
-  const { step, phase, passage } = state.nowPlaying;
-  if (phase.is === 'reconnecting') return 'Reconnecting…';
-  const { repeatCount, range, mode } = selectPlaybackConfig(state);
-  const repeated =
-    step && step.kind !== 'basmala' && (step.kind !== 'translation' || mode === 'translation');
-  const total = repeatCount === REPEAT_FOREVER ? '∞' : Math.max(repeatCount, step?.play ?? 1);
-  return [
-    phase.is === 'sounding' && step && STEP_NAMES[step.kind],
-    repeated && repeatCount !== 1 && `${step.play} of ${total}`,
-    range && `${passage ? 'Passage' : 'Loop'} ${formatRange(range)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
+import { selectStatus } from './selectStatus';
 
 interface Props {
-  /** Shown instead of the session's place. Needed while the session has none. */
+  /** Shown instead of playback's place. Needed while playback has none. */
   cue?: AyahRef;
   onMove(ref: AyahRef): void;
 }
@@ -53,8 +29,8 @@ export function AyahSlider({ cue, onMove }: Props) {
     <View>
       <ValueSlider
         onPanel
-        label="Ayah"
-        valueText={`${base.ayah} of ${ayahCount}`}
+        label={t('player.ayah')}
+        valueText={t('player.countOf', { at: base.ayah, total: ayahCount })}
         min={1}
         max={ayahCount}
         value={base.ayah}
@@ -69,7 +45,7 @@ export function AyahSlider({ cue, onMove }: Props) {
           {status}
         </AppText>
         <AppText variant="caption" tone="accent">
-          {ayahCount}
+          {formatNumber(ayahCount)}
         </AppText>
       </View>
     </View>

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AyahRef } from '@core/reference';
+import { t } from '@/messages';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { selectPlaying, selectPlayingReciter } from '@/store/playback/selectors';
 import { space, TOUCH } from '@/theme/metrics';
@@ -11,6 +12,7 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Tappable } from '../Tappable';
 import { AyahSlider } from './AyahSlider';
+import { PhraseBar } from './PhraseBar';
 import { PlayButton } from './PlayButton';
 import { PlayerPanel } from './PlayerPanel';
 import { usePlayerKeys } from './usePlayerKeys';
@@ -29,7 +31,9 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
   const { playback } = useServices();
   const hasPlace = useAppSelector(({ nowPlaying }) => nowPlaying.step !== null);
   const playing = useAppSelector(selectPlaying);
-  const reciter = useAppSelector((state) => selectPlayingReciter(state)?.name ?? 'Reciter');
+  const reciter = useAppSelector(
+    (state) => selectPlayingReciter(state)?.name ?? t('player.reciter'),
+  );
   const speed = useAppSelector(({ listening }) => listening.speed);
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
@@ -53,12 +57,13 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
 
   return (
     <PlayerPanel bottomInset={bottom + space.xs}>
+      <PhraseBar />
       <AyahSlider cue={waiting} onMove={(ref) => command(() => playback.moveTo(ref))()} />
       <View style={styles.row}>
         <View style={styles.side}>
           {onExpand && (
             <Tappable
-              aria-label={`${reciter}, open the player`}
+              aria-label={t('player.openPlayer', { reciter })}
               onPress={onExpand}
               style={styles.reciter}
             >
@@ -75,7 +80,7 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
         </View>
         <IconButton
           icon="play-skip-back-outline"
-          label="Previous ayah"
+          label={t('player.previous')}
           size={28}
           tone="control"
           onPress={previous}
@@ -83,17 +88,17 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
         <PlayButton testID={focused ? 'play-pause' : undefined} size={46} onPlay={play} />
         <IconButton
           icon="play-skip-forward-outline"
-          label="Next ayah"
+          label={t('player.next')}
           size={28}
           tone="control"
           onPress={next}
         />
         <View style={styles.side}>
           {onExpand && (
-            <Tappable aria-label="Listening options" onPress={onExpand} style={styles.options}>
+            <Tappable aria-label={t('player.options')} onPress={onExpand} style={styles.options}>
               {speed !== 1 && (
                 <AppText variant="caption" tone="accent">
-                  {speed}×
+                  {t('player.factor', { value: speed })}
                 </AppText>
               )}
               <Icon name="options-outline" size={26} tone="control" />

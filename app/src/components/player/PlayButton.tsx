@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { t } from '@/messages';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { selectPlaying } from '@/store/playback/selectors';
 import { usePalette } from '@/theme/usePalette';
@@ -34,7 +35,7 @@ export function PlayButton({ size, testID, onPlay }: Props) {
   return (
     <Tappable
       testID={testID}
-      aria-label={playing ? 'Pause' : 'Play'}
+      aria-label={t(playing ? 'player.pause' : 'player.play')}
       aria-busy={spinning}
       onPress={() => (playing ? playback.pause() : (onPlay ?? playback.play)())}
       style={[styles.button, { width: size + 14, height: size + 14 }]}

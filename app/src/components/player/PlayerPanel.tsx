@@ -1,6 +1,7 @@
 // The pale panel of every player, outlined on its top and sides.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/messages';
 import { column, radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { ProblemNotice } from './ProblemNotice';
@@ -16,7 +17,7 @@ export function PlayerPanel({
   return (
     <View
       role="region"
-      aria-label="Player"
+      aria-label={t('player.title')}
       style={[
         styles.panel,
         { backgroundColor: panel, borderColor: control, paddingBottom: bottomInset },

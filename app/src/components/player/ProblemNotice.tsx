@@ -1,10 +1,12 @@
 // Why playback paused by itself, and a reciter who can carry on.
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { covers } from '@core/media';
+import { t } from '@/messages';
 import type { RootState } from '@/store';
 import { selectCatalog } from '@/store/catalog';
 import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
-import { listeningChanged, type Listening } from '@/store/listening';
+import { listeningChanged } from '@/store/listening';
 import { selectPlayingReciter, selectProblem } from '@/store/playback/selectors';
 import { problemMessage } from '@/store/playback/wording';
 import { radius, space } from '@/theme/metrics';
@@ -31,26 +33,32 @@ export function ProblemNotice() {
   const step = useAppSelector(({ nowPlaying }) => problem && nowPlaying.step);
   const standIn = useAppSelector(selectStandIn);
   const backgroundColor = usePalette().note;
-  if (!problem || !step) return null;
+  const message = problem && step && problemMessage(problem, step);
+  // Screens beneath the open one have players too, which would announce it again.
+  if (!useIsFocused() || !message) return null;
 
-  const playWith = (change: Partial<Listening>) => () => {
-    dispatch(listeningChanged(change));
+  const playRecitation = () => {
+    dispatch(listeningChanged({ mode: 'recitation' }));
     playback.play();
   };
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <AppText role="alert" aria-live="polite" tone="ink" style={styles.message}>
-        {problemMessage(problem, step)}
-        {problem === 'notRecorded' && !standIn && ' No other reciter here has it either.'}
+        {message}
       </AppText>
+      {problem === 'notRecorded' && !standIn && (
+        <AppText tone="ink" style={styles.message}>
+          {t('player.problems.noOtherReciter')}
+        </AppText>
+      )}
       {standIn && (
         <Button
-          label={`Continue with ${standIn.name}`}
+          label={t('player.problems.continueWith', { reciter: standIn.name })}
           onPress={() => playback.playWithStandIn(standIn.id)}
         />
       )}
       {problem === 'noTranslation' && (
-        <Button label="Play the recitation" onPress={playWith({ mode: 'recitation' })} />
+        <Button label={t('player.problems.playRecitation')} onPress={playRecitation} />
       )}
     </View>
   );

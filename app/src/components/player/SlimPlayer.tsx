@@ -2,6 +2,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { nameRef } from '@core/reference';
+import { t } from '@/messages';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { selectPlayingReciter } from '@/store/playback/selectors';
 import { column, space } from '@/theme/metrics';
@@ -20,6 +21,7 @@ export function SlimPlayer() {
     focused && (engaged || passage) ? step?.ref : undefined,
   );
   const reciter = useAppSelector((state) => selectPlayingReciter(state)?.name);
+  const reconnecting = useAppSelector(({ nowPlaying }) => nowPlaying.phase.is === 'reconnecting');
   const backgroundColor = usePalette().sheet;
   if (!ref) return null;
   return (
@@ -27,7 +29,7 @@ export function SlimPlayer() {
       <PlayerPanel>
         <View style={styles.row}>
           <Tappable
-            accessibilityHint="Opens the Reader"
+            accessibilityHint={t('player.opensReader')}
             onPress={() => navigation.navigate('Reader', ref)}
             style={styles.texts}
           >
@@ -35,13 +37,13 @@ export function SlimPlayer() {
               {nameRef(ref)}
             </AppText>
             <AppText variant="caption" tone="accent" numberOfLines={1}>
-              {reciter}
+              {reconnecting ? t('player.status.reconnecting') : reciter}
             </AppText>
           </Tappable>
           <PlayButton testID="play-pause" size={32} />
           <IconButton
             icon="play-skip-forward-outline"
-            label="Next ayah"
+            label={t('player.next')}
             tone="control"
             onPress={playback.next}
           />

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { t } from '@/messages';
 import { useAppSelector } from '@/store/hooks';
 import { showToast } from '../Toasts';
 
@@ -6,6 +7,6 @@ import { showToast } from '../Toasts';
 export function useTranslationNotice(): void {
   const editionId = useAppSelector(({ nowPlaying }) => nowPlaying.passedEditionId);
   useEffect(() => {
-    if (editionId) showToast('No translation audio here, so only the recitation plays.');
+    if (editionId) showToast(t('player.problems.translationPassed'));
   }, [editionId]);
 }

@@ -3,10 +3,17 @@
 // Native events arrive late and out of order, so an event says only that something changed, and
 // `status()` says what is true. Callers await each command before giving the next.
 
+import type { Voice } from '../speech/Speech';
+
 /** What the lock screen shows. */
 export interface Caption {
   title: string;
   artist: string;
+}
+
+export interface Script {
+  parts: string[];
+  voice: Voice;
 }
 
 export interface TrackAudio {
@@ -17,6 +24,8 @@ export interface TrackAudio {
   entry?: { byte: number; ms: number };
   /** Its place in a longer file. Such a player can then join neighbours as the file had them. */
   cutFrom?: { file: string; startByte: number; endByte: number };
+  /** Read aloud over the file, which is silent, by a player that can speak. */
+  script?: Script;
 }
 
 export interface Track extends TrackAudio, Caption {

@@ -7,8 +7,6 @@ export const library = {
     Text: 'Show up to three under each ayah.',
     Audio: 'Heard when the play mode includes the translation.',
   },
-  audioTranslation: 'Audio translation',
-  noSpoken: 'Spoken translations: {{reason}}',
   tooManyShown: 'Three are shown already. Untick one first.',
   onDevice: 'On this device',
   notOnServer: 'Not on this server',

@@ -1,5 +1,7 @@
+import type { AyahRef } from '@core/reference';
 import type { Files, OpenFile } from '@/device/files/Files';
 import type { TrackAudio } from '@/device/player/Player';
+import type { Speech } from '@/device/speech/Speech';
 import type { MediaRequest } from '@/library/fetchMedia';
 import type { Segment } from '../timeline';
 
@@ -38,6 +40,9 @@ export interface ClipDevices {
   resolveUrl(url: string): string;
   fetchMedia(url: string, request: MediaRequest): Promise<Uint8Array>;
   md5Of(bytes: Uint8Array): Promise<string>;
+  speech: Speech;
+  /** Empty when the edition is not on the device, or leaves the ayah untranslated. */
+  translationOf(editionId: string, ref: AyahRef): Promise<string>;
   /** Rejects with the cause when the catalogue cannot be had. A new one arrives as a new config. */
   refreshCatalog(): Promise<void>;
 }

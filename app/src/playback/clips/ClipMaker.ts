@@ -6,6 +6,7 @@ import { mayPass } from '@/library/MediaFailure';
 import { reciterAt, type PlaybackConfig } from '../config';
 import { nextStep, type Step } from '../plan';
 import { kindOf, Problem } from '../problem';
+import { SpokenClips } from '../speech/SpokenClips';
 import { phraseTimes, playsStraight } from '../timeline';
 import type { Audio, Clip, ClipDevices, Need } from './Clip';
 import { Recordings } from './Recordings';
@@ -20,7 +21,8 @@ export class ClipMaker {
 
   constructor(private readonly devices: ClipDevices) {
     this.recordings = new Recordings(devices);
-    this.translations = new TranslationClips(this.recordings);
+    const spoken = new SpokenClips(devices, (lengthMs) => this.silence(lengthMs));
+    this.translations = new TranslationClips(this.recordings, spoken);
   }
 
   /** Fetches ahead what Play would otherwise wait a round trip for. Play reports any failure. */

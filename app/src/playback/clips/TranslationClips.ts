@@ -3,6 +3,7 @@ import { mayPass } from '@/library/MediaFailure';
 import type { PlaybackConfig } from '../config';
 import type { Step } from '../plan';
 import { kindOf, Problem } from '../problem';
+import type { SpokenClips } from '../speech/SpokenClips';
 import type { Clip, Need } from './Clip';
 import type { Recordings } from './Recordings';
 import { onItsOwn } from './segments';
@@ -15,15 +16,18 @@ export class TranslationClips {
   private serverAway = false;
   private looking = false;
 
-  constructor(private readonly recordings: Recordings) {}
+  constructor(
+    private readonly recordings: Recordings,
+    private readonly spoken: SpokenClips,
+  ) {}
 
   /** Null to pass it over. `canGoOn` says whether the recitation after it can be had. */
   async prepare(config: PlaybackConfig, step: Step, need: Need, canGoOn: () => Promise<boolean>) {
-    if (config.mode === 'translation') return this.recorded(config, step, need);
+    if (config.mode === 'translation') return this.clipOf(config, step, need);
     const wasAway = this.serverAway;
     const answerWithinMs = wasAway ? 0 : need.now ? BRIEF_WAIT_MS : undefined;
     try {
-      return await this.recorded(config, step, { ...need, mayStream: false, answerWithinMs });
+      return await this.clipOf(config, step, { ...need, mayStream: false, answerWithinMs });
     } catch (error) {
       if (!mayPass(kindOf(error))) return null;
       if (need.signal.aborted) throw error;
@@ -35,7 +39,8 @@ export class TranslationClips {
     }
   }
 
-  private async recorded(config: PlaybackConfig, step: Step, need: Need): Promise<Clip> {
+  private async clipOf(config: PlaybackConfig, step: Step, need: Need): Promise<Clip> {
+    if (config.translationVoice) return this.spoken.prepare(config, step);
     const set = config.translationAudio;
     const recording = set && (await this.recordings.find(set, step.ref, need));
     if (!recording) throw new Problem('noTranslation');
@@ -50,7 +55,7 @@ export class TranslationClips {
     if (this.looking) return;
     this.looking = true;
     const need = { now: false, mayStream: false, signal: new AbortController().signal };
-    this.serverAway = await this.recorded(config, step, need).then(
+    this.serverAway = await this.clipOf(config, step, need).then(
       (clip) => (clip.release(), false),
       (error: unknown) => mayPass(kindOf(error)),
     );

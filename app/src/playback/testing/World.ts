@@ -3,6 +3,7 @@ import { vi } from 'vitest';
 import { formatRef, parseRef } from '@core/reference';
 import { createMemoryFiles } from '@/device/files/testing/memoryFiles';
 import { FakePlayer } from '@/device/player/testing/FakePlayer';
+import { createFakeSpeech } from '@/device/speech/testing/fakeSpeech';
 import { fetchMedia } from '@/library/fetchMedia';
 import { MediaFailure } from '@/library/MediaFailure';
 import { ClipMaker } from '../clips/ClipMaker';
@@ -10,6 +11,7 @@ import { setOf, type PlaybackConfig } from '../config';
 import { DEFAULT_OPTIONS, type Place } from '../options';
 import type { Step } from '../plan';
 import { Playback } from '../Playback';
+import { withSpeech } from '../speech/withSpeech';
 import type { PlaybackState } from '../state';
 import { decode, fakeSet, fileOf, FRAME_MS, md5, type FakeSet, type FakeSound } from './fakeMedia';
 import { FakeServer } from './FakeServer';
@@ -42,6 +44,7 @@ export class World {
   readonly cache = createMemoryFiles();
   readonly downloads = createMemoryFiles();
   readonly player = new FakePlayer<FakeSound>((url) => this.open(url));
+  readonly speech = createFakeSpeech('tr-TR');
   readonly clips: ClipMaker;
   readonly playback: Playback;
   config: PlaybackConfig & { reciter?: FakeSet; translationAudio?: FakeSet };
@@ -68,6 +71,8 @@ export class World {
       cache: this.cache,
       downloads: this.downloads,
       fetchMedia,
+      speech: this.speech,
+      translationOf: async (_, ref) => `Ayet ${formatRef(ref)}`,
       isOnline: () => this.online,
       resolveUrl: (url) => url,
       md5Of: async (bytes) => md5(bytes),
@@ -89,7 +94,12 @@ export class World {
       onSleep: () => this.configure({ sleepAt: null }),
       onFinished: () => void this.finished++,
     };
-    this.playback = new Playback(this.player, this.clips, owner, this.config);
+    this.playback = new Playback(
+      withSpeech(this.player, this.speech),
+      this.clips,
+      owner,
+      this.config,
+    );
     this.configure({});
     this.player.engine.onHeard = ({ sound, loading, fromMs, toMs, wallMs }) => {
       for (let at = fromMs, end; at < toMs; at = end) {

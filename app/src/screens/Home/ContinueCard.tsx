@@ -1,4 +1,4 @@
-// The last place heard, or the last place read if nothing has been heard.
+// The last place heard or read.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { nameRef } from '@core/reference';
@@ -8,13 +8,14 @@ import { Tappable } from '@/components/Tappable';
 import { t } from '@/messages';
 import { selectReciter } from '@/store/catalog';
 import { useAppSelector } from '@/store/hooks';
+import { selectContinue } from '@/store/place';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 export function ContinueCard() {
   const navigation = useNavigation();
-  const surah = useAppSelector(({ place }) => (place.heard ?? place.read)?.surah);
-  const ayah = useAppSelector(({ place }) => (place.heard ?? place.read)?.ayah);
+  const surah = useAppSelector((state) => selectContinue(state)?.surah);
+  const ayah = useAppSelector((state) => selectContinue(state)?.ayah);
   const reciter = useAppSelector((state) => selectReciter(state)?.name);
   const ref = { surah: surah ?? 1, ayah: ayah ?? 1 };
   return (

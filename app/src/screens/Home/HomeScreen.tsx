@@ -13,6 +13,7 @@ import { studyScreen } from '../lazyScreens';
 import { ContinueCard } from './ContinueCard';
 import { JuzList } from './JuzList';
 import { QuickJump } from './QuickJump';
+import { RecentPlaces } from './RecentPlaces';
 import { SurahList } from './SurahList';
 
 const LISTS = {
@@ -35,6 +36,7 @@ export function HomeScreen() {
       <View style={styles.shortcuts}>
         {HAS_USABLE_SERVER || <ErrorNote message={t('failures.noServerAddress')} />}
         <ContinueCard />
+        <RecentPlaces />
         <QuickJump />
       </View>
       <FolderTabs

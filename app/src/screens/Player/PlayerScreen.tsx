@@ -2,120 +2,144 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { ChoiceChips } from '@/components/ChoiceChips';
+import { Dialog } from '@/components/Dialog';
 import { Header } from '@/components/Header';
+import { IconButton } from '@/components/IconButton';
 import { LabelCard } from '@/components/LabelCard';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { Sheet } from '@/components/Sheet';
+import { SwitchCard } from '@/components/SwitchCard';
 import { ValueSlider } from '@/components/ValueSlider';
+import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
-import { MAX_REPEATS, RECITE_BACK_FACTORS, REPEAT_FOREVER, SPEED } from '@/playback/options';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { PLAY_MODES, RECITE_BACK_FACTORS, REPEAT_FOREVER, SPEED, STOPS } from '@/playback/options';
+import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
 import { listeningChanged, type Listening } from '@/store/listening';
-import { selectAudioEdition, selectPlayingReciter } from '@/store/playback/selectors';
+import { selectPlayingReciter, selectTranslationName } from '@/store/playback/selectors';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-import { LoopCard } from './LoopCard';
-import { ShareButton } from './ShareButton';
-import { SleepCard } from './SleepCard';
+import { countChoices, describeCount } from './counts';
+import { LoopOption } from './LoopOption';
+import { ChoiceOption, Option } from './Option';
+import { SleepOption } from './SleepOption';
 
-const MODES = [
-  { value: 'recitation', label: 'Recitation' },
-  { value: 'translation', label: 'Translation' },
-  { value: 'both', label: 'Both' },
-] as const;
-
-const REPEATS = [
-  ...Array.from({ length: MAX_REPEATS }, (_, index) => ({
-    value: index + 1,
-    label: `${index + 1}`,
-  })),
-  { value: REPEAT_FOREVER, label: 'Infinite' },
-];
-
-const PAUSES = RECITE_BACK_FACTORS.map((value) => ({ value, label: value ? `${value}×` : 'Off' }));
-
-const describeRepeat = (count: number) =>
-  count === REPEAT_FOREVER ? 'Until Next' : count === 1 ? 'Once' : `${count} times`;
+const FIRST_AYAH = { surah: 1, ayah: 1 };
 
 export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
   const dispatch = useAppDispatch();
-  const { mode, speed, repeatCount, reciteBack } = useAppSelector(({ listening }) => listening);
+  const { playback } = useServices();
+  const listening = useAppSelector(({ listening }) => listening);
+  const { mode, speed, repeatCount } = listening;
   const reciter = useAppSelector(selectPlayingReciter);
-  const edition = useAppSelector(selectAudioEdition);
+  const translationName = useAppSelector(selectTranslationName);
   const inPassage = useAppSelector(({ nowPlaying }) => nowPlaying.passage !== null);
   const [cue, setCue] = useState(route.params);
-  const { base } = usePalette();
+  const at = useAppSelector(({ nowPlaying }) => cue ?? nowPlaying.step?.ref ?? FIRST_AYAH);
   const change = (options: Partial<Listening>) => dispatch(listeningChanged(options));
+  const changeSpeed = (speed: number | null) => speed && change({ speed });
+  const speedText = t('player.factor', { value: speed });
+
+  /** The new loop then takes playback to its own start, and the Reader goes with it. */
+  function takeCue() {
+    if (cue) playback.cue(cue);
+    setCue(undefined);
+  }
 
   return (
-    <View style={[styles.fill, { backgroundColor: base }]}>
-      <Header title="Player" actions={<ShareButton />} />
+    <View style={[styles.fill, { backgroundColor: usePalette().base }]}>
+      <Header
+        title={t('player.title')}
+        actions={
+          <IconButton
+            icon="share-social-outline"
+            label={t('player.share')}
+            onPress={() => navigation.navigate('Compose', cue)}
+          />
+        }
+      />
       <Sheet>
         <ScrollView contentContainerStyle={styles.content}>
-          {inPassage && (
-            <AppText variant="caption">
-              A passage is playing once. Mode, repeat and loop apply after it.
-            </AppText>
-          )}
-          <LabelCard
-            icon="mic-outline"
-            label="Reciter"
-            value={reciter?.name ?? 'None yet'}
-            onPress={() => navigation.navigate('Reciters')}
-          />
-          <LabelCard icon="headset-outline" label="Listen to">
-            <ChoiceChips
-              label="Play mode"
-              choices={MODES}
+          {inPassage && <AppText variant="caption">{t('player.inPassage')}</AppText>}
+          <View style={styles.group}>
+            <LabelCard
+              icon="mic-outline"
+              label={t('player.reciter')}
+              value={reciter?.name ?? t('player.none')}
+              onPress={() => navigation.navigate('Reciters', cue)}
+            />
+            <ChoiceOption
+              icon="headset-outline"
+              label={t('player.listenTo')}
+              choices={PLAY_MODES.map((value) => ({ value, label: t(`player.modes.${value}`) }))}
               value={mode}
               onChange={(mode) => change({ mode })}
             />
-          </LabelCard>
-          {mode !== 'recitation' && (
-            <LabelCard
-              icon="language-outline"
-              label="Translation audio"
-              value={edition?.hasAudio ? edition.name : 'None'}
-              onPress={() => navigation.navigate('Translations')}
-            />
-          )}
-          <LabelCard icon="speedometer-outline" label="Speed" value={`${speed}×`}>
-            <ValueSlider
-              label="Speed"
-              valueText={`${speed} times`}
-              {...SPEED}
-              value={speed}
-              onDrag={(speed) => speed && change({ speed })}
-              onChange={(speed) => change({ speed })}
-            />
-          </LabelCard>
-          <LabelCard
-            icon="repeat-outline"
-            label="Repeat each ayah"
-            value={describeRepeat(repeatCount)}
-          >
-            <ChoiceChips
-              label="Repeat each ayah"
-              choices={REPEATS}
+            {mode !== 'recitation' && (
+              <LabelCard
+                icon="language-outline"
+                label={t('player.translationAudio')}
+                value={translationName ?? t('player.none')}
+                onPress={() => navigation.navigate('Translations', { tab: 'Audio' })}
+              />
+            )}
+            <Option icon="speedometer-outline" label={t('player.speed')} value={speedText}>
+              {(close) => (
+                <Dialog title={t('player.speed')} closeLabel={t('common.done')} onClose={close}>
+                  <AppText variant="title" style={styles.centred}>
+                    {speedText}
+                  </AppText>
+                  <ValueSlider
+                    label={t('player.speed')}
+                    valueText={t('player.speedSpoken', { value: speed })}
+                    {...SPEED}
+                    value={speed}
+                    onDrag={changeSpeed}
+                    onChange={changeSpeed}
+                  />
+                </Dialog>
+              )}
+            </Option>
+          </View>
+          <View style={styles.group}>
+            <ChoiceOption
+              icon="repeat-outline"
+              label={t('player.repeat')}
+              summary={
+                repeatCount === REPEAT_FOREVER ? t('player.untilNext') : describeCount(repeatCount)
+              }
+              choices={countChoices()}
               value={repeatCount}
               onChange={(repeatCount) => change({ repeatCount })}
             />
-          </LabelCard>
-          <LoopCard />
-          <LabelCard
-            icon="chatbubble-ellipses-outline"
-            label="Pause to recite back"
-            value={reciteBack ? `${reciteBack}× the ayah` : undefined}
-          >
-            <ChoiceChips
-              label="Pause to recite back"
-              choices={PAUSES}
-              value={reciteBack}
+            <LoopOption at={at} onLoop={takeCue} />
+            <ChoiceOption
+              icon="chatbubble-ellipses-outline"
+              label={t('player.reciteBack')}
+              hint={t('player.reciteBackHint')}
+              choices={RECITE_BACK_FACTORS.map((value) => ({
+                value,
+                label: value ? t('player.factor', { value }) : t('player.off'),
+              }))}
+              value={listening.reciteBack}
               onChange={(reciteBack) => change({ reciteBack })}
             />
-          </LabelCard>
-          <SleepCard />
+            <SwitchCard
+              icon="eye-off-outline"
+              label={t('player.hideText')}
+              value={listening.hideText}
+              onChange={(hideText) => change({ hideText })}
+            />
+          </View>
+          <View style={styles.group}>
+            <ChoiceOption
+              icon="flag-outline"
+              label={t('player.stopAt')}
+              choices={STOPS.map((value) => ({ value, label: t(`player.stops.${value}`) }))}
+              value={listening.stopAt}
+              onChange={(stopAt) => change({ stopAt })}
+            />
+            <SleepOption />
+          </View>
         </ScrollView>
         <MiniPlayer cue={cue} onCommand={() => setCue(undefined)} />
       </Sheet>
@@ -125,5 +149,7 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { padding: space.l, gap: space.l },
+  content: { padding: space.l, gap: space.m },
+  group: { gap: space.xs },
+  centred: { textAlign: 'center' },
 });

@@ -8,7 +8,7 @@ import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
 import { useAppSelector } from '@/store/hooks';
 import { remindersApi } from '@/store/reminders';
-import { SwitchCard } from './SwitchCard';
+import { SwitchCard } from '@/components/SwitchCard';
 
 export function RemindersCard() {
   const on = useAppSelector(({ settings }) => settings.reminders);

@@ -14,7 +14,7 @@ import { ARABIC_FONTS, FONT_SIZE, settingsChanged, type Settings } from '@/store
 import { ColorDiscs } from './ColorDiscs';
 import { ProblemLogCard } from './ProblemLogCard';
 import { RemindersCard } from './RemindersCard';
-import { SwitchCard } from './SwitchCard';
+import { SwitchCard } from '@/components/SwitchCard';
 
 const MODES = ['light', 'dark', 'system'] as const;
 

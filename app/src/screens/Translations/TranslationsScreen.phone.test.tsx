@@ -34,6 +34,9 @@ test('choosing an edition installs it, and a fourth is refused', async () => {
 
 test('only editions with audio can be chosen for it', () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Audio' }));
-  fireEvent.press(screen.getByRole('radio'));
+  const [firstShown, ...editions] = screen.getAllByRole('radio', { disabled: false });
+  expect(firstShown).toBeChecked();
+  expect(editions).toHaveLength(1);
+  fireEvent.press(editions[0]);
   expect(store.getState().translations.audioEditionId).toBe('a');
 });

@@ -7,6 +7,7 @@ import { FolderTabs } from '@/components/FolderTabs';
 import { SheetScreen } from '@/components/SheetScreen';
 import { usePickerCatalog } from '@/components/usePickerCatalog';
 import { t } from '@/messages';
+import type { ScreenProps } from '@/navigation/routes';
 import { space } from '@/theme/metrics';
 import { AudioEditions } from './AudioEditions';
 import { TextEditions } from './TextEditions';
@@ -15,8 +16,8 @@ const TABS = { Text: TextEditions, Audio: AudioEditions };
 
 type TabName = keyof typeof TABS;
 
-export function TranslationsScreen() {
-  const [tab, setTab] = useState<TabName>('Text');
+export function TranslationsScreen({ route }: Partial<ScreenProps<'Translations'>>) {
+  const [tab, setTab] = useState<TabName>(route?.params?.tab ?? 'Text');
   const { editions, lacking } = usePickerCatalog();
   const List = TABS[tab];
   return (

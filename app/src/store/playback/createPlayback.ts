@@ -8,6 +8,7 @@ import { ClipMaker } from '@/playback/clips/ClipMaker';
 import type { Passage } from '@/playback/options';
 import { Playback, type PlaybackOwner } from '@/playback/Playback';
 import type { ProblemKind } from '@/playback/problem';
+import { withSpeech } from '@/playback/speech/withSpeech';
 import type { RootState } from '..';
 import { listeningChanged } from '../listening';
 import {
@@ -17,8 +18,8 @@ import {
   standInCalled,
   translationPassed,
 } from '../nowPlaying';
-import { placeHeard } from '../place';
-import { selectPlaybackConfig } from './selectors';
+import { placeHeard, selectContinue } from '../place';
+import { selectAudioEditionId, selectPlaybackConfig } from './selectors';
 import { captionOf } from './wording';
 
 export interface PlaybackDevices extends ClipDevices {
@@ -48,7 +49,7 @@ export function createPlayback(store: Store<RootState>, devices: PlaybackDevices
     },
     onPlace: (place) => void (getState().nowPlaying.passage || dispatch(placeHeard(place))),
     onTranslationPassed() {
-      const id = getState().translations.audioEditionId;
+      const id = selectAudioEditionId(getState());
       if (!editionsNoticed.has(id)) dispatch(translationPassed(id));
       editionsNoticed.add(id);
     },
@@ -56,7 +57,7 @@ export function createPlayback(store: Store<RootState>, devices: PlaybackDevices
     onFinished: endPassage,
   };
   const clips = new ClipMaker(devices);
-  const playback = new Playback(devices.player, clips, owner, config);
+  const playback = new Playback(withSpeech(devices.player, devices.speech), clips, owner, config);
 
   store.subscribe(() => {
     const latest = selectPlaybackConfig(getState());
@@ -64,14 +65,14 @@ export function createPlayback(store: Store<RootState>, devices: PlaybackDevices
     if (packs !== getState().downloads.packs) clips.downloadsChanged();
     ({ packs } = getState().downloads);
   });
-  playback.restore(getState().place.heard);
+  playback.restore(selectContinue(getState()));
   AppState.addEventListener('change', (state) => state !== 'active' && playback.savePlace());
 
   function endPassage(): void {
     if (!getState().nowPlaying.passage) return;
     playback.restore(null);
     dispatch(passageSet(null));
-    playback.restore(getState().place.heard);
+    playback.restore(selectContinue(getState()));
   }
 
   /** Going outside a passage ends it, and going outside the loop clears it. */
@@ -119,11 +120,11 @@ export function createPlayback(store: Store<RootState>, devices: PlaybackDevices
       if (at) dispatch(standInCalled({ reciterId, at }));
       playback.play();
     },
-    /** Makes the ayah the paused place. The place last heard keeps its position. */
+    /** Makes the ayah the paused place. A recent place keeps its position. */
     cue(ref: AyahRef) {
-      const { heard } = getState().place;
+      const heard = getState().place.recent.find((place) => sameRef(place, ref));
       moveTo(ref);
-      if (heard && sameRef(heard, ref)) playback.restore(heard);
+      if (heard) playback.restore(heard);
     },
     /** Plays a range once. Continue and the listener's options stay as they are. */
     playPassage(passage: Passage) {

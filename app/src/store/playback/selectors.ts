@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { reciterAt, type PlaybackConfig } from '@/playback/config';
 import { DEFAULT_OPTIONS } from '@/playback/options';
 import { wantsSound } from '@/playback/state';
+import { BUNDLED_EDITION } from '@/quran/translations';
 import type { RootState } from '..';
 import { selectCatalog, selectReciter } from '../catalog';
 
@@ -14,8 +15,27 @@ function selectChosenReciter(state: RootState) {
   return id ? reciterById(state, id) : selectReciter(state);
 }
 
-export const selectAudioEdition = (state: RootState) =>
-  selectCatalog(state).editions.find(({ id }) => id === state.translations.audioEditionId);
+/** Until the listener picks one, it is the first edition shown. */
+export const selectAudioEditionId = ({ translations }: RootState) =>
+  translations.audioEditionId ?? translations.shownIds[0] ?? BUNDLED_EDITION.id;
+
+/** A recording always comes first, and a voice reads only an edition that was picked for it. */
+const selectTranslationSource = createSelector(
+  (state: RootState) =>
+    selectCatalog(state).editions.find(({ id }) => id === selectAudioEditionId(state)),
+  ({ translations }: RootState) =>
+    translations.installed.find(({ id }) => id === translations.audioEditionId),
+  (listed, picked) =>
+    listed?.audio
+      ? { name: listed.name, translationAudio: { ...listed.audio, name: listed.name } }
+      : {
+          name: picked?.name,
+          translationVoice: picked && { editionId: picked.id, language: picked.language },
+        },
+);
+
+/** Undefined when no translation can be heard. */
+export const selectTranslationName = (state: RootState) => selectTranslationSource(state).name;
 
 const selectOptions = createSelector(
   (state: RootState) => state.listening,
@@ -45,14 +65,14 @@ export const selectPlaybackConfig = createSelector(
   selectCatalog,
   selectChosenReciter,
   selectStandIn,
-  selectAudioEdition,
-  (options, phrase, { reciters }, reciter, standIn, edition): PlaybackConfig => ({
+  selectTranslationSource,
+  (options, phrase, { reciters }, reciter, standIn, { name, ...translation }): PlaybackConfig => ({
     ...options,
     phrase,
     hasRecordings: reciters.some(({ available }) => available),
     reciter,
     standIn,
-    translationAudio: edition?.audio && { ...edition.audio, name: edition.name },
+    ...translation,
   }),
 );
 

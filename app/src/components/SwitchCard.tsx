@@ -1,8 +1,8 @@
 // A yes-or-no setting. The whole card is the switch, since the platform's own is a small target.
 import { Platform, Switch, View } from 'react-native';
-import type { IconName } from '@/components/Icon';
-import { LabelCard } from '@/components/LabelCard';
-import { Tappable } from '@/components/Tappable';
+import type { IconName } from './Icon';
+import { LabelCard } from './LabelCard';
+import { Tappable } from './Tappable';
 import { usePalette } from '@/theme/usePalette';
 
 interface Props {
