@@ -16,34 +16,43 @@ const ALIKE = new Set(
     'Dd', 'dz', 'Kh', 'Kk', 'KS', 'Ss'].flatMap((pair) => [pair, pair[1]! + pair[0]!]),
 );
 
-/** `letters` are a to z. */
-export const soundsOf = (letters: string) =>
-  SOUNDS.reduce((sounds, [spelling, sound]) => sounds.replace(spelling, sound), letters);
-
 function swapCost(a: string, b: string): number {
   if (a === b) return 0;
   if (ALIKE.has(a + b)) return COST.alike;
   return VOWELS.includes(a) && VOWELS.includes(b) ? COST.vowel : COST.other;
 }
 
-const skipCosts = (sounds: string) =>
-  [...sounds].map((sound, at) => {
-    if (at > 0 && at === sounds.length - 1 && /[aei]h$/.test(sounds)) return COST.finalH;
+export interface Sounds {
+  letters: string;
+  /** What it costs to leave out each of them. */
+  skips: number[];
+}
+
+/** `spelling` is in the letters a to z. */
+export function soundsOf(spelling: string): Sounds {
+  const letters = SOUNDS.reduce((all, [written, sound]) => all.replace(written, sound), spelling);
+  const skips = [...letters].map((sound, at) => {
+    if (at === letters.length - 1 && /[aei]h$/.test(letters)) return COST.finalH;
     return VOWELS.includes(sound) || (at > 0 && sound === 'y') ? COST.weak : COST.other;
   });
+  return { letters, skips };
+}
 
-/** The edit distance from `typed` to the whole of `name`, and to its nearest beginning. */
-export function soundDistance(typed: string, name: string) {
-  const [typedSkips, nameSkips] = [skipCosts(typed), skipCosts(name)];
+/**
+ * The edit distance from `typed` to the whole of `name`, and to its nearest beginning. It gives up,
+ * with Infinity, once both must be over `limit`.
+ */
+export function soundDistance(typed: Sounds, name: Sounds, limit: number) {
   let row = [0];
-  nameSkips.forEach((skip, at) => row.push(row[at]! + skip));
-  typedSkips.forEach((skip, typedAt) => {
+  name.skips.forEach((skip, at) => row.push(row[at]! + skip));
+  for (const [typedAt, skip] of typed.skips.entries()) {
     const next = [row[0]! + skip];
-    nameSkips.forEach((nameSkip, at) => {
-      const swapped = row[at]! + swapCost(typed[typedAt]!, name[at]!);
+    name.skips.forEach((nameSkip, at) => {
+      const swapped = row[at]! + swapCost(typed.letters[typedAt]!, name.letters[at]!);
       next.push(Math.min(swapped, row[at + 1]! + skip, next[at]! + nameSkip));
     });
+    if (Math.min(...next) > limit) return { whole: Infinity, beginning: Infinity };
     row = next;
-  });
-  return { whole: row[name.length]!, beginning: Math.min(...row) };
+  }
+  return { whole: row.at(-1)!, beginning: Math.min(...row) };
 }

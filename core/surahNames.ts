@@ -1,6 +1,6 @@
 // Finds a surah from its name: in Arabic, in any common Latin spelling, or by its English meaning.
 import { foldText } from './foldText';
-import { soundDistance, soundsOf } from './soundDistance';
+import { soundDistance, soundsOf, type Sounds } from './soundDistance';
 import rows from './surahNames.json' with { type: 'json' };
 import { SURAHS } from './surahs';
 
@@ -48,7 +48,7 @@ const meaningKey = (words: string[]) =>
     .replace(/(.)\1/g, '$1');
 const arabicKey = (letters: string) => letters.replace(/^(سور[هت])?(ال(?=..))?/, '');
 
-let keysOfSurahs: { arabic: string[]; latin: string[]; meanings: string[] }[] | undefined;
+let keysOfSurahs: { arabic: string[]; latin: Sounds[]; meanings: string[] }[] | undefined;
 
 const surahKeys = () =>
   (keysOfSurahs ??= SURAHS.map(({ nameArabic, nameTranslit }, index) => {
@@ -84,9 +84,9 @@ function arabicFit(typed: string, name: string): Fit[] {
   return [...spellingFit(typed, name), ...outlineFit];
 }
 
-function soundFit(typed: string, name: string): Fit[] {
-  if (typed.length > name.length + 3) return [];
-  const { whole, beginning } = soundDistance(typed, name);
+function soundFit(sounds: Sounds, name: Sounds): Fit[] {
+  const typed = sounds.letters;
+  const { whole, beginning } = soundDistance(sounds, name, DISTANCE.slip);
   const fits: Fit[] = [];
   // The shorter the name, the less of it may differ.
   if (whole <= Math.min(DISTANCE.whole, typed.length * 0.15)) {
@@ -103,7 +103,7 @@ function soundFit(typed: string, name: string): Fit[] {
 function matchWords(typedWords: string[]): NameMatch[] {
   const words = bareWords(typedWords);
   const letters = words.join('');
-  if (!letters || letters.length > LONGEST_NAME.letters) return [];
+  if (!/^[a-z\u0621-\u064a]+$/.test(letters) || letters.length > LONGEST_NAME.letters) return [];
   const isArabic = ARABIC.test(letters);
   const [arabic, meaning] = [arabicKey(letters), meaningKey(words)];
   const spellings = new Set([letters, letters.replace(JOINED_ARTICLE, '') || letters]);

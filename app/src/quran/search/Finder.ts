@@ -1,14 +1,9 @@
 // Finds a phrase in folded text, however the two are spaced.
 import { SOFT_BREAK } from '@core/foldText';
+import type { Column } from './Column';
 
 /** Offsets into a text; the end is exclusive. */
 export type Span = [start: number, end: number];
-
-/** Folded texts, each with a key that rules most queries out at the cost of one `includes`. */
-export interface Column {
-  texts: string[];
-  keys: string[];
-}
 
 export interface WordPattern {
   /** A regular expression for each letter, or SOFT_BREAK. */
@@ -57,33 +52,31 @@ export class Finder {
 
   /** Every text that matches has `key` in its own key. */
   constructor(
-    private readonly key: string,
+    readonly key: string,
     private readonly words: WordPattern[],
     private readonly wholeWord = false,
   ) {}
 
-  mayBeIn = ({ keys }: Column, index: number) => keys[index]!.includes(this.key);
-
-  find({ texts }: Column, index: number): Span | undefined {
+  find(text: string): Span | undefined {
     const [word] = this.words as [WordPattern];
     this.pattern ??= new RegExp(
       this.wholeWord ? WORD_START + spelt(word) + wordEnd(word) : phraseSource(this.words),
     );
-    const match = this.pattern.exec(texts[index]!);
+    const match = this.pattern.exec(text);
     return match ? [match.index, match.index + match[0].length] : undefined;
   }
 }
 
-/** Where each of `finders` is in a text, if they all are. */
-export function findAll(finders: Finder[], column: Column, index: number): Span[] | undefined {
-  for (const finder of finders) if (!finder.mayBeIn(column, index)) return undefined;
-  const spans: Span[] = [];
-  for (const finder of finders) {
-    const span = finder.find(column, index);
-    if (!span) return undefined;
-    spans.push(span);
+/** The texts that have all of `finders`, and where each is. It passes over those that are `known`. */
+export function findAll(finders: Finder[], column: Column, known: (index: number) => boolean) {
+  const found: { index: number; folded: string; spans: Span[] }[] = [];
+  for (const index of finders.length > 0 ? column.holding(finders.map(({ key }) => key)) : []) {
+    if (known(index)) continue;
+    const folded = column.texts[index]!;
+    const spans = finders.map((finder) => finder.find(folded));
+    if (spans.every((span) => span !== undefined)) found.push({ index, folded, spans });
   }
-  return spans;
+  return found;
 }
 
 const SHORT_WORD_LETTERS = 2;

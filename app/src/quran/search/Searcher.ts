@@ -2,10 +2,10 @@
 import pLimit from 'p-limit';
 import { foldWords } from '@core/foldText';
 import { refOfNumber, type AyahRef } from '@core/reference';
-import { TOTAL_AYAHS } from '@core/surahs';
 import type { InstalledEdition } from '../translations';
 import { addAyah, arabicQueries } from './arabic';
-import { findAll, type Column, type Finder, type Query, type Span } from './Finder';
+import { Column } from './Column';
+import { findAll, type Finder, type Query, type Span } from './Finder';
 import { addText, lettersOf, textQuery } from './plainText';
 
 export const MAX_RESULTS = 500;
@@ -63,7 +63,7 @@ export function queryFault(typed: string): 'tooShort' | 'tooLong' | null {
 
 /** Folding a whole text takes long on a phone, so the screen gets turns in between. */
 async function buildColumn(texts: string[], add: typeof addText): Promise<Column> {
-  const column: Column = { texts: [], keys: [] };
+  const column = new Column(texts.length);
   while (column.texts.length < texts.length) {
     await new Promise((resolve) => setTimeout(resolve));
     const until = Date.now() + WORK_SLICE_MS;
@@ -73,33 +73,29 @@ async function buildColumn(texts: string[], add: typeof addText): Promise<Column
   return column;
 }
 
-function matchIn({ shown, columns }: Corpus, finders: Finder[], index: number): Match | undefined {
-  for (const column of index < shown.length && finders.length > 0 ? columns : []) {
-    const spans = findAll(finders, column, index);
-    if (spans) return { text: shown[index]!, folded: column.texts[index]!, spans };
-  }
-}
-
 /** Adds each ayah that it finds to `seen`, and passes over those that are there. */
 function collect(asked: Asked[], pick: (query: Query) => Finder[], seen: Set<number>): HitGroup {
-  const searches = asked.map((one) => ({ ...one, finders: pick(one.query) }));
-  const group: HitGroup = { hits: [], total: 0 };
-  for (let index = 0; index < TOTAL_AYAHS; index++) {
-    if (seen.has(index)) continue;
-    const isKept = seen.size < MAX_RESULTS;
-    let hit: Omit<Hit, keyof AyahRef> | undefined;
-    for (const { corpus, finders, edition } of searches) {
-      const match = matchIn(corpus, finders, index);
-      if (!match) continue;
-      hit = edition ? { ...hit, translation: { ...match, edition } } : { arabic: match };
-      if (edition || !isKept) break;
+  const found = new Map<number, Omit<Hit, keyof AyahRef>>();
+  for (const { corpus, query, edition } of asked) {
+    const isKnown = (index: number) =>
+      seen.has(index) || found.get(index)?.[edition ? 'translation' : 'arabic'] !== undefined;
+    for (const column of corpus.columns) {
+      for (const { index, folded, spans } of findAll(pick(query), column, isKnown)) {
+        const text = corpus.shown[index]!;
+        const hit = found.get(index) ?? {};
+        if (edition) hit.translation = { text, folded, spans, edition };
+        else hit.arabic = { text, folded, spans };
+        found.set(index, hit);
+      }
     }
-    if (!hit) continue;
-    seen.add(index);
-    group.total += 1;
-    if (isKept) group.hits.push({ ...refOfNumber(index + 1), ...hit });
   }
-  return group;
+  const places = Array.from(Uint16Array.from(found.keys()).sort());
+  const kept = places.slice(0, MAX_RESULTS - seen.size);
+  for (const index of places) seen.add(index);
+  return {
+    total: places.length,
+    hits: kept.map((index) => ({ ...refOfNumber(index + 1), ...found.get(index) })),
+  };
 }
 
 function askArabic(arabic: ArabicCorpus, typed: string): Asked[] {
@@ -107,8 +103,10 @@ function askArabic(arabic: ArabicCorpus, typed: string): Asked[] {
     query,
     corpus: { shown: arabic.shown, columns: arabic.columns.slice(0, query.spellings) },
   }));
-  const hasPhrase = ({ corpus, query }: Asked) =>
-    corpus.shown.some((_, at) => matchIn(corpus, [query.phrase], at));
+  const hasPhrase = ({ corpus, query: { phrase } }: Asked) =>
+    corpus.columns.some((column) =>
+      column.holding([phrase.key]).some((at) => phrase.find(column.texts[at]!)),
+    );
   const asked = readings.find(hasPhrase) ?? readings[0];
   return asked ? [asked] : [];
 }
@@ -165,7 +163,7 @@ export class Searcher {
     }
     const seen = new Set<number>();
     const phrase = collect(asked, (one) => [one.phrase], seen);
-    const rest = seen.size < MAX_RESULTS ? asked.filter((one) => one.query.words.length > 0) : [];
+    const rest = seen.size < MAX_RESULTS ? asked : [];
     return { phrase, anyOrder: collect(rest, (one) => one.words, seen) };
   }
 }

@@ -8,7 +8,8 @@ import {
   WEAK_ALEF,
 } from '@core/arabicLetters';
 import { SOFT_BREAK } from '@core/foldText';
-import { buildQuery, type Column, type Query, type WordPattern } from './Finder';
+import type { Column } from './Column';
+import { buildQuery, type Query, type WordPattern } from './Finder';
 
 /** More than the longest ayah has. */
 const MAX_LETTERS = 900;
@@ -33,10 +34,7 @@ const JOINED_PARTICLES = /^[وفل]?(كل|اين|ان|في|بيس|حيث|كي|ا
 
 const keyOf = (letters: string) => letters.replace(NOT_IN_KEY, '');
 
-export function addAyah({ texts, keys }: Column, letters: string): void {
-  texts.push(letters);
-  keys.push(keyOf(letters));
-}
+export const addAyah = (column: Column, letters: string) => column.add(letters, keyOf(letters));
 
 /** A typed ة ends its word. */
 function letterPattern(letter: string, others = ''): string {

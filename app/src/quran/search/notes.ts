@@ -1,21 +1,21 @@
 // Searches the listener's own notes, by the rules of a translation.
-import { findAll, type Column } from './Finder';
+import { Column } from './Column';
+import { findAll } from './Finder';
 import { addText, textQuery } from './plainText';
 import type { Match } from './Searcher';
 
 /** Folds `notes` once. The search gives those with the phrase, then those with all its words. */
 export function noteSearch<Note extends { body: string }>(notes: Note[]) {
-  const column: Column = { texts: [], keys: [] };
+  const column = new Column(notes.length);
   for (const { body } of notes) addText(column, body);
   return (typed: string): { note: Note; match: Match }[] => {
     const { phrase, words } = textQuery(typed);
-    const seen = new Set<Note>();
-    return [[phrase], ...(words.length > 0 ? [words] : [])].flatMap((finders) =>
-      notes.flatMap((note, index) => {
-        const spans = !seen.has(note) && findAll(finders, column, index);
-        if (!spans) return [];
-        seen.add(note);
-        return [{ note, match: { text: note.body, folded: column.texts[index]!, spans } }];
+    const seen = new Set<number>();
+    return [[phrase], words].flatMap((finders) =>
+      findAll(finders, column, (index) => seen.has(index)).map(({ index, ...where }) => {
+        const note = notes[index]!;
+        seen.add(index);
+        return { note, match: { text: note.body, ...where } };
       }),
     );
   };

@@ -68,13 +68,15 @@ export function arabicSnippet(match: Match): Snippet {
 
 /** The length of the shortest beginning of `text` that folds to more than `letters` letters. */
 function lengthBeyond(text: string, letters: number): number {
-  let [low, high] = [0, text.length];
-  while (low < high) {
+  // Each step folds only the letters that it adds to those before `low`.
+  let [low, high, before] = [0, text.length, 0];
+  while (high - low > 1) {
     const middle = Math.floor((low + high) / 2);
-    if (lettersOf(foldWords(text.slice(0, middle))).length > letters) high = middle;
-    else low = middle + 1;
+    const count = before + lettersOf(foldWords(text.slice(low, middle))).length;
+    if (count > letters) high = middle;
+    else [low, before] = [middle, count];
   }
-  return low;
+  return high;
 }
 
 function toWordEdge(text: string, offset: number, step: 1 | -1): number {
