@@ -1,9 +1,11 @@
 import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
-const views = ['screens', 'navigation', 'components', 'theme'];
+const views = ['shell', 'screens', 'navigation', 'components', 'theme'];
 const features = ['playback', 'quran', 'library', 'downloads', 'study', 'community'];
 const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/testing/**'];
 
@@ -17,7 +19,7 @@ const forbid = (files, ...patterns) => ({
       {
         patterns: patterns.map((regex) => ({
           regex,
-          message: 'Imports point one way: screens, store, features, device, core.',
+          message: 'Imports point one way: shell, screens, store, features, device, core.',
         })),
       },
     ],
@@ -25,6 +27,36 @@ const forbid = (files, ...patterns) => ({
 });
 const inApp = (names) => names.map((name) => `app/src/${name}/**`);
 const server = '(^|/)\\.\\./server/';
+
+const WORDED_PROPS =
+  '/^(aria-label|accessibilityHint|label|title|message|detail|placeholder|.+Label|.+Message)$/';
+const anyText = (pattern) =>
+  `:matches(Literal[value=${pattern}], TemplateElement[value.raw=${pattern}])`;
+const HOUSE_RULES = {
+  'Words go in the catalogue: use t().': [
+    'JSXText[value=/[A-Za-z]{2}/]',
+    `JSXAttribute[name.name=${WORDED_PROPS}] > Literal[value=/[A-Za-z]/]`,
+    `Property[key.name=${WORDED_PROPS}] > Literal.value[value=/[A-Za-z]/]`,
+    `CallExpression[callee.name='showToast'] > Literal`,
+    // A sentence, unless it is an error's message for developers.
+    `${anyText('/^[A-Z][a-z’]+ [a-z]/')}:not(NewExpression[callee.name=/Error$/] *)`,
+  ],
+  'The language is not known while a module loads: call t() in a function.': [
+    "CallExpression[callee.name='t']:not(:function *)",
+  ],
+};
+
+const noSilentCatch = {
+  create: ({ report, sourceCode }) => ({
+    "CallExpression[callee.property.name='catch'] > ArrowFunctionExpression"(node) {
+      if (!/^(\{\s*\}|undefined)$/.test(sourceCode.getText(node.body))) return;
+      report({
+        node,
+        message: 'Handle it, use logged(), or say in the handler why it is harmless.',
+      });
+    },
+  }),
+};
 
 export default ts.config(
   { ignores: ['dist', 'data', 'test-results', 'app/{android,ios,.expo,assets}'] },
@@ -45,12 +77,38 @@ export default ts.config(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
-  forbid(inApp(['screens', 'navigation']), server),
-  forbid(inApp(['components', 'theme']), server, appFolders(['screens'])),
+  {
+    files: ['app/src/**'],
+    ignores: [...tests, 'app/src/messages/en/**', '**/bundledCredits.ts'],
+    plugins: { 'import-x': importX, house: { rules: { 'no-silent-catch': noSilentCatch } } },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [
+        createTypeScriptImportResolver({
+          project: 'app/tsconfig.json',
+          extensions: ['.native.ts', '.ts', '.tsx'],
+        }),
+      ],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'house/no-silent-catch': 'error',
+      'no-restricted-syntax': [
+        'error',
+        ...Object.entries(HOUSE_RULES).flatMap(([message, selectors]) =>
+          selectors.map((selector) => ({ selector, message })),
+        ),
+      ],
+    },
+  },
+  forbid(inApp(['shell']), server),
+  forbid(inApp(['screens']), server, appFolders(['shell'])),
+  forbid(inApp(['navigation', 'components', 'theme']), server, appFolders(['shell', 'screens'])),
   forbid(inApp(['store']), server, appFolders(views)),
   forbid(inApp(features), server, appFolders([...views, 'store'])),
   forbid(inApp(['playback']), server, appFolders([...views, 'store']), '^react'),
   forbid(inApp(['device']), server, appFolders([...views, 'store', ...features])),
+  forbid(inApp(['messages', 'failures']), server, appFolders([...views, 'store', ...features])),
   forbid(['server/**'], '^@/', '/app/src/'),
   forbid(['core/**'], '^@/', '^\\.\\./', '^node:', '^react'),
 );

@@ -1,7 +1,7 @@
 // The whole app, driven through search, saved data, memorization and settings.
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { App } from '@/App';
 import { startApp } from '@/startApp';
 import { openStudy } from '@/study/openStudy';
@@ -141,7 +141,9 @@ test('settings change the preview, and lead to the credits', async () => {
   const increment = { nativeEvent: { actionName: 'increment' } };
   await operate(screen.findByLabelText('Font size'), 'accessibilityAction', increment);
   await press('Indigo', 'radio');
-  expect(screen.getByTestId('settings-preview')).toHaveStyle({ fontSize: 27 });
+  expect(screen.getByTestId('settings-preview')).toHaveStyle({
+    fontSize: 27 * Dimensions.get('window').fontScale,
+  });
   expect(store.getState().settings.themeColor).toBe('#3D52A0');
   await press(/Credits/);
   expect(await screen.findByRole('link', { name: 'tanzil.net' })).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 // The bundled Arabic fonts, each loaded when it is first shown.
 import { isLoaded, loadAsync } from 'expo-font';
 import { useEffect, useReducer } from 'react';
+import { logged } from '@/failures/log';
 
 const FONT_FILES = {
   // tools/fonts/mendFonts.py makes these two.
@@ -16,9 +17,10 @@ const settled = new Set<FontName>();
 /** Settles even if the font cannot be had, since the system's Arabic font still reads. */
 export async function loadFont(name: FontName): Promise<void> {
   if (isLoaded(name) && settled.has(name)) return;
-  await loadAsync(name, FONT_FILES[name]).catch(() => {});
+  await loadAsync(name, FONT_FILES[name]).catch(logged('loading a font'));
   // On the web the face is declared at once, and arrives later.
-  if (typeof document !== 'undefined') await document.fonts.load(`1em ${name}`).catch(() => {});
+  if (typeof document !== 'undefined')
+    await document.fonts.load(`1em ${name}`).catch(logged('loading a font'));
   settled.add(name);
 }
 

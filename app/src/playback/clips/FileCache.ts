@@ -1,6 +1,7 @@
 // Prefetched files, within a size limit. The least recently used go first; open ones stay.
 // The system may empty it at any time, so a file that cannot be read is simply not here.
 import type { Files, OpenFile } from '@/device/files/Files';
+import { logged } from '@/failures/log';
 import { Problem } from '../problem';
 
 const CACHE_LIMIT_BYTES = 64 * 1024 * 1024;
@@ -40,7 +41,7 @@ export class FileCache {
 
   async evict(name: string): Promise<void> {
     this.record(name, null);
-    await this.files.remove(`${CACHE_FOLDER}/${name}`).catch(() => undefined);
+    await this.files.remove(`${CACHE_FOLDER}/${name}`).catch(logged('removing a cached file'));
   }
 
   /** Marks the file as used just now, and gives its path. */

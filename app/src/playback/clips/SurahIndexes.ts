@@ -1,6 +1,7 @@
 // Each surah's timings and byte offsets. A download is timed by the index that came with it, and
 // anything else by the index of the set's present revision.
 import { surahIndexName, type AudioSet, type SurahIndex } from '@core/media';
+import { logged } from '@/failures/log';
 import type { ClipDevices, Need } from './Clip';
 import { fetchFor } from './fetchFor';
 import type { FileCache } from './FileCache';
@@ -49,7 +50,7 @@ export class SurahIndexes {
       (await fetchFor(this.devices, need, { url }, async (bytes) => {
         const fetched = parse(bytes);
         // With no room to keep it, it is fetched again next time.
-        if (fetched) this.cache.write(name, bytes).catch(() => undefined);
+        if (fetched) this.cache.write(name, bytes).catch(logged('caching a surah index'));
         return fetched;
       }));
     return this.remember(name, index);

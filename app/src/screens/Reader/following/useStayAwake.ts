@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { logged } from '@/failures/log';
 
 const TAG = 'reader';
 
@@ -8,7 +9,7 @@ const TAG = 'reader';
 export function useStayAwake(wanted: boolean): void {
   useEffect(() => {
     if (!wanted) return;
-    const ask = () => activateKeepAwakeAsync(TAG).catch(() => {});
+    const ask = () => activateKeepAwakeAsync(TAG).catch(logged('keeping the screen awake'));
     let asked = ask();
     // A browser lets go of the lock whenever the page is hidden.
     const foreground = AppState.addEventListener('change', (state) => {
@@ -16,7 +17,7 @@ export function useStayAwake(wanted: boolean): void {
     });
     return () => {
       foreground.remove();
-      asked.then(() => deactivateKeepAwake(TAG)).catch(() => {});
+      asked.then(() => deactivateKeepAwake(TAG)).catch(logged('letting the screen sleep'));
     };
   }, [wanted]);
 }
