@@ -9,9 +9,6 @@ export const UNWRITTEN_ALEF = '\u0672';
 /** A ta marbuta that the Quran writes as ت, as in رحمت. */
 export const OPEN_TA = '\u067a';
 
-/** The letters that spellings disagree on. */
-export const UNSTEADY = `اأءوؤيئىهةت${WEAK_ALEF}${UNWRITTEN_ALEF}${OPEN_TA}`;
-
 const foldKeepingHamza = (text: string) =>
   text
     .normalize('NFKC')

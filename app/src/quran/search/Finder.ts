@@ -57,11 +57,17 @@ export class Finder {
     private readonly wholeWord = false,
   ) {}
 
-  find(text: string): Span | undefined {
+  private compile(): RegExp {
     const [word] = this.words as [WordPattern];
-    this.pattern ??= new RegExp(
-      this.wholeWord ? WORD_START + spelt(word) + wordEnd(word) : phraseSource(this.words),
-    );
+    const source = this.wholeWord
+      ? WORD_START + spelt(word) + wordEnd(word)
+      : phraseSource(this.words);
+    // Asking for the first letter first spares Hermes the look back at every other place.
+    return new RegExp(`(?=${word.letters[0]})(?:${source})`);
+  }
+
+  find(text: string): Span | undefined {
+    this.pattern ??= this.compile();
     const match = this.pattern.exec(text);
     return match ? [match.index, match.index + match[0].length] : undefined;
   }

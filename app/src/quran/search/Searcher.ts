@@ -89,7 +89,7 @@ function collect(asked: Asked[], pick: (query: Query) => Finder[], seen: Set<num
       }
     }
   }
-  const places = Array.from(Uint16Array.from(found.keys()).sort());
+  const places = [...found.keys()].sort((a, b) => a - b);
   const kept = places.slice(0, MAX_RESULTS - seen.size);
   for (const index of places) seen.add(index);
   return {

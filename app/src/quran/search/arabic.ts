@@ -3,7 +3,6 @@ import {
   arabicLetters,
   OPEN_TA,
   plainLetters,
-  UNSTEADY,
   UNWRITTEN_ALEF,
   WEAK_ALEF,
 } from '@core/arabicLetters';
@@ -11,9 +10,13 @@ import { SOFT_BREAK } from '@core/foldText';
 import type { Column } from './Column';
 import { buildQuery, type Query, type WordPattern } from './Finder';
 
+/** The Quran never has this many weak letters in a row. */
+const NO_SUCH_RUN = /(?:[اأءوؤيئى][ ']*){12}/;
 /** More than the longest ayah has. */
 const MAX_LETTERS = 900;
-const NOT_IN_KEY = new RegExp(`[ '${UNSTEADY}]+`, 'g');
+/** What spellings disagree on. */
+const NOT_IN_KEY = new RegExp(`[${WEAK_ALEF}${UNWRITTEN_ALEF} 'اأءوؤيئى]+`, 'g');
+const TA_OR_HA = new RegExp(`[ةت${OPEN_TA}]`, 'g');
 
 const ALEF = `اأ${WEAK_ALEF}`;
 const HAMZA = 'ءأؤئ';
@@ -32,7 +35,7 @@ const IN_OTHER_SPELLINGS: Record<string, string> = {
 /** The Quran writes these both as one word and as two. */
 const JOINED_PARTICLES = /^[وفل]?(كل|اين|ان|في|بيس|حيث|كي|او|بعد|يوم)(ما|لا|لم|هم|من)$/;
 
-const keyOf = (letters: string) => letters.replace(NOT_IN_KEY, '');
+const keyOf = (letters: string) => letters.replace(NOT_IN_KEY, '').replace(TA_OR_HA, 'ه');
 
 export const addAyah = (column: Column, letters: string) => column.add(letters, keyOf(letters));
 
@@ -70,6 +73,7 @@ export function arabicQueries(typed: string, everydayWords: Set<string>): Query[
   if (letters.length > MAX_LETTERS || !/^[\u0621-\u064a][\u0670\u0621-\u064a ']+$/.test(letters)) {
     return [];
   }
+  if (NO_SUCH_RUN.test(letters)) return [];
   const isKnown = (word: string) =>
     !word.includes(WEAK_ALEF) && everydayWords.has(plainLetters(word).replace(/'/g, ''));
   const likeliest = (word: string) => (isKnown(word) ? asSpelt(word) : inAnySpelling(word));
