@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 import { parseRef, refOfNumber } from '@core/reference';
 import { TOTAL_AYAHS } from '@core/surahs';
-import { AS_INSTALLED, nameSetup, setupsOf } from '../tools/sweep/setups';
+import { AS_INSTALLED, nameSetup, READER_LAYOUTS, setupsOf } from '../tools/sweep/setups';
 import { sweep } from '../tools/sweep/sweep';
 import '../tools/testing/seed';
 import { startServer } from './support/server';
@@ -16,7 +16,7 @@ let server;
 test.beforeAll(async () => void (server = await startServer()));
 test.afterAll(() => server.stop());
 
-for (const layout of ['cards']) {
+for (const layout of READER_LAYOUTS) {
   test(`the hardest ayahs are drawn right in ${layout}`, async ({ browser }) => {
     const refs = `${ROWS_ONCE_OVERLAPPED} ${HARD_TO_DRAW}`.split(' ').map((ref) => parseRef(ref));
     expect(await sweep(browser, server.url, { ...AS_INSTALLED, layout }, refs)).toEqual([]);

@@ -6,14 +6,14 @@ import { refOfNumber } from '@core/reference';
 import { TOTAL_AYAHS } from '@core/surahs';
 import { launchOptions } from '../../e2e/support/browser';
 import { startServer } from '../../e2e/support/server';
-import { nameSetup, setupsOf } from './setups';
+import { nameSetup, READER_LAYOUTS, setupsOf } from './setups';
 import { sweep } from './sweep';
 
 /** A page spends most of its time waiting for the list to stand still. */
 const PAGES_AT_ONCE = 2;
 
 const asked = process.argv[2];
-const layouts = (['cards'] as const).filter((layout) => !asked || layout === asked);
+const layouts = READER_LAYOUTS.filter((layout) => !asked || layout === asked);
 if (layouts.length === 0) throw new Error(`No such layout: ${asked}. Name cards or flowing.`);
 
 const seed = Number(process.env.SEED ?? 0);

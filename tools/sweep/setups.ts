@@ -1,6 +1,8 @@
 // The screens and settings that the sweep shares the ayahs between.
+export const READER_LAYOUTS = ['cards', 'flowing'] as const;
+
 export interface Setup {
-  layout: 'cards' | 'flowing';
+  layout: (typeof READER_LAYOUTS)[number];
   arabicFont: 'AmiriQuran' | 'ScheherazadeNew';
   fontSize: number;
   width: number;

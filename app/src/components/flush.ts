@@ -8,3 +8,6 @@ export const flush = StyleSheet.create({
   ltr: { ...unmirrored, writingDirection: 'ltr', textAlign: 'left' },
   rtl: { ...unmirrored, writingDirection: 'rtl', textAlign: 'right' },
 });
+
+/** Lays a row of views out from the right. On the web, `inLanguage` does that. */
+export const runsRightToLeft = Platform.OS === 'web' ? {} : ({ direction: 'rtl' } as const);

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect } from 'react';
 import { lazyComponent } from '@/components/lazyComponent';
 import { useTranslationNotice } from '@/components/player/useTranslationNotice';
+import { focusMainList, useScrollKeys } from '@/components/scrollKeys';
 import { logged } from '@/failures/log';
 import { t } from '@/messages';
 import { linking, type StackParams } from '@/navigation/routes';
@@ -56,6 +57,7 @@ function preloadReader(store: AppStore): void {
 export function Navigation() {
   const store = useAppStore();
   useTranslationNotice();
+  useScrollKeys(focusMainList);
   useEffect(() => {
     const timer = setTimeout(() => preloadReader(store), 100);
     return () => clearTimeout(timer);

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { SlimPlayer } from '@/components/player/SlimPlayer';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/messages';
-import { column, radius } from '@/theme/metrics';
+import { column, radius, space, TOUCH } from '@/theme/metrics';
+import { useLowScreen } from '@/theme/useLowScreen';
 import { usePalette } from '@/theme/usePalette';
 
 const ICONS = {
@@ -18,12 +19,13 @@ const ICONS = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const palette = usePalette();
+  const low = useLowScreen();
   return (
-    <View style={{ backgroundColor: palette.card, paddingBottom: insets.bottom }}>
+    <View style={[styles.foot, { backgroundColor: palette.card, paddingBottom: insets.bottom }]}>
       <View style={{ backgroundColor: palette.base }}>
         <SlimPlayer />
       </View>
-      <View role="tablist" style={styles.bar}>
+      <View role="tablist" style={[styles.bar, low && styles.lowBar]}>
         {state.routes.map(({ key, name }, index) => {
           const active = index === state.index;
           const tab = name as keyof typeof ICONS;
@@ -34,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={active}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, low && styles.lowTab]}
             >
               <View style={[styles.icon, active && { backgroundColor: palette.deep }]}>
                 <Icon name={active ? icon : `${icon}-outline`} />
@@ -56,6 +58,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
+  foot: Platform.OS === 'web' ? ({ order: 1 } as ViewStyle) : {},
+  lowBar: { height: TOUCH },
+  lowTab: { flexDirection: 'row', gap: space.xs },
   bar: { ...column, height: 70, flexDirection: 'row' },
   tab: { flex: 1, gap: 2, alignItems: 'center', justifyContent: 'center' },
   icon: {

@@ -1,5 +1,6 @@
 // The bottom tabs, in the order Quran, Search, Memorize, Community, Settings.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import type { TabParams } from '@/navigation/routes';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { communityScreen, studyScreen } from '@/screens/lazyScreens';
@@ -23,7 +24,11 @@ export function Tabs() {
           <FaultBoundary>{children}</FaultBoundary>
         </CoverableScreen>
       )}
-      screenOptions={{ headerShown: false }}
+      // On the web the bar comes first, so that Tab reaches it before a list. It draws itself last.
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: Platform.OS === 'web' ? 'top' : 'bottom',
+      }}
     >
       <Tab.Screen name="Quran" component={HomeScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />

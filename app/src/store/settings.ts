@@ -13,10 +13,17 @@ export const THEME_COLORS = [
 ] as const;
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const ARABIC_FONTS = ['AmiriQuran', 'ScheherazadeNew'] as const;
+export const READER_LAYOUTS = ['cards', 'flowing'] as const;
 export const FONT_SIZE = { min: 18, max: 44 };
+export const TRANSLATION_SIZE = { min: 12, max: 30 };
 
 export interface Settings {
+  /** Of the Arabic. */
   fontSize: number;
+  translationSize: number;
+  readerLayout: (typeof READER_LAYOUTS)[number];
+  /** Flowing text shows a translation above the player. */
+  translationStrip: boolean;
   arabicFont: (typeof ARABIC_FONTS)[number];
   themeColor: (typeof THEME_COLORS)[number];
   themeMode: (typeof THEME_MODES)[number];
@@ -27,6 +34,9 @@ export interface Settings {
 
 const initialState: Settings = {
   fontSize: 26,
+  translationSize: 16,
+  readerLayout: 'cards',
+  translationStrip: true,
   arabicFont: 'AmiriQuran',
   themeColor: '#009193',
   themeMode: 'system',
@@ -52,6 +62,9 @@ export const storedSettings: StoredSlice<Settings> = {
   slice,
   fields: {
     fontSize: single(between(FONT_SIZE.min, FONT_SIZE.max)),
+    translationSize: single(between(TRANSLATION_SIZE.min, TRANSLATION_SIZE.max)),
+    readerLayout: single(enums(READER_LAYOUTS)),
+    translationStrip: single(boolean()),
     arabicFont: single(enums(ARABIC_FONTS)),
     themeColor: single(enums(THEME_COLORS)),
     themeMode: single(enums(THEME_MODES)),
@@ -59,4 +72,11 @@ export const storedSettings: StoredSlice<Settings> = {
     wifiOnly: single(boolean()),
     reminders: single(boolean()),
   },
+  migrations: [
+    // In version 1 translations grew with the Arabic. They keep the size that this gave them.
+    (saved) =>
+      typeof saved.fontSize === 'number'
+        ? { translationSize: Math.round(8 + saved.fontSize * 0.31), ...saved }
+        : saved,
+  ],
 };

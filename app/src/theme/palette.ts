@@ -39,6 +39,8 @@ export interface Palette {
   control: string;
   /** The word being recited, on lifted. */
   recited: string;
+  /** Words outside the phrase being looped, on lifted. */
+  aside: string;
   /** An error message: `danger` text on a `dangerGround` chip. */
   danger: string;
   dangerGround: string;
@@ -84,6 +86,7 @@ export function createPalette(color: string, dark: boolean): Palette {
       accent: tint(70, 72),
       control: tint(60, 60),
       recited: tint(90, 58),
+      aside: tint(8, 66),
     };
   }
 
@@ -106,6 +109,7 @@ export function createPalette(color: string, dark: boolean): Palette {
     panel: '#f1f1f1',
     ink: '#000000',
     recited: card,
+    aside: tint(5, 43),
     accent: darkenToContrast(tint(100, l * 0.775), note, TEXT_CONTRAST),
     control: darkenToContrast(color, '#f1f1f1', 3),
   };

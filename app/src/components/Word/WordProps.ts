@@ -1,3 +1,6 @@
+/** Not `transparent`, whose number is zero: a phone may take that for no colour at all. */
+export const INVISIBLE = '#ffffff00';
+
 export interface WordProps {
   /** One word with its signs. */
   text: string;

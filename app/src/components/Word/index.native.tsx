@@ -1,10 +1,7 @@
 // A word that no line breaks. A phone has no style for that, so the space that carries a sign is
 // drawn as a no-break space. What is copied, searched or read out comes from the source instead.
 import { Text } from 'react-native';
-import type { WordProps } from './WordProps';
-
-/** Android takes the plain `transparent`, which is zero, for no colour at all. */
-const INVISIBLE = '#ffffff00';
+import { INVISIBLE, type WordProps } from './WordProps';
 
 export function Word({ text, color, cover, ...rest }: WordProps) {
   return (

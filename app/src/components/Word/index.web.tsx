@@ -1,11 +1,11 @@
 // A word that no line breaks. It is a bare span: a screen holds hundreds, and a Text costs far more.
 import type { CSSProperties } from 'react';
-import type { WordProps } from './WordProps';
+import { INVISIBLE, type WordProps } from './WordProps';
 
 const UNBROKEN: CSSProperties = { whiteSpace: 'nowrap' };
 
 const covered = (cover: string): CSSProperties => ({
-  color: 'transparent',
+  color: INVISIBLE,
   userSelect: 'none',
   background: `linear-gradient(${cover}, ${cover}) 0 68% / 100% 0.16em no-repeat`,
 });

@@ -1,8 +1,9 @@
 // The docked player: the ayah slider over the transport buttons.
 import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { AyahRef } from '@core/reference';
+import { nameRef, type AyahRef } from '@core/reference';
 import { t } from '@/messages';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { selectPlaying, selectPlayingReciter } from '@/store/playback/selectors';
@@ -23,11 +24,30 @@ interface Props {
   /** The listener moved playback with one of these controls. */
   onCommand?(): void;
   onExpand?(): void;
+  /** Leaves out the slider, and names the ayah in place of the reciter. */
+  oneLine?: boolean;
+  /** A button of the screen's own. */
+  leading?: ReactNode;
 }
 
 const FIRST_AYAH = { surah: 1, ayah: 1 };
 
-export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
+function AyahName({ cue }: { cue?: AyahRef }) {
+  const ref = useAppSelector(({ nowPlaying }) => cue ?? nowPlaying.step?.ref);
+  return (
+    <AppText
+      testID="player-ayah"
+      variant="caption"
+      tone="accent"
+      numberOfLines={2}
+      maxFontSizeMultiplier={1.2}
+    >
+      {ref && nameRef(ref)}
+    </AppText>
+  );
+}
+
+export function MiniPlayer({ cue, onCommand, onExpand, oneLine, leading }: Props) {
   const { playback } = useServices();
   const hasPlace = useAppSelector(({ nowPlaying }) => nowPlaying.step !== null);
   const playing = useAppSelector(selectPlaying);
@@ -56,12 +76,16 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
   });
 
   return (
-    <PlayerPanel bottomInset={bottom + space.xs}>
+    <PlayerPanel bottomInset={bottom + (oneLine ? 0 : space.xs)}>
       <PhraseBar />
-      <AyahSlider cue={waiting} onMove={(ref) => command(() => playback.moveTo(ref))()} />
+      {!oneLine && (
+        <AyahSlider cue={waiting} onMove={(ref) => command(() => playback.moveTo(ref))()} />
+      )}
       <View style={styles.row}>
-        <View style={styles.side}>
-          {onExpand && (
+        <View style={[styles.side, oneLine && styles.row]}>
+          {leading}
+          {oneLine && <AyahName cue={waiting} />}
+          {onExpand && !oneLine && (
             <Tappable
               aria-label={t('player.openPlayer', { reciter })}
               onPress={onExpand}
@@ -85,7 +109,11 @@ export function MiniPlayer({ cue, onCommand, onExpand }: Props) {
           tone="control"
           onPress={previous}
         />
-        <PlayButton testID={focused ? 'play-pause' : undefined} size={46} onPlay={play} />
+        <PlayButton
+          testID={focused ? 'play-pause' : undefined}
+          size={oneLine ? 32 : 46}
+          onPlay={play}
+        />
         <IconButton
           icon="play-skip-forward-outline"
           label={t('player.next')}

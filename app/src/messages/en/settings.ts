@@ -1,5 +1,7 @@
 export const settings = {
   fontSize: 'Font size',
+  translationSize: 'Translation size',
+  translationSample: 'Translations are this size.',
   arabicFont: 'Arabic font',
   fonts: { AmiriQuran: 'Amiri Quran', ScheherazadeNew: 'Naskh' },
   theme: 'Theme',

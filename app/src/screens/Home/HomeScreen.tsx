@@ -1,52 +1,52 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ArabicTitle } from '@/components/ArabicTitle';
-import { ErrorNote } from '@/components/ErrorNote';
 import { FolderTabs } from '@/components/FolderTabs';
 import { Sheet } from '@/components/Sheet';
-import { HAS_USABLE_SERVER } from '@/device/serverUrl';
 import { t } from '@/messages';
-import { column, space } from '@/theme/metrics';
+import { radius, space } from '@/theme/metrics';
+import { useLowScreen } from '@/theme/useLowScreen';
 import { usePalette } from '@/theme/usePalette';
 import { studyScreen } from '../lazyScreens';
-import { ContinueCard } from './ContinueCard';
+import { HomeHeader } from './HomeHeader';
 import { JuzList } from './JuzList';
-import { QuickJump } from './QuickJump';
-import { RecentPlaces } from './RecentPlaces';
 import { SurahList } from './SurahList';
 
-const LISTS = {
-  Surahs: SurahList,
-  Juz: JuzList,
-  Bookmarks: studyScreen('SavedLists'),
-};
+const SavedLists = studyScreen('SavedLists');
 
-type ListName = keyof typeof LISTS;
+const LISTS = ['Surahs', 'Juz', 'Bookmarks'] as const;
 
 export function HomeScreen() {
-  const [shown, setShown] = useState<ListName>('Surahs');
+  const [shown, setShown] = useState<(typeof LISTS)[number]>('Surahs');
   const { top } = useSafeAreaInsets();
-  const List = LISTS[shown];
+  const { base, sheet } = usePalette();
+  const low = useLowScreen();
+  const tabs = (
+    <FolderTabs
+      tabs={LISTS}
+      labelOf={(list) => t(`home.lists.${list}`)}
+      active={shown}
+      onChange={setShown}
+    />
+  );
+  // On a low screen the header scrolls away with the list, and the bookmarks keep only the tabs.
+  const header = low ? (
+    <View style={{ backgroundColor: base }}>
+      <HomeHeader low />
+      {tabs}
+      <View style={[styles.sheetTop, { backgroundColor: sheet }]} />
+    </View>
+  ) : (
+    <View style={styles.gap} />
+  );
   return (
-    <View style={[styles.screen, { backgroundColor: usePalette().base, paddingTop: top }]}>
-      <View role="heading" aria-label={t('home.title')} style={styles.title}>
-        <ArabicTitle size={44}>القرآن الكريم</ArabicTitle>
-      </View>
-      <View style={styles.shortcuts}>
-        {HAS_USABLE_SERVER || <ErrorNote message={t('failures.noServerAddress')} />}
-        <ContinueCard />
-        <RecentPlaces />
-        <QuickJump />
-      </View>
-      <FolderTabs
-        tabs={Object.keys(LISTS) as ListName[]}
-        labelOf={(list) => t(`home.lists.${list}`)}
-        active={shown}
-        onChange={setShown}
-      />
+    <View style={[styles.screen, { backgroundColor: base, paddingTop: top }]}>
+      {!low && <HomeHeader low={false} />}
+      {(!low || shown === 'Bookmarks') && tabs}
       <Sheet>
-        <List />
+        {shown === 'Surahs' && <SurahList header={header} />}
+        {shown === 'Juz' && <JuzList header={header} />}
+        {shown === 'Bookmarks' && <SavedLists />}
       </Sheet>
     </View>
   );
@@ -54,6 +54,10 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  title: { alignItems: 'center', paddingBottom: space.s },
-  shortcuts: { ...column, paddingHorizontal: space.l, gap: space.s },
+  gap: { height: space.s },
+  sheetTop: {
+    height: space.m,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
 });

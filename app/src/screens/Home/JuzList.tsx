@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { nameRef } from '@core/reference';
 import { JUZS } from '@core/surahs';
@@ -6,12 +7,12 @@ import { Icon } from '@/components/Icon';
 import { RuledRow } from '@/components/RuledRow';
 import { StarNumber } from '@/components/StarNumber';
 import { t } from '@/messages';
-import { space } from '@/theme/metrics';
 
-export function JuzList() {
+export function JuzList({ header }: { header: ReactElement }) {
   const navigation = useNavigation();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingTop: space.s }}>
+    <ScrollView keyboardShouldPersistTaps="handled">
+      {header}
       {JUZS.map(({ number, startSurah: surah, startAyah: ayah }) => (
         <RuledRow
           key={number}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { SURAHS, type Surah } from '@core/surahs';
 import { ArabicTitle } from '@/components/ArabicTitle';
@@ -8,7 +8,6 @@ import { StarNumber } from '@/components/StarNumber';
 import { t } from '@/messages';
 import { selectSurahDownloads, type SurahDownload } from '@/store/downloads';
 import { useAppSelector } from '@/store/hooks';
-import { space } from '@/theme/metrics';
 import { DownloadBadge } from './DownloadBadge';
 
 interface RowProps {
@@ -31,7 +30,7 @@ const SurahRow = memo(function SurahRow({ surah, download }: RowProps) {
   );
 });
 
-export function SurahList() {
+export function SurahList({ header }: { header: ReactElement }) {
   // Read once here: with a subscription per row, each word recited would run 114 selectors.
   const downloads = useAppSelector(selectSurahDownloads);
   return (
@@ -42,7 +41,7 @@ export function SurahList() {
       initialNumToRender={8}
       windowSize={41}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingTop: space.s }}
+      ListHeaderComponent={header}
     />
   );
 }

@@ -4,8 +4,10 @@ import { basmalaOf } from '@/quran/surahText';
 import { useAppSelector } from '@/store/hooks';
 import { column, space } from '@/theme/metrics';
 import { Highlight } from './Highlight';
+import { useReader } from './ReaderContext';
 
-export function BasmalaRow({ surah, marksPlace }: { surah: number; marksPlace: boolean }) {
+export function BasmalaRow({ surah }: { surah: number }) {
+  const { marksPlace } = useReader();
   const active = useAppSelector(
     ({ nowPlaying: { step } }) =>
       marksPlace && step?.kind === 'basmala' && step.ref.surah === surah,

@@ -1,23 +1,26 @@
-// A surah, one ayah per row, over the mini player.
+// A surah, as cards or flowing text, over the mini player.
+import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isValidRef, type AyahRef } from '@core/reference';
-import { getSurah } from '@core/surahs';
-import { ArabicTitle } from '@/components/ArabicTitle';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { formatRef, isValidRef, type AyahRef } from '@core/reference';
 import { ErrorNote } from '@/components/ErrorNote';
-import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { QueryStatus } from '@/components/QueryView';
+import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectReciter } from '@/store/catalog';
 import { useAppSelector, useServices } from '@/store/hooks';
+import { useLowScreen } from '@/theme/useLowScreen';
 import { usePalette } from '@/theme/usePalette';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
-import { AyahList } from './AyahList';
-import { BackToPlaying } from './following/BackToPlaying';
 import { useFollowing } from './following/useFollowing';
+import { PracticeChips } from './practice/PracticeChips';
+import { ReaderHeader } from './ReaderHeader';
+import { SurahView } from './SurahView';
 import { useCue } from './useCue';
+import { useFullScreen } from './useFullScreen';
 import { useReaderContent } from './useReaderContent';
 
 export function ReaderScreen(props: ScreenProps<'Reader'>) {
@@ -38,8 +41,10 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
       navigation.getState().routes.find(({ key }) => key === route.key)?.params as AyahRef,
     open: navigation.setParams,
   });
+  const { fullScreen, hidesStatusBar, setFullScreen } = useFullScreen();
+  const low = useLowScreen();
+  const { top } = useSafeAreaInsets();
   const backgroundColor = usePalette().page;
-  const { nameTranslit, nameArabic } = getSurah(surah);
 
   const shown = content !== undefined;
   useEffect(() => {
@@ -49,44 +54,54 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
   }, [playback, shown, surah, ayah, reciter]);
 
   return (
-    <View style={[styles.fill, { backgroundColor }]}>
-      <Header
-        title={nameTranslit}
-        titleAside={<ArabicTitle size={24}>{nameArabic}</ArabicTitle>}
-        actions={
-          <IconButton
-            icon="language"
-            size={26}
-            label="Translations"
-            onPress={() => navigation.navigate('Translations')}
-          />
-        }
-      />
+    <View style={[styles.fill, { backgroundColor, paddingTop: fullScreen ? top : 0 }]}>
+      {hidesStatusBar && <StatusBar hidden />}
+      {!fullScreen && <ReaderHeader surah={surah} onFullScreen={setFullScreen} />}
       <ErrorNote message={content?.problem} />
-      <View style={styles.fill}>
-        {content ? (
-          <AyahList
-            key={`${content.opened.surah}:${content.opened.ayah}`}
-            follower={follower}
-            content={content}
-            marksPlace={!cue}
-            onOpen={navigation.setParams}
-          />
-        ) : (
-          <QueryStatus tone="accent" query={query} />
-        )}
-        {away && content && <BackToPlaying onPress={() => follower.resume()} />}
+      <View style={styles.playerFirst}>
+        <MiniPlayer
+          cue={cue}
+          oneLine={fullScreen || low}
+          onCommand={() => {
+            takeUp();
+            follower.resume();
+          }}
+          onExpand={() => navigation.navigate('Player', cue ?? undefined)}
+          leading={
+            <>
+              {fullScreen && (
+                <IconButton
+                  icon="contract-outline"
+                  tone="control"
+                  label={t('reader.leaveFullScreen')}
+                  onPress={() => setFullScreen(false)}
+                />
+              )}
+              {low && <PracticeChips asIcons />}
+            </>
+          }
+        />
+        <View style={styles.fill}>
+          {content ? (
+            <SurahView
+              key={formatRef(content.opened)}
+              follower={follower}
+              content={content}
+              marksPlace={!cue}
+              away={away}
+              onOpen={navigation.setParams}
+            />
+          ) : (
+            <QueryStatus tone="accent" query={query} />
+          )}
+        </View>
       </View>
-      <MiniPlayer
-        cue={cue}
-        onCommand={() => {
-          takeUp();
-          follower.resume();
-        }}
-        onExpand={() => navigation.navigate('Player', cue ?? undefined)}
-      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Tab reaches the player before the text, whose buttons go on to the end of the surah.
+  playerFirst: { flex: 1, flexDirection: 'column-reverse' },
+});

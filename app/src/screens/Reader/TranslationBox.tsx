@@ -1,44 +1,32 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { inLanguage } from '@/components/inLanguage';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TranslationText } from '@/components/TranslationText';
+import { t } from '@/messages';
 import type { SurahTranslation } from '@/quran/translations';
-import { useAppSelector } from '@/store/hooks';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 interface Props {
   translations: SurahTranslation[];
   ayah: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-/** Translations grow with the Arabic, more gently. */
-const sizeBeside = (arabicSize: number) => Math.round(8 + arabicSize * 0.31);
-
-export const TranslationBox = memo(function TranslationBox({ translations, ayah }: Props) {
-  const size = useAppSelector(({ settings }) => sizeBeside(settings.fontSize));
+export const TranslationBox = memo(function TranslationBox({ translations, ayah, style }: Props) {
   const { note, page } = usePalette();
-  if (translations.length === 0) return null;
   return (
-    <View style={[styles.box, { backgroundColor: note }]}>
+    <View style={[styles.box, { backgroundColor: note }, style]}>
       {translations.map(({ editionId, language, direction, texts }, index) => {
         const text = texts[ayah - 1];
-        const rtl = Boolean(text) && direction === 'rtl';
-        // Arabic-script and Thaana letters are smaller and stack higher than Latin ones.
-        const fontSize = rtl ? size + 2 : size;
         return (
-          <AppText
+          <TranslationText
             key={editionId}
             tone={text ? 'ink' : 'accent'}
-            {...(text && inLanguage(language, direction))}
-            style={[
-              rtl ? styles.rtl : styles.ltr,
-              { fontSize, lineHeight: Math.round(fontSize * (rtl ? 1.9 : 1.55)) },
-              index > 0 && [styles.ruled, { borderColor: page }],
-            ]}
+            edition={text ? { language, direction } : undefined}
+            style={index > 0 && [styles.ruled, { borderColor: page }]}
           >
-            {text || 'Not translated in this edition'}
-          </AppText>
+            {text || t('reader.notTranslated')}
+          </TranslationText>
         );
       })}
     </View>
@@ -53,7 +41,5 @@ const styles = StyleSheet.create({
     gap: space.s,
     borderRadius: radius.card,
   },
-  ltr: { writingDirection: 'ltr', textAlign: 'left' },
-  rtl: { writingDirection: 'rtl', textAlign: 'right' },
   ruled: { borderTopWidth: 2, paddingTop: space.s },
 });

@@ -1,23 +1,32 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, type RefObject } from 'react';
+// When the height of every row changes, the list is mounted anew at the ayah being heard or read.
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import { column } from '@/theme/metrics';
+import type { Follower } from './following/Follower';
+import type { ReaderContent } from './useReaderContent';
 
-/** A row with no more than this showing is not the one being read. */
-const SLIVER = 4;
-
-function topRow<Row>(list: FlashListRef<Row>): number {
-  const index = list.getFirstVisibleIndex();
-  const next = list.getLayout(index + 1);
-  return next && next.y - list.getAbsoluteLastScrollOffset() <= SLIVER ? index + 1 : index;
-}
-
-/** Keeps the top row at the top when new translations change the height of every row. */
-export function useKeptPlace<Row>(list: RefObject<FlashListRef<Row> | null>, translations: object) {
-  // Read while rendering, since afterwards the old heights are gone.
-  const place = useMemo(
-    () => list.current && { translations, index: topRow(list.current) },
-    [list, translations],
+/** `shape` names all that the heights depend on, and is the list's key. */
+export function useKeptPlace(content: ReaderContent, follower: Follower, following: boolean) {
+  const store = useAppStore();
+  const { width, fontScale } = useWindowDimensions();
+  const editions = content.translations.map(({ editionId }) => editionId);
+  const shape = useAppSelector(({ settings }) =>
+    [
+      Math.min(width, column.maxWidth),
+      fontScale,
+      settings.arabicFont,
+      settings.fontSize,
+      settings.readerLayout === 'cards' ? [settings.translationSize, editions] : 'flowing',
+    ].join(),
   );
-  useEffect(() => {
-    if (place) void list.current?.scrollToIndex({ index: place.index, animated: false });
-  }, [list, place]);
+  const [kept, keep] = useState({ shape, start: content.opened.ayah });
+  if (kept.shape === shape) return kept;
+
+  // Read while rendering, since afterwards the old list is gone.
+  const heard = following ? store.getState().nowPlaying.step?.ref : undefined;
+  const place = heard?.surah === content.opened.surah ? heard : follower.topAyah();
+  const next = { shape, start: place?.ayah ?? kept.start };
+  keep(next);
+  return next;
 }

@@ -4,13 +4,20 @@ import { ChoiceChips } from '@/components/ChoiceChips';
 import { LabelCard } from '@/components/LabelCard';
 import { SheetScreen } from '@/components/SheetScreen';
 import { AyahCard } from '@/components/study/AyahCard';
+import { TranslationText } from '@/components/TranslationText';
 import { ValueSlider } from '@/components/ValueSlider';
 import { t } from '@/messages';
 import { formatNumber } from '@/messages/format';
 import { BASMALA } from '@/quran/surahText';
 import { selectReciter } from '@/store/catalog';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { ARABIC_FONTS, FONT_SIZE, settingsChanged, type Settings } from '@/store/settings';
+import {
+  ARABIC_FONTS,
+  FONT_SIZE,
+  settingsChanged,
+  TRANSLATION_SIZE,
+  type Settings,
+} from '@/store/settings';
 import { ColorDiscs } from './ColorDiscs';
 import { ProblemLogCard } from './ProblemLogCard';
 import { RemindersCard } from './RemindersCard';
@@ -30,13 +37,28 @@ export function SettingsScreen() {
 
   return (
     <SheetScreen title={t('common.tabs.Settings')} back={false} scroll>
-      <AyahCard testID="settings-preview" text={BASMALA} />
+      <AyahCard testID="settings-preview" text={BASMALA}>
+        <TranslationText style={{ textAlign: 'center' }}>
+          {t('settings.translationSample')}
+        </TranslationText>
+      </AyahCard>
       <LabelCard
         icon="text-outline"
         label={t('settings.fontSize')}
         value={formatNumber(settings.fontSize)}
       >
         <ValueSlider label={t('settings.fontSize')} {...FONT_SIZE} {...bind('fontSize')} />
+      </LabelCard>
+      <LabelCard
+        icon="reader-outline"
+        label={t('settings.translationSize')}
+        value={formatNumber(settings.translationSize)}
+      >
+        <ValueSlider
+          label={t('settings.translationSize')}
+          {...TRANSLATION_SIZE}
+          {...bind('translationSize')}
+        />
       </LabelCard>
       <LabelCard icon="create-outline" label={t('settings.arabicFont')}>
         <ChoiceChips

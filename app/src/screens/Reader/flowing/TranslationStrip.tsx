@@ -1,0 +1,107 @@
+// The translation of one ayah, above the player. Its height is fixed, so the text never jumps.
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatRef } from '@core/reference';
+import { IconButton } from '@/components/IconButton';
+import { useTranslationType } from '@/components/TranslationText';
+import { AppText } from '@/components/AppText';
+import { Tappable } from '@/components/Tappable';
+import { Icon } from '@/components/Icon';
+import { t } from '@/messages';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { settingsChanged } from '@/store/settings';
+import { column, radius, space, TOUCH } from '@/theme/metrics';
+import { useLowScreen } from '@/theme/useLowScreen';
+import { usePalette } from '@/theme/usePalette';
+import { useReader } from '../ReaderContext';
+import { TranslationBox } from '../TranslationBox';
+import type { ReaderContent } from '../useReaderContent';
+
+interface Props {
+  content: ReaderContent;
+  /** Shown in place of the playing ayah. */
+  chosen: number | null;
+  /** Shown while nothing is playing in this surah. */
+  start: number;
+}
+
+const MOST_OF_SCREEN = 0.22;
+
+export function TranslationStrip({ content, chosen, start }: Props) {
+  const { opened, ayahs, translations } = content;
+  const dispatch = useAppDispatch();
+  const { marksPlace, actions } = useReader();
+  const playing = useAppSelector(({ nowPlaying: { step } }) =>
+    marksPlace && step?.ref.surah === opened.surah ? step.ref.ayah : null,
+  );
+  const { lineHeight } = useTranslationType();
+  const low = useLowScreen();
+  const most = useWindowDimensions().height * MOST_OF_SCREEN;
+  const lines = low ? 2 : translations.length * 1.5 + 2;
+  const height = Math.max(Math.min(most, lines * lineHeight + space.s), (low ? 1 : 2) * TOUCH);
+  const backgroundColor = usePalette().note;
+  const ayah = ayahs[(chosen ?? playing ?? start) - 1]!;
+  const name = formatRef(ayah);
+  return (
+    <View style={styles.margins}>
+      <View testID="translation-strip" style={[styles.strip, { backgroundColor, height }]}>
+        <ScrollView
+          key={ayah.ayah}
+          tabIndex={0}
+          role="region"
+          aria-label={t('reader.translationOf', { ayah: name })}
+        >
+          <TranslationBox translations={translations} ayah={ayah.ayah} style={styles.box} />
+        </ScrollView>
+        <View style={[styles.buttons, low && styles.inLine]}>
+          <IconButton
+            icon="close"
+            tone="accent"
+            label={t('reader.closeTranslation')}
+            onPress={() => dispatch(settingsChanged({ translationStrip: false }))}
+          />
+          <Tappable
+            aria-label={t('reader.playFrom', { ayah: name })}
+            onPress={() => actions.play.run(ayah)}
+            style={styles.play}
+          >
+            <Icon name="play-circle-outline" size={20} tone="accent" />
+            <AppText variant="caption" tone="accent" maxFontSizeMultiplier={1.2}>
+              {name}
+            </AppText>
+          </Tappable>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Floats in the text's corner while the strip is closed. */
+export function StripOpener() {
+  const dispatch = useAppDispatch();
+  const { note, star } = usePalette();
+  return (
+    <IconButton
+      icon="chatbox-ellipses-outline"
+      tone="accent"
+      label={t('reader.showTranslation')}
+      onPress={() => dispatch(settingsChanged({ translationStrip: true }))}
+      style={[styles.opener, { backgroundColor: note, borderColor: star }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  margins: { ...column, padding: space.xs },
+  strip: { flexDirection: 'row', borderRadius: radius.card, overflow: 'hidden' },
+  box: { marginBottom: 0, paddingEnd: 0 },
+  buttons: { paddingHorizontal: space.xs, justifyContent: 'space-between' },
+  inLine: { flexDirection: 'row-reverse', alignItems: 'center' },
+  play: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center' },
+  opener: {
+    position: 'absolute',
+    bottom: space.xs,
+    start: space.xs,
+    borderWidth: 1,
+    borderRadius: TOUCH / 2,
+  },
+});
