@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { readSourceAyahs } from '../tools/text/source';
 import { openApp, placeInList, playPause } from './support/listening';
 import { startServer } from './support/server';
-import { press } from './support/steps';
+import { openTab, press } from './support/steps';
 
 let server;
 test.beforeAll(async () => void (server = await startServer()));
@@ -101,4 +101,49 @@ test('with no recordings, Play says how to add some', async ({ page }) => {
   await page.goto(`${server.url}/read/1/1`);
   await playPause(page);
   await expect(page.getByRole('alert')).toContainText('npm run cli -- import');
+});
+
+test('the Arabic and the translations each have their own size', async ({ page }) => {
+  // 0.1.0 set translations at 22 beside Arabic at 44.
+  await openApp(page, `${server.url}/settings`, { settings: { fontSize: 44 } });
+  await page.getByRole('slider', { name: 'Font size' }).press('ArrowLeft');
+  await page.getByRole('slider', { name: 'Translation size' }).press('ArrowRight');
+  await openTab(page, 'Quran');
+  await jump(page, '112:1');
+  const row = page.getByTestId('ayah-112-1');
+  await expect(row.locator('[lang=ar]')).toHaveCSS('font-size', '43px');
+  await expect(row.locator('[lang=en]')).toHaveCSS('font-size', '23px');
+});
+
+test('in landscape, Home’s header scrolls away with the list', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp(page, server.url);
+  await expect(page.getByTestId('surah-2')).toBeInViewport({ ratio: 1 });
+  await page.mouse.move(400, 300);
+  await page.mouse.wheel(0, 200);
+  await expect(page.getByTestId('quick-jump')).not.toBeInViewport();
+  await expect(page.getByTestId('surah-4')).toBeInViewport({ ratio: 1 });
+});
+
+test('on a desktop, Tab comes to the navigation first and Page Down scrolls', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openApp(page, server.url);
+  await page.getByTestId('surah-20').waitFor();
+  await page.keyboard.press('Tab');
+  const firstTab = page.getByRole('tab', { name: 'Quran' });
+  await expect(firstTab).toBeFocused();
+  expect((await firstTab.boundingBox()).y).toBeGreaterThan(700);
+  await page.keyboard.press('PageDown');
+  await expect(page.getByTestId('surah-1')).not.toBeInViewport();
+
+  for (const layout of ['cards', 'flowing']) {
+    await page.goto(`${server.url}/read/2/1`);
+    if (layout === 'flowing') await page.getByTestId('reader-layout').click();
+    await expect(page.getByTestId('basmala-2')).toBeInViewport();
+    await page.getByRole('button', { name: 'Translations' }).focus();
+    await page.keyboard.press('Tab');
+    await expect(page.getByRole('slider', { name: 'Ayah' })).toBeFocused();
+    await page.getByTestId('play-pause').press('PageDown');
+    await expect(page.getByTestId('basmala-2')).not.toBeInViewport();
+  }
 });

@@ -11,6 +11,7 @@ const PAIRS = [
   ['ink', PALE, 4.5],
   ['accent', PALE, 4.5],
   ['placeholder', ['deep'], 4.5],
+  ['aside', ['lifted'], 4.5],
   ['onIdleTab', ['idleTab'], 4.5],
   ['danger', ['dangerGround'], 4.5],
   // Large text and icons.
