@@ -1,12 +1,12 @@
 // The list under both layouts: it opens at a row, and gives itself to the Follower.
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AyahRef } from '@core/reference';
 import { useScrollKeys } from '@/components/scrollKeys';
 import type { Follower } from './following/Follower';
 import { useViewport } from './following/useViewport';
-import type { Extent, Viewport } from './following/Viewport';
+import type { Viewport } from './following/Viewport';
 import { SurahEnd } from './SurahEnd';
 import type { ReaderContent } from './useReaderContent';
 
@@ -33,16 +33,14 @@ interface Props<Row> extends LayoutProps, RowProps<Row> {
 }
 
 const DRAW_DISTANCE = 500;
-
-export const visibleIn = <Row,>(list: FlashListRef<Row>): Extent => ({
-  top: list.getAbsoluteLastScrollOffset(),
-  height: list.getWindowSize().height,
-});
+/** For 100 ms after it is laid out, the list undoes any scroll away from its opening row. */
+const OPENING_MS = 150;
 
 export function ReaderList<Row>(props: Props<Row>) {
   const { content, start, follower, onOpen, startIndex, findRows, ...rowProps } = props;
   const { surah } = content.opened;
   const listRef = useRef<FlashListRef<Row>>(null);
+  const [laidOut, setLaidOut] = useState(false);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const { gestureProps, scrollProps } = useViewport(follower, viewport);
   useScrollKeys(() => follower.pushed());
@@ -51,15 +49,23 @@ export function ReaderList<Row>(props: Props<Row>) {
     [surah, start, onOpen],
   );
 
-  function attach() {
+  const attach = useEffectEvent(() => {
     const list = listRef.current!;
     setViewport({
       surah,
-      visible: () => visibleIn(list),
+      visible: () => ({
+        top: list.getAbsoluteLastScrollOffset(),
+        height: list.getWindowSize().height,
+      }),
       scrollTo: (offset, animated) => list.scrollToOffset({ offset, animated }),
       ...findRows(list),
     });
-  }
+  });
+  useEffect(() => {
+    if (!laidOut) return;
+    const timer = setTimeout(() => attach(), OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [laidOut]);
 
   return (
     <View style={styles.fill} {...gestureProps}>
@@ -68,10 +74,10 @@ export function ReaderList<Row>(props: Props<Row>) {
         testID="ayah-list"
         {...rowProps}
         // Rows beyond the screen wait until those on it have been painted.
-        drawDistance={viewport ? DRAW_DISTANCE : 0}
+        drawDistance={laidOut ? DRAW_DISTANCE : 0}
         initialScrollIndex={start > 1 ? startIndex : undefined}
         ListFooterComponent={footer}
-        onLoad={attach}
+        onLoad={() => setLaidOut(true)}
         {...scrollProps}
       />
     </View>

@@ -43,6 +43,7 @@ export class Follower {
   attach(viewport: Viewport): () => void {
     this.viewport = viewport;
     this.holds.clear();
+    this.handsOffUntil = 0;
     this.placedStep = null;
     this.resting = false;
     this.expectOwnScroll();
