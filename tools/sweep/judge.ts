@@ -43,7 +43,7 @@ function* placeFaults({ surah, ayah }: AyahRef, { layout }: Setup, drawn: Drawn)
 function* textFaults(surah: number, setup: Setup, drawn: DrawnText) {
   const { ayah, text, font, translations, clipped, parted } = drawn;
   for (const word of clipped) yield `ayah ${ayah} clips ${word}`;
-  for (const word of parted) yield `ayah ${ayah} parts ${word} across lines`;
+  for (const word of parted) yield `ayah ${ayah} parts ${word} from its sign`;
   if (ayah === 0) {
     if (BASMALAS && text !== BASMALAS.get(surah)) yield 'the basmala differs from the reference';
     return;

@@ -14,7 +14,7 @@ export interface DrawnText extends Box {
   translations: string[];
   /** Words whose ink leaves the box of their paragraph, or the list's sides. */
   clipped: string[];
-  /** Words that are not on one line with all their signs. */
+  /** Words with a sign on another line, where it is drawn twice, or stretched away from them. */
   parted: string[];
 }
 
@@ -83,9 +83,10 @@ export async function openAndLook({ surah, ayah }: AyahRef): Promise<Drawn | nul
       const [lastNode, lastAt] = characters[index + word.length - 1]!;
       range.setStart(...characters[index]!);
       range.setEnd(lastNode, lastAt + 1);
-      const { top, left, height } = range.getBoundingClientRect();
+      const { top, left, width, height } = range.getBoundingClientRect();
       const ink = pen.measureText(word);
-      if (height > ink.fontBoundingBoxAscent + ink.fontBoundingBoxDescent + 2) parted.push(word);
+      const oneLine = ink.fontBoundingBoxAscent + ink.fontBoundingBoxDescent;
+      if (height > oneLine + 2 || width > ink.width + oneLine / 8) parted.push(word);
       const baseline = top + ink.fontBoundingBoxAscent;
       const beyond = Math.max(
         box.top - (baseline - ink.actualBoundingBoxAscent),

@@ -2,7 +2,8 @@
 import type { CSSProperties } from 'react';
 import { INVISIBLE, type WordProps } from './WordProps';
 
-const UNBROKEN: CSSProperties = { whiteSpace: 'nowrap' };
+/** Justifying would stretch the space between the word and its sign. */
+const UNBROKEN: CSSProperties = { whiteSpace: 'nowrap', textJustify: 'none' };
 
 const covered = (cover: string): CSSProperties => ({
   color: INVISIBLE,

@@ -8,6 +8,8 @@ export interface Reader {
   marksPlace: boolean;
   /** The playing ayah's recording is timed by the word. */
   timesWords: boolean;
+  /** Plays from a word of the playing ayah. */
+  playWord(word: number): void;
   /** The ayah that is shown for a moment although the text is hidden. */
   peeked: number | null;
   peek(ayah: Ayah): void;

@@ -51,10 +51,17 @@ export function SurahView({ marksPlace, away, ...list }: Props) {
   const follow = useCallback(() => follower.resume(), [follower]);
   const actions = useAyahActions(content.translations, follow);
   const timesWords = useWordMarks();
+  const playWord = useCallback(
+    (word: number) => {
+      playback.playFromWord(word);
+      follow();
+    },
+    [playback, follow],
+  );
   const { peeked, peek } = usePeek();
   const reader = useMemo(
-    () => ({ marksPlace, timesWords, peeked, peek, actions, openMenu }),
-    [marksPlace, timesWords, peeked, peek, actions],
+    () => ({ marksPlace, timesWords, playWord, peeked, peek, actions, openMenu }),
+    [marksPlace, timesWords, playWord, peeked, peek, actions],
   );
 
   const translated = flowing && content.translations.length > 0;

@@ -5,15 +5,14 @@ import { signedWords } from '@core/words';
 import type { WordProps } from '@/components/Word/WordProps';
 import { t } from '@/messages';
 import type { Ayah } from '@/quran/surahText';
-import { useAppSelector, useServices } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 import { usePalette } from '@/theme/usePalette';
 import { useReader } from './ReaderContext';
 import { recitalOf, within } from './recital';
 import type { AyahActions } from './useAyahActions';
 
 export function useAyahWords(ayah: Ayah) {
-  const { playback } = useServices();
-  const { marksPlace, timesWords, peeked, peek, actions, openMenu } = useReader();
+  const { marksPlace, timesWords, playWord, peeked, peek, actions, openMenu } = useReader();
   const { recited, aside, star } = usePalette();
   const { playing, word, phrase, hiddenFrom } = useAppSelector(
     ({ nowPlaying, listening }) =>
@@ -35,7 +34,7 @@ export function useAyahWords(ayah: Ayah) {
       return { testID, cover, onPress: () => peek(ayah), onLongPress };
     }
     const color = within(at, word) ? recited : phrase && !within(at, phrase) ? aside : undefined;
-    const press = (timesWords || word) && { onPress: () => playback.playFromWord(at), onLongPress };
+    const press = (timesWords || word) && { onPress: () => playWord(at), onLongPress };
     return { testID, color, ...press };
   }
 
