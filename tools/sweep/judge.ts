@@ -56,8 +56,7 @@ function* textFaults(surah: number, setup: Setup, drawn: DrawnText) {
   if (translations[0] && translations[0] !== ENGLISH[at]) yield `ayah ${ayah} has other English`;
 }
 
-export function judge(opened: AyahRef, setup: Setup, drawn: Drawn | null): string[] {
-  if (!drawn) return ['the list never stood still'];
+export function judge(opened: AyahRef, setup: Setup, drawn: Drawn): string[] {
   return [
     ...placeFaults(opened, setup, drawn),
     ...drawn.texts.flatMap((text) => [...textFaults(opened.surah, setup, text)]),

@@ -1,5 +1,4 @@
-// Runs in the page: opens an ayah, waits for the list to stand still, and measures what is drawn.
-import type { AyahRef } from '@core/reference';
+// Runs in the page: measures what the Reader has drawn.
 
 export interface Box {
   top: number;
@@ -27,33 +26,8 @@ export interface Drawn {
   texts: DrawnText[];
 }
 
-export async function openAndLook({ surah, ayah }: AyahRef): Promise<Drawn | null> {
-  /** Longer than the 100 ms for which the list goes on correcting its opening place. */
-  const STILL_MS = 150;
-  const PATIENCE_MS = 20_000;
-  const byId = (id: string) => document.querySelector<HTMLElement>(`[data-testid="${id}"]`);
-  const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
-
-  // Home's field lies under the Reader, and opens an ayah there without a reload.
-  const field = byId('quick-jump')!;
-  const stale = byId('ayah-list');
-  Reflect.set(HTMLInputElement.prototype, 'value', `${surah}:${ayah}`, field);
-  field.dispatchEvent(new Event('input', { bubbles: true }));
-  await pause(0);
-  field.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
-
-  const deadline = performance.now() + PATIENCE_MS;
-  for (let last = ''; ; await pause(last ? STILL_MS : 20)) {
-    if (performance.now() > deadline) return null;
-    const list = byId('ayah-list');
-    if (!list || list === stale) continue;
-    await new Promise(requestAnimationFrame);
-    const state = `${list.scrollTop} ${list.scrollHeight} ${list.textContent.length}`;
-    if (state === last) break;
-    last = state;
-  }
-
-  const list = byId('ayah-list')!;
+export function look(): Drawn {
+  const list = document.querySelector('[data-testid=ayah-list]')!;
   const frame = list.getBoundingClientRect();
   const boxOf = (element: Element): Box => {
     const { top, bottom } = element.getBoundingClientRect();
@@ -83,10 +57,12 @@ export async function openAndLook({ surah, ayah }: AyahRef): Promise<Drawn | nul
       const [lastNode, lastAt] = characters[index + word.length - 1]!;
       range.setStart(...characters[index]!);
       range.setEnd(lastNode, lastAt + 1);
-      const { top, left, width, height } = range.getBoundingClientRect();
-      const ink = pen.measureText(word);
-      const oneLine = ink.fontBoundingBoxAscent + ink.fontBoundingBoxDescent;
-      if (height > oneLine + 2 || width > ink.width + oneLine / 8) parted.push(word);
+      const { top, left, width } = range.getBoundingClientRect();
+      // A canvas would shape the sign apart from a plain space.
+      const ink = pen.measureText(word.replaceAll(' ', '\u00a0'));
+      // A sign that has gone to the next line leaves only an empty box there.
+      const wraps = [...range.getClientRects()].some((part) => Math.abs(part.top - top) > 2);
+      if (wraps || width > ink.width + parseFloat(fontSize) / 4) parted.push(word);
       const baseline = top + ink.fontBoundingBoxAscent;
       const beyond = Math.max(
         box.top - (baseline - ink.actualBoundingBoxAscent),

@@ -4,7 +4,8 @@ import { phoneViewport } from '../../e2e/support/browser';
 import { openApp } from '../../e2e/support/listening';
 import { showEditions } from '../../e2e/support/steps';
 import { judge } from './judge';
-import { openAndLook } from './look';
+import { look } from './look';
+import { openAt } from './openAt';
 import { nameSetup, type Setup } from './setups';
 
 const BESIDE_ENGLISH = ['ur.maududi', 'fr.hamidullah'];
@@ -28,7 +29,8 @@ export async function sweep(browser: Browser, url: string, setup: Setup, refs: A
   }
   await page.getByTestId('quick-jump').waitFor();
   for (const ref of refs) {
-    const found = judge(ref, setup, await page.evaluate(openAndLook, ref));
+    const stood = await page.evaluate(openAt, ref);
+    const found = stood ? judge(ref, setup, await page.evaluate(look)) : ['it never stood still'];
     faults.push(...found.map((fault) => `${formatRef(ref)} (${nameSetup(setup)}): ${fault}`));
   }
   await page.close();

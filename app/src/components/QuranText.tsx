@@ -12,7 +12,7 @@ import { Words } from './Words';
 
 const LEADING = 2.2;
 /** How far the marks of either font reach beyond their line, in ems. */
-const OVERHANG = { top: 0.2, side: 0.3, bottom: 0.46 };
+const OVERHANG = { top: 0.2, side: 0.25, bottom: 0.46 };
 /** A screen this many ems wide has room for the longest word. */
 const NARROWEST_EMS = 7;
 
