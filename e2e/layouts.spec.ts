@@ -174,7 +174,7 @@ for (const layout of ['cards', 'flowing']) {
           .nth(word - 1)
           .evaluate(({ style }) => style.color);
       expect(await colorOf(13)).not.toBe('');
-      await press(page, 'End the phrase');
+      await press(page, 'Stop looping the phrase');
       await expect.poll(() => colorOf(50)).toBe('');
     });
 

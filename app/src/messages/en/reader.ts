@@ -12,7 +12,6 @@ export const reader = {
   closeTranslation: 'Close the translation',
   choosePhrase: 'Tap the first word of the phrase, then the last.',
   loop: 'Loop',
-  endPhrase: 'End the phrase',
   showText: 'Show the text',
   /** Read out in place of words that are hidden. */
   textHidden: 'Hidden text',

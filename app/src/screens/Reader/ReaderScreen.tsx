@@ -16,7 +16,6 @@ import { useLowScreen } from '@/theme/useLowScreen';
 import { usePalette } from '@/theme/usePalette';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 import { useFollowing } from './following/useFollowing';
-import { PracticeChips } from './practice/PracticeChips';
 import { ReaderHeader } from './ReaderHeader';
 import { SurahView } from './SurahView';
 import { useCue } from './useCue';
@@ -68,17 +67,14 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
           }}
           onExpand={() => navigation.navigate('Player', cue ?? undefined)}
           leading={
-            <>
-              {fullScreen && (
-                <IconButton
-                  icon="contract-outline"
-                  tone="control"
-                  label={t('reader.leaveFullScreen')}
-                  onPress={() => setFullScreen(false)}
-                />
-              )}
-              {low && <PracticeChips asIcons />}
-            </>
+            fullScreen && (
+              <IconButton
+                icon="contract-outline"
+                tone="control"
+                label={t('reader.leaveFullScreen')}
+                onPress={() => setFullScreen(false)}
+              />
+            )
           }
         />
         <View style={styles.fill}>

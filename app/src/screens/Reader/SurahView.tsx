@@ -1,15 +1,17 @@
 // One opening of a surah: its text in the chosen layout, and what a touch on an ayah opens.
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/messages';
 import type { Ayah } from '@/quran/surahText';
-import { useAppSelector, useAppStore, useServices } from '@/store/hooks';
-import { useLowScreen } from '@/theme/useLowScreen';
+import { useAppDispatch, useAppSelector, useAppStore, useServices } from '@/store/hooks';
+import { listeningChanged } from '@/store/listening';
+import { settingsChanged } from '@/store/settings';
 import { CardList } from './cards/CardList';
+import { CornerButton } from './CornerButton';
 import { FlowingText } from './flowing/FlowingText';
-import { StripOpener, TranslationStrip } from './flowing/TranslationStrip';
+import { TranslationStrip } from './flowing/TranslationStrip';
 import { BackToPlaying } from './following/BackToPlaying';
 import { PhraseDialog } from './practice/PhraseDialog';
-import { PracticeChips } from './practice/PracticeChips';
 import { PracticeMenu } from './practice/PracticeMenu';
 import { usePeek } from './practice/usePeek';
 import { useWordMarks } from './practice/useWordMarks';
@@ -40,6 +42,8 @@ function useChosenAyah() {
 export function SurahView({ marksPlace, away, ...list }: Props) {
   const { content, follower } = list;
   const { playback } = useServices();
+  const dispatch = useAppDispatch();
+  const hideText = useAppSelector(({ listening }) => listening.hideText);
   const flowing = useAppSelector(({ settings }) => settings.readerLayout === 'flowing');
   const stripOpen = useAppSelector(({ settings }) => settings.translationStrip);
   const { shape, start } = useKeptPlace(content, follower, marksPlace && !away);
@@ -47,7 +51,6 @@ export function SurahView({ marksPlace, away, ...list }: Props) {
   const [menuAyah, openMenu] = useState<Ayah | null>(null);
   const [phraseAyah, choosePhrase] = useState<Ayah | null>(null);
 
-  const low = useLowScreen();
   const follow = useCallback(() => follower.resume(), [follower]);
   const actions = useAyahActions(content.translations, follow);
   const timesWords = useWordMarks();
@@ -80,10 +83,24 @@ export function SurahView({ marksPlace, away, ...list }: Props) {
         ) : (
           <CardList key={shape} {...list} start={start} />
         )}
-        {translated && !stripOpen && <StripOpener />}
+        {translated && !stripOpen && (
+          <CornerButton
+            side="start"
+            icon="chatbox-ellipses-outline"
+            label={t('reader.showTranslation')}
+            onPress={() => dispatch(settingsChanged({ translationStrip: true }))}
+          />
+        )}
+        {hideText && (
+          <CornerButton
+            side="end"
+            icon="eye-outline"
+            label={t('reader.showText')}
+            onPress={() => dispatch(listeningChanged({ hideText: false }))}
+          />
+        )}
         {away && <BackToPlaying onPress={follow} />}
       </View>
-      {!low && <PracticeChips />}
       {hasStrip && <TranslationStrip content={content} chosen={chosen} start={start} />}
       <StudyMarks surah={content.opened.surah} />
       {menuAyah && (

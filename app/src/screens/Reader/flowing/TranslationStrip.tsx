@@ -75,21 +75,6 @@ export function TranslationStrip({ content, chosen, start }: Props) {
   );
 }
 
-/** Floats in the text's corner while the strip is closed. */
-export function StripOpener() {
-  const dispatch = useAppDispatch();
-  const { note, star } = usePalette();
-  return (
-    <IconButton
-      icon="chatbox-ellipses-outline"
-      tone="accent"
-      label={t('reader.showTranslation')}
-      onPress={() => dispatch(settingsChanged({ translationStrip: true }))}
-      style={[styles.opener, { backgroundColor: note, borderColor: star }]}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   margins: { ...column, padding: space.xs },
   strip: { flexDirection: 'row', borderRadius: radius.card, overflow: 'hidden' },
@@ -97,11 +82,4 @@ const styles = StyleSheet.create({
   buttons: { paddingHorizontal: space.xs, justifyContent: 'space-between' },
   inLine: { flexDirection: 'row-reverse', alignItems: 'center' },
   play: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center' },
-  opener: {
-    position: 'absolute',
-    bottom: space.xs,
-    start: space.xs,
-    borderWidth: 1,
-    borderRadius: TOUCH / 2,
-  },
 });
