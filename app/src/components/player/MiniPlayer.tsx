@@ -16,6 +16,7 @@ import { AyahSlider } from './AyahSlider';
 import { PhraseBar } from './PhraseBar';
 import { PlayButton } from './PlayButton';
 import { PlayerPanel } from './PlayerPanel';
+import { selectStatus } from './selectStatus';
 import { usePlayerKeys } from './usePlayerKeys';
 
 interface Props {
@@ -34,6 +35,7 @@ const FIRST_AYAH = { surah: 1, ayah: 1 };
 
 function AyahName({ cue }: { cue?: AyahRef }) {
   const ref = useAppSelector(({ nowPlaying }) => cue ?? nowPlaying.step?.ref);
+  const status = useAppSelector(selectStatus);
   return (
     <AppText
       testID="player-ayah"
@@ -42,7 +44,7 @@ function AyahName({ cue }: { cue?: AyahRef }) {
       numberOfLines={2}
       maxFontSizeMultiplier={1.2}
     >
-      {ref && nameRef(ref)}
+      {[ref && nameRef(ref), status].filter(Boolean).join('\n')}
     </AppText>
   );
 }
