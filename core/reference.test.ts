@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { findPlaces } from './places';
 import {
   ayahNumber,
   formatRange,
@@ -39,6 +40,7 @@ test.each([
 ])('typing %j opens %s', (typed, opens) => {
   const ref = parseRef(typed);
   expect(ref && formatRef(ref)).toBe(opens);
+  expect(findPlaces(typed)[0]?.opens ?? null).toEqual(ref);
 });
 
 test('any ayah is read back in any digits and with any usual separator', () =>
