@@ -32,6 +32,7 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: TEAL }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     './plugins/withDownloadsOutOfBackup',
+    './plugins/withOnlyStudyInBackup',
     [
       'expo-image-picker',
       {

@@ -26,6 +26,12 @@ function checkNativeProjects(): void {
     ['INTERNET', 'VIBRATE'],
   );
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+  assert.match(manifest, /allowBackup="true"/);
+  for (const attribute of ['fullBackupContent', 'dataExtractionRules']) {
+    const [, name] = new RegExp(`${attribute}="@xml/(\\w+)"`).exec(manifest) ?? [];
+    const kept = read(`android/app/src/main/res/xml/${name}.xml`).match(/(?<=path=")[^"]+/g);
+    assert.deepEqual([...new Set(kept)], ['SQLite/study.db', 'SQLite/study.db-journal']);
+  }
 
   const styles = read('android/app/src/main/res/values/styles.xml');
   assert.match(styles, /name="AppTheme"(?:(?!<\/style>).)*textViewStyle">@style\/AppTextView</s);

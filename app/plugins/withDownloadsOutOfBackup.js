@@ -1,4 +1,4 @@
-// Keeps downloaded audio out of cloud backups, for which expo-file-system has no call.
+// Keeps downloaded audio out of iOS's backups, for which expo-file-system has no call.
 const { withAppDelegate } = require('expo/config-plugins');
 
 const END_OF_LAUNCH = /^ *return super\.application\(application, didFinishLaunchingWithOptions:/m;
@@ -22,11 +22,7 @@ function excludeAtLaunch(appDelegate) {
 }
 
 module.exports = (config) =>
-  withAppDelegate(
-    // All of Android's backup is off: it would restore the list of downloads without their files.
-    { ...config, android: { ...config.android, allowBackup: false } },
-    (ios) => {
-      ios.modResults.contents = excludeAtLaunch(ios.modResults.contents);
-      return ios;
-    },
-  );
+  withAppDelegate(config, (ios) => {
+    ios.modResults.contents = excludeAtLaunch(ios.modResults.contents);
+    return ios;
+  });

@@ -9,9 +9,10 @@ interface Props {
   unsaved: boolean;
   /** Leaves the screen without asking. */
   done?: boolean;
+  onDiscard?(): void;
 }
 
-export function DiscardGuard({ unsaved, done }: Props) {
+export function DiscardGuard({ unsaved, done, onDiscard }: Props) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsaved && !done, ({ data }) => setLeaving(data.action));
@@ -34,6 +35,7 @@ export function DiscardGuard({ unsaved, done }: Props) {
       onCancel={() => setLeaving(undefined)}
       onConfirm={() => {
         setLeaving(undefined);
+        onDiscard?.();
         navigation.dispatch(leaving);
       }}
     />

@@ -1,31 +1,52 @@
 // Short notices, in a pill above the player.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
+import { Button } from './Button';
 
 const ABOVE_PLAYER = 145;
+const SHOWN_MS = { plain: 4000, withAction: 10_000 };
 
-export const showToast = (message: string) => Toast.show({ type: 'pill', text1: message });
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
 
-function ToastPill({ message }: { message?: string }) {
+export const showToast = (message: string, action?: ToastAction) =>
+  Toast.show({
+    type: 'pill',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? SHOWN_MS.withAction : SHOWN_MS.plain,
+  });
+
+function ToastPill({ message, action }: { message?: string; action?: ToastAction }) {
   const { deep, star } = usePalette();
-  if (!message) return null;
   return (
-    <AppText
-      role="status"
-      aria-live="polite"
-      style={[styles.pill, { backgroundColor: deep, borderColor: star }]}
-    >
-      {message}
-    </AppText>
+    <View style={[styles.pill, { backgroundColor: deep, borderColor: star }]}>
+      <AppText role="status" aria-live="polite" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          kind="primary"
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
   );
 }
 
 const config: ToastConfig = {
-  pill: ({ text1, isVisible }) => <ToastPill message={isVisible ? text1 : undefined} />,
+  pill: ({ text1, props, isVisible }) => isVisible && <ToastPill message={text1} {...props} />,
 };
 
 export function Toasts() {
@@ -36,12 +57,18 @@ export function Toasts() {
 const styles = StyleSheet.create({
   pill: {
     marginHorizontal: space.l,
-    paddingHorizontal: space.l,
-    paddingVertical: space.s,
     borderRadius: radius.card,
     borderWidth: 1,
-    overflow: 'hidden',
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flexShrink: 1,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
     pointerEvents: 'none',
     textAlign: 'center',
   },
+  action: { margin: space.xs },
 });

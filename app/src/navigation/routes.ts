@@ -3,6 +3,7 @@ import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/na
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { AyahRef } from '@core/reference';
 import type { ComposeSource } from '@/community/draft';
+import type { SessionKind } from '@/study/items';
 
 export type TabParams = {
   Quran: undefined;
@@ -27,10 +28,12 @@ export type StackParams = {
   Compose: ComposeSource | undefined;
   Moderation: undefined;
   Note: AyahRef & { id?: string };
+  Folders: AyahRef;
   AddToPlan: AyahRef;
   NewPlan: AyahRef | undefined;
   Plan: { planId: string };
-  Review: { planId: string; earlyFrom?: string };
+  EditPlan: { planId: string };
+  Review: { planId: string; kind?: SessionKind; from?: string };
   Credits: undefined;
   NotFound: undefined;
 };
@@ -74,9 +77,11 @@ export const linking: LinkingOptions<StackParams> = {
       Compose: { path: 'community/share', parse: ayahParams },
       Moderation: 'community/moderation',
       Note: { path: 'note/:surah/:ayah', parse: ayahParams },
+      Folders: { path: 'bookmark/:surah/:ayah', parse: ayahParams },
       AddToPlan: { path: 'memorize/add/:surah/:ayah', parse: ayahParams },
       NewPlan: { path: 'memorize/new', parse: ayahParams },
       Plan: 'memorize/plans/:planId',
+      EditPlan: 'memorize/plans/:planId/edit',
       Review: 'memorize/plans/:planId/session',
       Credits: 'credits',
       NotFound: '*',

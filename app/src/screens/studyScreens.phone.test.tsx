@@ -85,7 +85,7 @@ test('a bookmark redraws no row, and is listed on Home', async () => {
 
 test('a note that fails to save says so and stays in the editor', async () => {
   const { notes } = await openStudy();
-  jest.spyOn(notes, 'add').mockRejectedValueOnce(new Error('disk is full'));
+  jest.spyOn(notes, 'save').mockRejectedValueOnce(new Error('disk is full'));
   await operate(screen.findByTestId('surah-1'));
   await operate(screen.findByTestId('ayah-1-1'), 'longPress');
   await press('Add note');

@@ -33,9 +33,11 @@ const CommentsScreen = communityScreen('CommentsScreen');
 const ComposeScreen = communityScreen('ComposeScreen');
 const ModerationScreen = communityScreen('ModerationScreen');
 const NoteScreen = studyScreen('NoteScreen');
+const FoldersScreen = studyScreen('FoldersScreen');
 const AddToPlanScreen = studyScreen('AddToPlanScreen');
 const NewPlanScreen = studyScreen('NewPlanScreen');
 const PlanScreen = studyScreen('PlanScreen');
+const EditPlanScreen = studyScreen('EditPlanScreen');
 const ReviewScreen = studyScreen('ReviewScreen');
 const CreditsScreen = studyScreen('CreditsScreen');
 
@@ -99,9 +101,11 @@ export function Navigation() {
         <Stack.Screen name="Compose" component={ComposeScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
         <Stack.Screen name="Note" component={NoteScreen} />
+        <Stack.Screen name="Folders" component={FoldersScreen} />
         <Stack.Screen name="AddToPlan" component={AddToPlanScreen} />
         <Stack.Screen name="NewPlan" component={NewPlanScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="EditPlan" component={EditPlanScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />

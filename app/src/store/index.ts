@@ -13,6 +13,7 @@ import { deviceApi, serverApi } from './api';
 import { storedCatalog } from './catalog';
 import { storedDownloads } from './downloads';
 import { storedListening } from './listening';
+import { storedNoteDrafts } from './noteDrafts';
 import { nowPlayingReducer } from './nowPlaying';
 import { storedPlace } from './place';
 import { storedSettings } from './settings';
@@ -41,6 +42,7 @@ export async function createStore(options: StorageOptions) {
       account: keep(storedAccount),
       translations: keep(storedTranslations),
       downloads: keep(storedDownloads),
+      noteDrafts: keep(storedNoteDrafts),
       nowPlaying: nowPlayingReducer,
       deviceApi: deviceApi.reducer,
       serverApi: serverApi.reducer,

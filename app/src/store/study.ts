@@ -1,16 +1,18 @@
 // Bookmarks, notes and plans as screens read and change them. The database is the only lasting copy.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { AyahRef } from '@core/reference';
+import { CodedError } from '@/failures/Failure';
 import { t } from '@/messages';
 import { loadAyah, type Ayah } from '@/quran/surahText';
 import { withArabic } from '@/quran/withArabic';
 import type { Bookmark } from '@/study/bookmarks';
-import type { Item } from '@/study/items';
+import type { Item, SessionKind } from '@/study/items';
 import type { Note } from '@/study/notes';
-import type { Plan, PlanDraft } from '@/study/plans';
+import type { Plan, PlanDraft, PlanOptions } from '@/study/plans';
 import type { Rating, Schedule } from '@/study/schedule';
 import type { Study } from '@/study/Study';
 import { deviceApi } from './api';
+import { selectNoteDraft, type WithNoteDrafts } from './noteDrafts';
 
 export type SavedKind = 'bookmarks' | 'notes';
 export type ShownBookmark = Bookmark & { textArabic: string };
@@ -26,6 +28,12 @@ export const inStudy =
   <Result>(work: (study: Study) => Promise<Result>) =>
   async () =>
     work(await (await import('@/study/openStudy')).openStudy());
+
+/** The key of the screen that asks. What it has read is then its own, and never changes under it. */
+type ForScreen = { screenKey: string };
+
+const folderNamed = ({ bookmarks }: Study, typed: string) =>
+  bookmarks.folderNamed(typed, t('study.defaultFolder'));
 
 export const studyApi = deviceApi.injectEndpoints({
   endpoints: (build) => ({
@@ -56,23 +64,36 @@ export const studyApi = deviceApi.injectEndpoints({
       query: () => inStudy(({ bookmarks }) => bookmarks.folders()),
       providesTags: ['Bookmarks'],
     }),
-    markAyah: build.mutation<unknown, AyahRef>({
-      query: (ref) => inStudy(({ bookmarks }) => bookmarks.add(ref)),
+    bookmarksOf: build.query<Bookmark[], AyahRef>({
+      query: (ref) => inStudy(({ bookmarks }) => bookmarks.ofAyah(ref)),
+      providesTags: ['Bookmarks'],
+    }),
+    markAyah: build.mutation<unknown, AyahRef & { folderName?: string }>({
+      query: ({ folderName, ...ref }) =>
+        inStudy(async (study) =>
+          folderName === undefined
+            ? study.bookmarks.add(ref)
+            : study.bookmarks.add(ref, await folderNamed(study, folderName)),
+        ),
       invalidatesTags: ['Bookmarks'],
     }),
-    /** Answers how many folders held the ayah. One tap never empties several, so then it stays. */
-    unmarkAyah: build.mutation<number, AyahRef>({
+    /** Answers the ayah's bookmarks. One tap never empties several folders, so then they stay. */
+    unmarkAyah: build.mutation<Bookmark[], AyahRef>({
       query: (ref) =>
         inStudy(async ({ bookmarks }) => {
           const held = await bookmarks.ofAyah(ref);
           if (held.length === 1) await bookmarks.remove(held[0]!.id);
-          return held.length;
+          return held;
         }),
       invalidatesTags: ['Bookmarks'],
     }),
     moveBookmark: build.mutation<unknown, { id: string; folderName: string }>({
       query: ({ id, folderName }) =>
-        inStudy(({ bookmarks }) => bookmarks.move(id, folderName, t('study.defaultFolder'))),
+        inStudy(async (study) => study.bookmarks.move(id, await folderNamed(study, folderName))),
+      invalidatesTags: ['Bookmarks'],
+    }),
+    restoreBookmark: build.mutation<unknown, Bookmark>({
+      query: (bookmark) => inStudy(({ bookmarks }) => bookmarks.restore(bookmark)),
       invalidatesTags: ['Bookmarks'],
     }),
     deleteBookmark: build.mutation<unknown, string>({
@@ -81,16 +102,32 @@ export const studyApi = deviceApi.injectEndpoints({
     }),
 
     /** Opens the database for a new note too, so that a refusal comes before anything is typed. */
-    noteToEdit: build.query<{ ayah: Ayah; note?: Note }, AyahRef & { id?: string }>({
-      query: ({ id, ...ref }) =>
-        inStudy(async ({ notes }) => ({
-          note: id ? await notes.get(id) : undefined,
-          ayah: await loadAyah(ref),
-        })),
+    noteToEdit: build.query<
+      { ayah: Ayah; id?: string; note?: Note },
+      AyahRef & { id?: string } & ForScreen
+    >({
+      query:
+        ({ id, surah, ayah }) =>
+        async ({ getState }) => {
+          const ref = { surah, ayah };
+          const note = (await inStudy(({ notes }) => notes.ofAyah(ref))()).find(
+            (one) => one.id === id,
+          );
+          // What was typed outlives its note.
+          const draft = selectNoteDraft(getState() as WithNoteDrafts, { ...ref, id });
+          if (id && !note && !draft) throw new CodedError('noteGone');
+          return { id, note, ayah: await loadAyah(ref) };
+        },
     }),
-    saveNote: build.mutation<unknown, { ref: AyahRef; id?: string; body: string }>({
-      query: ({ ref, id, body }) =>
-        inStudy(({ notes }) => (id ? notes.edit(id, body) : notes.add(ref, body))),
+    notesOf: build.query<Note[], AyahRef>({
+      query: (ref) => inStudy(({ notes }) => notes.ofAyah(ref)),
+      providesTags: ['Notes'],
+    }),
+    saveNote: build.mutation<
+      'saved' | 'beside',
+      { ref: AyahRef; body: string; editing?: Pick<Note, 'id' | 'body'> }
+    >({
+      query: ({ ref, body, editing }) => inStudy(({ notes }) => notes.save(ref, body, editing)),
       invalidatesTags: ['Notes'],
     }),
     deleteNote: build.mutation<unknown, string>({
@@ -111,17 +148,29 @@ export const studyApi = deviceApi.injectEndpoints({
         })),
       providesTags: ['Plans'],
     }),
-    /** Has no tag: the ayah on screen must not change until the session moves on. */
-    nextReview: build.query<
-      { plan: Plan; next?: { item: Item; text: string } },
-      { planId: string; from: AyahRef; early: boolean }
+    /** Has no tag: a session keeps the ayahs that it began with. */
+    session: build.query<
+      { plan: Plan; items: Item[] },
+      { planId: string; kind: SessionKind; from: AyahRef } & ForScreen
     >({
-      query: ({ planId, from, early }) =>
+      query: ({ planId, kind, from }) =>
         inStudy(async ({ plans, items }) => {
           const plan = await plans.get(planId);
-          const item = await items.next(planId, from, early);
-          return { plan, next: item && { item, text: (await loadAyah(item)).textArabic } };
+          return { plan, items: await items.forSession(plan, kind, from) };
         }),
+    }),
+    /** `before` is the ayah before it in its surah. */
+    textToRecite: build.query<{ text: string; before?: string }, AyahRef>({
+      query:
+        ({ surah, ayah }) =>
+        async () => ({
+          text: (await loadAyah({ surah, ayah })).textArabic,
+          before: ayah > 1 ? (await loadAyah({ surah, ayah: ayah - 1 })).textArabic : undefined,
+        }),
+    }),
+    editPlan: build.mutation<unknown, PlanOptions & { id: string }>({
+      query: ({ id, ...options }) => inStudy(({ plans }) => plans.edit(id, options)),
+      invalidatesTags: ['Plans'],
     }),
     createPlan: build.mutation<string, PlanDraft>({
       query: (draft) => inStudy(({ plans }) => plans.create(draft)),

@@ -1,9 +1,13 @@
 // Keeps what is due, and the reminders of it, current.
-import { isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf, isFulfilled } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import type { AppStore } from '.';
 import { addAppListener } from './listen';
 import { studyApi } from './study';
+
+/** By name, since its endpoint loads with Settings. */
+const isImportDone = (action: unknown): action is unknown =>
+  isFulfilled(action) && Object(action.meta.arg).endpointName === 'importData';
 
 export function startStudyUpkeep({ dispatch, getState }: AppStore): void {
   // More may have fallen due while the app was away.
@@ -16,6 +20,7 @@ export function startStudyUpkeep({ dispatch, getState }: AppStore): void {
     addAppListener({
       matcher: isAnyOf(
         ...[createPlan, addToPlan, deletePlan, rate].map((one) => one.matchFulfilled),
+        isImportDone,
       ),
       async effect() {
         if (getState().settings.reminders) await (await import('./reminders')).reschedule(true);

@@ -1,4 +1,5 @@
 // Everything the reader keeps on this device: bookmarks, notes and memorization.
+import { createArchive } from './archive/createArchive';
 import { createBookmarks } from './bookmarks';
 import { createItems } from './items';
 import { createNotes } from './notes';
@@ -10,6 +11,7 @@ export const createStudy = (devices: StudyDevices) => ({
   notes: createNotes(devices),
   plans: createPlans(devices),
   items: createItems(devices),
+  archive: createArchive(devices),
 });
 
 export type Study = ReturnType<typeof createStudy>;

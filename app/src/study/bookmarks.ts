@@ -1,5 +1,6 @@
 // Bookmarks. A folder exists for as long as it holds one, and holds an ayah at most once.
 import type { AyahRef } from '@core/reference';
+import type { Queries } from '@/device/database/Database';
 import { requireText } from './requireText';
 import type { StudyDevices } from './StudyDevices';
 
@@ -10,9 +11,16 @@ export interface Bookmark extends AyahRef {
 }
 
 /** Stored without a name, so that it sorts first. */
-const DEFAULT_FOLDER = '';
+export const DEFAULT_FOLDER = '';
 
-const comparable = (name: string) => name.normalize().toLowerCase();
+/** Names that are the same by this are one folder. */
+export const comparable = (name: string) => name.normalize().toLowerCase();
+
+export const insertBookmarks = (queries: Queries, bookmarks: Bookmark[]) =>
+  queries.insertMany(
+    'INSERT OR IGNORE INTO bookmarks (id, surah, ayah, folder, createdAt)',
+    bookmarks.map(({ id, surah, ayah, folder, createdAt }) => [id, surah, ayah, folder, createdAt]),
+  );
 
 export function createBookmarks({ database, newId, now }: StudyDevices) {
   async function folders(): Promise<string[]> {
@@ -25,6 +33,13 @@ export function createBookmarks({ database, newId, now }: StudyDevices) {
 
   return {
     folders,
+
+    /** The folder that a typed name means. `defaultName` is what the listener knows the unnamed one as. */
+    async folderNamed(typed: string, defaultName: string): Promise<string> {
+      const name = requireText('folderName', typed, 'folderName');
+      const isMeant = (folder: string) => comparable(folder || defaultName) === comparable(name);
+      return (await folders()).find(isMeant) ?? name;
+    },
 
     /** By folder, then in Quran order. */
     list: (limit: number) =>
@@ -40,28 +55,16 @@ export function createBookmarks({ database, newId, now }: StudyDevices) {
       return (await database.all<AyahRef>(sql, [surah])).map(({ ayah }) => ayah);
     },
 
-    add: ({ surah, ayah }: AyahRef) =>
-      database.run(
-        `INSERT INTO bookmarks (id, surah, ayah, folder, createdAt) VALUES (?, ?, ?, ?, ?)
-         ON CONFLICT (folder, surah, ayah) DO NOTHING`,
-        [newId(), surah, ayah, DEFAULT_FOLDER, now()],
-      ),
+    add: ({ surah, ayah }: AyahRef, folder = DEFAULT_FOLDER) =>
+      insertBookmarks(database, [{ id: newId(), surah, ayah, folder, createdAt: now() }]),
 
-    /**
-     * Into the folder of that name, made if need be. If it has the ayah already, the two become one.
-     * `defaultName` is what the listener knows the unnamed folder as.
-     */
-    async move(id: string, typedName: string, defaultName: string): Promise<void> {
-      const name = requireText('folderName', typedName, 'folderName');
-      const known = (await folders()).find(
-        (one) => comparable(one || defaultName) === comparable(name),
-      );
-      await database.run('UPDATE OR REPLACE bookmarks SET folder = ? WHERE id = ?', [
-        known ?? name,
-        id,
-      ]);
-    },
+    /** If the folder has the ayah already, the two become one. */
+    move: (id: string, folder: string) =>
+      database.run('UPDATE OR REPLACE bookmarks SET folder = ? WHERE id = ?', [folder, id]),
 
     remove: (id: string) => database.run('DELETE FROM bookmarks WHERE id = ?', [id]),
+
+    /** Puts a removed bookmark back as it was. */
+    restore: (bookmark: Bookmark) => insertBookmarks(database, [bookmark]),
   };
 }

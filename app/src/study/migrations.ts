@@ -44,4 +44,6 @@ export const MIGRATIONS = [
     PRIMARY KEY (planId, surah, ayah)
   ) WITHOUT ROWID;
   `,
+  // When an ayah was first rated, which paces the new ones. Unknown for those rated before.
+  'ALTER TABLE items ADD COLUMN startedAt INTEGER',
 ];

@@ -1,5 +1,5 @@
 import type { AyahRef } from '@core/reference';
-import { CodedError } from '@/failures/Failure';
+import type { Queries } from '@/device/database/Database';
 import { requireText } from './requireText';
 import type { StudyDevices } from './StudyDevices';
 
@@ -12,16 +12,26 @@ export interface Note extends AyahRef {
 
 const requireBody = (typed: string) => requireText('note', typed, 'body');
 
+export const insertNotes = (queries: Queries, notes: Note[]) =>
+  queries.insertMany(
+    'INSERT INTO notes (id, surah, ayah, body, createdAt, updatedAt)',
+    notes.map((one) => [one.id, one.surah, one.ayah, one.body, one.createdAt, one.updatedAt]),
+  );
+
+export const rewriteNote = (queries: Queries, id: string, body: string, updatedAt: number) =>
+  queries.run('UPDATE notes SET body = ?, updatedAt = ? WHERE id = ?', [body, updatedAt, id]);
+
 export const createNotes = ({ database, newId, now }: StudyDevices) => ({
   /** Last updated first. */
   list: (limit: number) =>
     database.all<Note>('SELECT * FROM notes ORDER BY updatedAt DESC, rowid DESC LIMIT ?', [limit]),
 
-  async get(id: string): Promise<Note> {
-    const [note] = await database.all<Note>('SELECT * FROM notes WHERE id = ?', [id]);
-    if (!note) throw new CodedError('noteGone');
-    return note;
-  },
+  /** Last updated first. */
+  ofAyah: ({ surah, ayah }: AyahRef) =>
+    database.all<Note>('SELECT * FROM notes WHERE surah = ? AND ayah = ? ORDER BY updatedAt DESC', [
+      surah,
+      ayah,
+    ]),
 
   /** The id of each ayah's last updated note, by ayah. */
   async latestIn(surah: number): Promise<Record<number, string>> {
@@ -30,19 +40,27 @@ export const createNotes = ({ database, newId, now }: StudyDevices) => ({
     return Object.fromEntries(rows.map(({ ayah, id }) => [ayah, id]));
   },
 
-  async add({ surah, ayah }: AyahRef, typed: string): Promise<void> {
-    const time = now();
-    await database.run(
-      'INSERT INTO notes (id, surah, ayah, body, createdAt, updatedAt) VALUES (?, ?, ?, ?, ?, ?)',
-      [newId(), surah, ayah, requireBody(typed), time, time],
-    );
-  },
-
-  async edit(id: string, typed: string): Promise<void> {
-    const sql = 'UPDATE notes SET body = ?, updatedAt = ? WHERE id = ?';
-    if (!(await database.run(sql, [requireBody(typed), now(), id])))
-      throw new CodedError('noteGone');
-  },
+  /**
+   * `editing` is the note as it was when the typing began. If it has changed or gone since, the text
+   * becomes a note of its own, and the answer is 'beside'.
+   */
+  save: ({ surah, ayah }: AyahRef, typed: string, editing?: Pick<Note, 'id' | 'body'>) =>
+    database.transaction(async (queries): Promise<'saved' | 'beside'> => {
+      const body = requireBody(typed);
+      const time = now();
+      if (editing) {
+        const [held] = await queries.all<Note>('SELECT * FROM notes WHERE id = ?', [editing.id]);
+        if (held && (body === editing.body || body === held.body)) return 'saved';
+        if (held?.body === editing.body) {
+          // Later than before, whatever the clock says: an import tells edits apart by it.
+          await rewriteNote(queries, held.id, body, Math.max(time, held.updatedAt + 1));
+          return 'saved';
+        }
+      }
+      const note = { id: newId(), surah, ayah, body, createdAt: time, updatedAt: time };
+      await insertNotes(queries, [note]);
+      return editing ? 'beside' : 'saved';
+    }),
 
   remove: (id: string) => database.run('DELETE FROM notes WHERE id = ?', [id]),
 });

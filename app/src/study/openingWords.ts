@@ -9,6 +9,12 @@ export function openingWords(text: string, count: number): string {
   return `${text.slice(0, spans[count - 1]?.end ?? 0)}\u00a0…`.trimStart();
 }
 
-/** What "first words" shows: half the words, rounded down, and three at most. */
-export const hintWords = (text: string) =>
-  openingWords(text, Math.min(MAX_HINT_WORDS, Math.floor(wordSpans(text).length / 2)));
+/** The last `count` words, after an ellipsis if there are more. */
+export function closingWords(text: string, count: number): string {
+  const spans = wordSpans(text);
+  return spans.length <= count ? text : `…\u00a0${text.slice(spans.at(-count)!.start)}`;
+}
+
+/** How many words "first words" shows: half, rounded down, and three at most. */
+export const hintLength = (text: string) =>
+  Math.min(MAX_HINT_WORDS, Math.floor(wordSpans(text).length / 2));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { hintWords } from './openingWords';
+import { hintLength, openingWords } from './openingWords';
 import { newSchedule, reminderTimes, reschedule } from './schedule';
 
 vi.stubEnv('TZ', 'Europe/London');
@@ -55,5 +55,5 @@ test.each([
   ['۞ ا ۚ ب ت ث', '۞ ا ۚ ب …'],
   ['ا ب ت ث ج ح خ د ذ ر', 'ا ب ت …'],
 ])('the first words of “%s” are “%s”', (text, hint) =>
-  expect(hintWords(text).replace('\u00a0', ' ')).toBe(hint),
+  expect(openingWords(text, hintLength(text)).replace('\u00a0', ' ')).toBe(hint),
 );

@@ -10,9 +10,9 @@ export interface Schedule {
   lastResult: 'new' | Rating;
 }
 
-const EASE_TENTHS = { min: 13, start: 25, max: 30 };
+export const EASE_TENTHS = { min: 13, start: 25, max: 30 };
 /** Early reviews can triple the interval without end, which would run off the calendar. */
-const MAX_INTERVAL_DAYS = 36_500;
+export const MAX_INTERVAL_DAYS = 36_500;
 const REMINDER_HOUR = 9;
 const REMINDER_DAYS = 14;
 
@@ -39,6 +39,10 @@ export function reschedule(before: Schedule, rating: Rating, now: number): Sched
 
 /** Whatever falls due by the end of the local day counts as due now. */
 export const dueBy = (now: number) => dayjs(now).endOf('day').valueOf();
+
+/** Whether an ayah that has been rated waits for its review today. */
+export const isDue = ({ lastResult, dueAt }: Schedule, now: number) =>
+  lastResult !== 'new' && dueAt <= dueBy(now);
 
 /** The mornings still to come on which something will be due. */
 export function reminderTimes(firstDueAt: number, now: number): number[] {

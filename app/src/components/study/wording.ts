@@ -3,14 +3,15 @@ import { formatRange } from '@core/reference';
 import { t } from '@/messages';
 import { formatDate } from '@/messages/format';
 import type { Plan } from '@/study/plans';
-import { dueBy, type Schedule } from '@/study/schedule';
+import { isDue, type Schedule } from '@/study/schedule';
 
 export const folderName = (folder: string) => folder || t('study.defaultFolder');
 
-export function describeSchedule({ lastResult, intervalDays, dueAt }: Schedule, now: number) {
+export function describeSchedule(schedule: Schedule, now: number) {
+  const { lastResult, intervalDays, dueAt } = schedule;
   if (lastResult === 'new') return t('study.new');
   const facts = { result: t(`study.ratings.${lastResult}`), count: intervalDays };
-  if (dueAt <= dueBy(now)) return t('study.dueToday', facts);
+  if (isDue(schedule, now)) return t('study.dueToday', facts);
   return t('study.dueOn', { ...facts, date: formatDate(dueAt) });
 }
 

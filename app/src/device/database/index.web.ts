@@ -1,6 +1,7 @@
 // In a browser, SQLite's files belong to one tab at a time.
 import pLimit from 'p-limit';
 import { CodedError } from '@/failures/Failure';
+import { askToKeepStorage } from '../askToKeepStorage';
 import type { OpenDatabase } from './Database';
 import { prepareDatabase } from './prepareDatabase';
 
@@ -32,5 +33,11 @@ export const openDatabase: OpenDatabase = (name, migrations) =>
     if (!ownsFiles) await claimFiles();
     // Loaded here, or the web build would start up with it, as code that two features share.
     const { connect } = await import('./expoSqlite');
-    return prepareDatabase(await connect(name), migrations);
+    const connection = await connect(name);
+    // Some browsers put the question to the listener, so it waits until there is something to keep.
+    const run: typeof connection.run = (sql, params) => {
+      askToKeepStorage();
+      return connection.run(sql, params);
+    };
+    return prepareDatabase({ ...connection, run }, migrations);
   });

@@ -1,7 +1,7 @@
 // The app's own files: the file system on phones, IndexedDB on the web.
 
-/** The system may empty `cache`; `downloads` stays until the listener deletes it. */
-export type FileArea = 'cache' | 'downloads';
+/** `downloads` stays until the listener deletes it; the system may empty the others. */
+export type FileArea = 'cache' | 'downloads' | 'outgoing';
 
 export interface StoredFile {
   name: string;

@@ -15,7 +15,7 @@ const nextTask = () => new Promise((resolve) => setTimeout(resolve));
 
 export function createDiskFiles(area: FileArea): DiskFiles {
   // plugins/withDownloadsOutOfBackup.js names the downloads folder too.
-  const root = new Directory(area === 'cache' ? Paths.cache : Paths.document, area);
+  const root = new Directory(area === 'downloads' ? Paths.document : Paths.cache, area);
   const drafts = new Directory(Paths.cache, `${area}-drafts`);
   let draftCount = 0;
 

@@ -21,6 +21,14 @@ export const failures = {
     'The text of {{name}} is missing. Delete it in Downloads, then choose it again.',
   noteGone: 'This note has been deleted.',
   planGone: 'This plan has been deleted.',
+  noSurahChosen: 'Choose a surah first',
+  dataFile: {
+    foreign: 'This file was not exported from Quran Audio. Nothing was imported.',
+    unreadable: 'This file is cut short or damaged. Nothing was imported.',
+    unsound: 'This file is damaged at {{path}}. Nothing was imported.',
+    fromLaterRelease: 'This file is from a newer version of the app. Update the app to import it.',
+    tooLarge: 'This file is over {{maxMegabytes, number}} MB. Nothing was imported.',
+  },
   badRepeats: 'An ayah plays from 1 to {{max, number}} times',
   note: {
     empty: 'The note is empty',

@@ -8,10 +8,8 @@ import { AyahBar } from '@/components/AyahBar';
 import { IconButton } from '@/components/IconButton';
 import { QuranText } from '@/components/QuranText';
 import { Tappable } from '@/components/Tappable';
-import { toastOutcome } from '@/components/toastOutcome';
 import { t } from '@/messages';
-import { useAppDispatch } from '@/store/hooks';
-import { studyApi, type ShownBookmark } from '@/store/study';
+import type { ShownBookmark } from '@/store/study';
 import type { Bookmark } from '@/study/bookmarks';
 import { openingWords } from '@/study/openingWords';
 import { space } from '@/theme/metrics';
@@ -19,21 +17,16 @@ import { space } from '@/theme/metrics';
 interface Props {
   bookmark: ShownBookmark;
   onMove(bookmark: Bookmark): void;
+  onRemove(bookmark: Bookmark): void;
 }
 
 const WORDS_SHOWN = 10;
 
-export const BookmarkRow = memo(function BookmarkRow({ bookmark, onMove }: Props) {
+export const BookmarkRow = memo(function BookmarkRow({ bookmark, onMove, onRemove }: Props) {
   const navigation = useNavigation();
-  const { id, surah, ayah, textArabic } = bookmark;
+  const { surah, ayah, textArabic } = bookmark;
   const name = formatRef(bookmark);
   const open = () => navigation.navigate('Reader', { surah, ayah });
-  const dispatch = useAppDispatch();
-  const remove = () =>
-    toastOutcome(
-      dispatch(studyApi.endpoints.deleteBookmark.initiate(id, { track: false })),
-      t('study.removed', { ayah: nameRef(bookmark) }),
-    );
   return (
     <View testID={`bookmark-${surah}-${ayah}`} style={styles.row}>
       <Tappable aria-label={t('study.openAyah', { ayah: nameRef(bookmark) })} onPress={open}>
@@ -51,7 +44,7 @@ export const BookmarkRow = memo(function BookmarkRow({ bookmark, onMove }: Props
         <IconButton
           icon="trash-outline"
           label={t('study.removeAyah', { ayah: name })}
-          onPress={remove}
+          onPress={() => onRemove(bookmark)}
         />
       </AyahBar>
     </View>

@@ -5,6 +5,7 @@ import { ChoiceChips } from '@/components/ChoiceChips';
 import { QueryStatus } from '@/components/QueryView';
 import { Ribbon } from '@/components/Ribbon';
 import { StatusView } from '@/components/StatusView';
+import { useBookmarking } from '@/components/study/useBookmarking';
 import { folderName } from '@/components/study/wording';
 import { useGrowingLimit } from '@/components/useGrowingLimit';
 import { t } from '@/messages';
@@ -13,6 +14,7 @@ import type { Bookmark } from '@/study/bookmarks';
 import type { Note } from '@/study/notes';
 import { space } from '@/theme/metrics';
 import { BookmarkRow } from './BookmarkRow';
+import { DraftRows } from './DraftRows';
 import { MoveDialog } from './MoveDialog';
 import { NoteRow } from './NoteRow';
 
@@ -22,6 +24,7 @@ const FIRST_ROWS = 10;
 export function SavedLists() {
   const [chosen, setChosen] = useState<SavedKind>();
   const [moving, setMoving] = useState<Bookmark>();
+  const { remove } = useBookmarking();
   const { limit, growFrom } = useGrowingLimit(FIRST_ROWS);
   const query = studyApi.useSavedQuery({ chosen, limit });
   if (!query.data || query.error) return <QueryStatus query={query} />;
@@ -33,7 +36,7 @@ export function SavedLists() {
     return (
       <>
         {opensFolder && <Ribbon>{folderName(item.folder)}</Ribbon>}
-        <BookmarkRow bookmark={item} onMove={setMoving} />
+        <BookmarkRow bookmark={item} onMove={setMoving} onRemove={remove} />
       </>
     );
   }
@@ -51,14 +54,17 @@ export function SavedLists() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={styles.kinds}>
-            <ChoiceChips<SavedKind>
-              label={t('study.show')}
-              choices={KINDS.map((value) => ({ value, label: t(`study.kinds.${value}`) }))}
-              value={kind}
-              onChange={setChosen}
-            />
-          </View>
+          <>
+            <View style={styles.kinds}>
+              <ChoiceChips<SavedKind>
+                label={t('study.show')}
+                choices={KINDS.map((value) => ({ value, label: t(`study.kinds.${value}`) }))}
+                value={kind}
+                onChange={setChosen}
+              />
+            </View>
+            <DraftRows />
+          </>
         }
         ListEmptyComponent={
           <StatusView icon="bookmark-outline" message={t('study.nothingSaved')} />

@@ -1,10 +1,17 @@
 // The form for a memorization plan. Opened from an ayah, it starts with that ayah.
-import { useController } from 'react-hook-form';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatRef, isValidRef, type AyahRef } from '@core/reference';
+import {
+  ayahNumber,
+  formatRef,
+  isValidRef,
+  nameRef,
+  type AyahRange,
+  type AyahRef,
+} from '@core/reference';
 import { getSurah } from '@core/surahs';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ChoiceChips } from '@/components/ChoiceChips';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorNote } from '@/components/ErrorNote';
 import { FormField } from '@/components/form/FormField';
@@ -12,80 +19,89 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { LabelCard } from '@/components/LabelCard';
 import { SheetScreen } from '@/components/SheetScreen';
 import { showToast } from '@/components/Toasts';
-import { ValueSlider } from '@/components/ValueSlider';
 import { t } from '@/messages';
-import { formatNumber } from '@/messages/format';
 import type { ScreenProps } from '@/navigation/routes';
-import { MAX_REPEATS } from '@/playback/options';
 import { studyApi } from '@/store/study';
-import type { HideMode, PlanDraft } from '@/study/plans';
+import { planRange, type TypedRange } from '@/study/planRange';
+import type { PlanDraft } from '@/study/plans';
 import { space } from '@/theme/metrics';
+import { OptionFields } from './OptionFields';
+import { SurahDialog, type Portion } from './SurahDialog';
 
-const HIDE_MODES = ['firstWords', 'blank'] as const;
+const asTyped = ({ from, to }: AyahRange): TypedRange => ({
+  surah: from.surah,
+  from: String(from.ayah),
+  to: to.surah === from.surah ? String(to.ayah) : formatRef(to),
+});
 
 function firstDraft(ref?: AyahRef): PlanDraft {
   const blank = { name: '', from: '', to: '', hideMode: 'firstWords', repeats: 3 } as const;
   if (!ref || !isValidRef(ref)) return blank;
-  return {
-    ...blank,
-    name: getSurah(ref.surah).nameTranslit,
-    from: formatRef(ref),
-    to: formatRef(ref),
-  };
+  return { ...blank, ...asTyped({ from: ref, to: ref }), name: getSurah(ref.surah).nameTranslit };
 }
 
-export function NewPlanScreen({ route }: ScreenProps<'NewPlan'>) {
-  const [createPlan] = studyApi.useCreatePlanMutation();
-  const { control, formState, submit, busy, done, error } = useAppForm<PlanDraft>({
-    defaultValues: firstDraft(route.params),
-    async onSubmit(draft) {
-      await createPlan(draft).unwrap();
-      showToast(t('study.planCreated'));
-    },
+const describeRange = ({ from, to }: AyahRange) =>
+  t('study.rangeChosen', {
+    from: nameRef(from),
+    to: nameRef(to),
+    count: ayahNumber(to) - ayahNumber(from) + 1,
   });
-  const { field: hideMode } = useController({ control, name: 'hideMode' });
-  const { field: repeats } = useController({ control, name: 'repeats' });
-  const { name, from, to } = formState.dirtyFields;
-  const reference = {
+
+export function NewPlanScreen({ route }: ScreenProps<'NewPlan'>) {
+  const [choosing, setChoosing] = useState(false);
+  const [createPlan] = studyApi.useCreatePlanMutation();
+  const { control, formState, watch, reset, setValue, submit, busy, done, error } =
+    useAppForm<PlanDraft>({
+      defaultValues: firstDraft(route.params),
+      async onSubmit(draft) {
+        await createPlan(draft).unwrap();
+        showToast(t('study.planCreated'));
+      },
+    });
+  const draft = watch();
+  const typed = formState.dirtyFields;
+  const parsed = planRange(draft);
+  const range = 'range' in parsed ? parsed.range : undefined;
+  const surah = range?.from.surah ?? draft.surah;
+
+  function choose({ name, range }: Portion): void {
+    setChoosing(false);
+    const ownName = typed.name && draft.name;
+    // A name that the listener typed stays, and stays theirs at the next choice.
+    reset({ ...draft, ...asTyped(range), name });
+    if (ownName) setValue('name', ownName, { shouldDirty: true });
+  }
+
+  const ayahField = {
     control,
     keyboardType: 'numbers-and-punctuation',
     style: styles.half,
   } as const;
-
   return (
     <SheetScreen title={t('study.newPlan')} scroll>
-      <FormField control={control} name="name" label={t('study.name')} />
+      <LabelCard
+        icon="book-outline"
+        label={t('study.surah')}
+        value={surah ? getSurah(surah).nameTranslit : t('study.chooseSurah')}
+        onPress={() => setChoosing(true)}
+      />
       <View style={styles.range}>
-        <FormField
-          name="from"
-          label={t('study.fromAyah')}
-          placeholder={t('study.like', { example: '67:1' })}
-          {...reference}
-        />
-        <FormField
-          name="to"
-          label={t('study.toAyah')}
-          placeholder={t('study.like', { example: '67:30' })}
-          {...reference}
-        />
+        <FormField name="from" label={t('study.fromAyah')} {...ayahField} />
+        <FormField name="to" label={t('study.toAyah')} {...ayahField} />
       </View>
-      <LabelCard icon="eye-off-outline" label={t('study.hideMode')}>
-        <ChoiceChips<HideMode>
-          label={t('study.hideMode')}
-          choices={HIDE_MODES.map((value) => ({ value, label: t(`study.hideModes.${value}`) }))}
-          value={hideMode.value}
-          onChange={hideMode.onChange}
-        />
-      </LabelCard>
-      <LabelCard icon="repeat" label={t('study.repeats')} value={formatNumber(repeats.value)}>
-        <ValueSlider
-          label={t('study.repeats')}
-          min={1}
-          max={MAX_REPEATS}
-          value={repeats.value}
-          onChange={repeats.onChange}
-        />
-      </LabelCard>
+      <AppText variant="caption">{t('study.laterSurah', { example: '114:6' })}</AppText>
+      <OptionFields control={control} />
+      {range && (
+        <AppText
+          testID="plan-range"
+          role="status"
+          aria-live="polite"
+          variant="label"
+          style={styles.summary}
+        >
+          {describeRange(range)}
+        </AppText>
+      )}
       <ErrorNote message={error} />
       <Button
         kind="primary"
@@ -94,7 +110,8 @@ export function NewPlanScreen({ route }: ScreenProps<'NewPlan'>) {
         disabled={done}
         onPress={submit}
       />
-      <DiscardGuard unsaved={Boolean(name || from || to)} done={done} />
+      {choosing && <SurahDialog onChoose={choose} onClose={() => setChoosing(false)} />}
+      <DiscardGuard unsaved={Boolean(typed.name || typed.from || typed.to)} done={done} />
     </SheetScreen>
   );
 }
@@ -102,4 +119,5 @@ export function NewPlanScreen({ route }: ScreenProps<'NewPlan'>) {
 const styles = StyleSheet.create({
   range: { flexDirection: 'row', gap: space.s },
   half: { flex: 1 },
+  summary: { textAlign: 'center' },
 });

@@ -2,7 +2,6 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { formatRef, nameRef } from '@core/reference';
-import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
 import { QueryStatus } from '@/components/QueryView';
@@ -17,7 +16,10 @@ import { useGrowingLimit } from '@/components/useGrowingLimit';
 import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
 import { studyApi } from '@/store/study';
+import type { Item, SessionKind } from '@/study/items';
+import { isDue } from '@/study/schedule';
 import { space } from '@/theme/metrics';
+import { SessionButtons } from './SessionButtons';
 
 const FIRST_ROWS = 20;
 
@@ -37,7 +39,10 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
   }
 
   const { plan, items, now } = query.data;
-  const review = (earlyFrom?: string) => navigation.navigate('Review', { planId, earlyFrom });
+  const start = (kind: SessionKind, from?: string) =>
+    navigation.navigate('Review', { planId, kind, ...(from && { from }) });
+  const kindFor = (item: Item) =>
+    item.lastResult === 'new' ? 'more' : isDue(item, now) ? 'due' : 'practise';
   function remove(): void {
     setDeleting(false);
     toastOutcome(deletePlan(planId), () => {
@@ -50,11 +55,18 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
     <SheetScreen
       title={t('study.plan')}
       actions={
-        <IconButton
-          icon="trash-outline"
-          label={t('study.deletePlan')}
-          onPress={() => setDeleting(true)}
-        />
+        <>
+          <IconButton
+            icon="create-outline"
+            label={t('study.editPlan')}
+            onPress={() => navigation.navigate('EditPlan', { planId })}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={t('study.deletePlan')}
+            onPress={() => setDeleting(true)}
+          />
+        </>
       }
     >
       <FlatList
@@ -64,12 +76,7 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
         ListHeaderComponent={
           <View style={styles.summary}>
             <PlanCard plan={plan} />
-            <Button
-              kind="primary"
-              icon="play"
-              label={plan.due > 0 ? t('study.startSession') : t('study.reviewEarly')}
-              onPress={() => review(plan.due > 0 ? undefined : formatRef(plan.range.from))}
-            />
+            <SessionButtons plan={plan} onStart={start} />
           </View>
         }
         renderItem={({ item }) => (
@@ -78,8 +85,12 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>) {
             title={nameRef(item)}
             detail={describeSchedule(item, now)}
             leading={<StarNumber number={item.ayah} />}
-            accessibilityHint={t('study.reviewsFromHere')}
-            onPress={() => review(formatRef(item))}
+            accessibilityHint={
+              kindFor(item) === 'practise'
+                ? t('study.practisesFromHere')
+                : t('study.reviewsFromHere')
+            }
+            onPress={() => start(kindFor(item), formatRef(item))}
           />
         )}
       />

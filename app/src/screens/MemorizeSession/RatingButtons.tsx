@@ -1,31 +1,42 @@
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorNote } from '@/components/ErrorNote';
+import { ButtonRow } from '@/components/study/ButtonRow';
 import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
+import { formatDate } from '@/messages/format';
 import { studyApi } from '@/store/study';
 import type { Item } from '@/study/items';
-import type { Rating, Schedule } from '@/study/schedule';
-import { space } from '@/theme/metrics';
+import { isDue, reschedule, type Rating, type Schedule } from '@/study/schedule';
+import { useSettled } from './useSettled';
 
 interface Props {
   item: Item;
   onRated(schedule: Schedule): void;
 }
 
-/** These appear under the finger that pressed Reveal or rated the last ayah. */
-const DOUBLE_TAP_MS = 350;
+/** What a rating would do to an ayah that is not due. */
+export function EarlyRatingNote({ item }: { item: Item }) {
+  const now = Date.now();
+  if (item.lastResult === 'new' || isDue(item, now)) return null;
+  const dateAfter = (rating: Rating) => formatDate(reschedule(item, rating, now).dueAt);
+  return (
+    <AppText aria-live="polite" variant="caption" style={{ textAlign: 'center' }}>
+      {t('study.earlyRating', {
+        due: formatDate(item.dueAt),
+        recalled: dateAfter('recalled'),
+        forgot: dateAfter('forgot'),
+      })}
+    </AppText>
+  );
+}
 
 export function RatingButtons({ item, onRated }: Props) {
-  const [open, setOpen] = useState(false);
+  const settled = useSettled();
   const [saveRating, { isLoading, isSuccess, error }] = studyApi.useRateMutation();
   // A second tap can come before the buttons are drawn as disabled.
   const saving = useRef(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setOpen(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   async function rate(rating: Rating): Promise<void> {
     if (saving.current) return;
@@ -34,24 +45,18 @@ export function RatingButtons({ item, onRated }: Props) {
     if (schedule) onRated(schedule);
     else saving.current = false;
   }
-  const shared = { disabled: isLoading || isSuccess || !open, style: styles.fill };
+  const button = (rating: Rating) => ({
+    label: t(`study.ratings.${rating}`),
+    disabled: isLoading || isSuccess || !settled,
+    onPress: () => rate(rating),
+  });
   return (
     <>
       <ErrorNote message={error && describeFailure(error)} />
-      <View style={styles.pair}>
-        <Button label={t('study.ratings.forgot')} {...shared} onPress={() => rate('forgot')} />
-        <Button
-          kind="primary"
-          label={t('study.ratings.recalled')}
-          {...shared}
-          onPress={() => rate('recalled')}
-        />
-      </View>
+      <ButtonRow>
+        <Button {...button('forgot')} />
+        <Button kind="primary" {...button('recalled')} />
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.s },
-  fill: { flex: 1 },
-});

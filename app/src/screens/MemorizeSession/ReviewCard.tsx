@@ -2,34 +2,67 @@
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { nameRef } from '@core/reference';
+import { wordSpans } from '@core/words';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ProblemNotice } from '@/components/player/ProblemNotice';
-import { AyahCard } from '@/components/study/AyahCard';
+import { QueryView } from '@/components/QueryView';
+import { QuranText } from '@/components/QuranText';
+import { ButtonRow } from '@/components/study/ButtonRow';
 import { t } from '@/messages';
+import { studyApi } from '@/store/study';
 import type { Item } from '@/study/items';
-import { hintWords, openingWords } from '@/study/openingWords';
+import { closingWords, hintLength } from '@/study/openingWords';
 import type { Plan } from '@/study/plans';
-import type { Schedule } from '@/study/schedule';
+import { isDue, type Schedule } from '@/study/schedule';
 import { space } from '@/theme/metrics';
-import { RatingButtons } from './RatingButtons';
+import { EarlyRatingNote, RatingButtons } from './RatingButtons';
+import { ReciteText } from './ReciteText';
 import { useAyahAudio } from './useAyahAudio';
 
 interface Props {
   plan: Plan;
   item: Item;
-  text: string;
+  /** Only a review is rated. */
+  purpose: 'review' | 'practise' | 'again';
   onRated(schedule: Schedule): void;
+  onNext(): void;
 }
 
-export function ReviewCard({ plan, item, text, onRated }: Props) {
+const CUE_WORDS = 8;
+
+export function ReviewCard(props: Props) {
+  const { surah, ayah } = props.item;
+  const query = studyApi.useTextToReciteQuery({ surah, ayah });
+  return <QueryView query={query}>{(texts) => <Card {...props} {...texts} />}</QueryView>;
+}
+
+function Card({
+  plan,
+  item,
+  text,
+  before,
+  onRated,
+  onNext,
+  ...props
+}: Props & { text: string; before?: string }) {
   const isNew = item.lastResult === 'new';
-  const [revealed, setRevealed] = useState(false);
+  const hint = plan.hideMode === 'firstWords' ? hintLength(text) : 0;
+  const [purpose, setPurpose] = useState(props.purpose);
+  const [shown, setShown] = useState(hint);
+  const [asking, setAsking] = useState(!isNew);
   const { play, stop, playing, engaged } = useAyahAudio(item, plan.repeats);
   useEffect(() => void (isNew && play()), [isNew, play]);
 
-  const asking = !isNew && !revealed;
-  const hint = plan.hideMode === 'firstWords' ? hintWords(text) : openingWords(text, 0);
+  const wordCount = wordSpans(text).length;
+  const revealed = shown >= wordCount;
+  function show(count: number): void {
+    setShown(count);
+    if (!asking || count < wordCount) return;
+    setAsking(false);
+    play();
+  }
+  const prompt = purpose === 'review' ? (isNew ? 'newAyah' : 'review') : purpose;
 
   return (
     <>
@@ -37,44 +70,52 @@ export function ReviewCard({ plan, item, text, onRated }: Props) {
         <AppText role="heading" variant="title" style={styles.centred}>
           {nameRef(item)}
         </AppText>
-        <AppText style={styles.centred}>
-          {isNew ? t('study.newAyahPrompt') : t('study.reviewPrompt')}
-        </AppText>
-        {/* Hidden words are left out, not covered, so a screen reader cannot give them away. */}
-        <AyahCard testID="review-text" text={revealed ? text : hint} />
+        <AppText style={styles.centred}>{t(`study.${prompt}Prompt`)}</AppText>
+        {before && (
+          <View>
+            <AppText variant="caption">{t('study.cue')}</AppText>
+            <QuranText testID="review-cue" tone="onColor" scale={0.8}>
+              {closingWords(before, CUE_WORDS)}
+            </QuranText>
+          </View>
+        )}
+        <ReciteText text={text} shown={shown} />
         {engaged && <ProblemNotice />}
       </ScrollView>
+      {/* "Next word" keeps its row, so that one tap too many rates nothing. */}
       <View style={styles.controls}>
+        {purpose === 'review' && <EarlyRatingNote item={item} />}
+        <ButtonRow>
+          {!asking && (
+            <Button
+              label={playing ? t('study.stop') : t('study.playTimes', { times: plan.repeats })}
+              onPress={playing ? stop : play}
+            />
+          )}
+          <Button label={t('study.nextWord')} disabled={revealed} onPress={() => show(shown + 1)} />
+          {!asking && (
+            <Button
+              label={revealed ? t('study.hide') : t('study.reveal')}
+              onPress={() => show(revealed ? hint : wordCount)}
+            />
+          )}
+        </ButtonRow>
         {asking ? (
           <Button
             kind="primary"
             icon="eye-outline"
             label={t('study.reveal')}
-            onPress={() => {
-              setRevealed(true);
-              play();
-            }}
+            onPress={() => show(wordCount)}
           />
+        ) : purpose === 'review' ? (
+          <RatingButtons item={item} onRated={onRated} />
         ) : (
-          <>
-            <View style={styles.pair}>
-              <Button
-                icon={playing ? 'stop' : 'play'}
-                label={playing ? t('study.stop') : t('study.playTimes', { times: plan.repeats })}
-                onPress={playing ? stop : play}
-                style={styles.fill}
-              />
-              {isNew && (
-                <Button
-                  icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-                  label={revealed ? t('study.hide') : t('study.reveal')}
-                  onPress={() => setRevealed(!revealed)}
-                  style={styles.fill}
-                />
-              )}
-            </View>
-            <RatingButtons item={item} onRated={onRated} />
-          </>
+          <ButtonRow>
+            {purpose === 'practise' && !isNew && !isDue(item, Date.now()) && (
+              <Button label={t('study.rateEarly')} onPress={() => setPurpose('review')} />
+            )}
+            <Button kind="primary" label={t('study.next')} onPress={onNext} />
+          </ButtonRow>
         )}
       </View>
     </>
@@ -90,6 +131,4 @@ const styles = StyleSheet.create({
     paddingBottom: space.l,
     gap: space.s,
   },
-  pair: { flexDirection: 'row', gap: space.s },
-  fill: { flex: 1 },
 });

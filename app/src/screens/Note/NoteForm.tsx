@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { STUDY_TEXTS } from '@core/studyRules';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { DiscardGuard } from '@/components/DiscardGuard';
@@ -11,24 +12,43 @@ import { toastOutcome } from '@/components/toastOutcome';
 import { showToast } from '@/components/Toasts';
 import { t } from '@/messages';
 import type { Ayah } from '@/quran/surahText';
+import { useAppStore } from '@/store/hooks';
+import { draftDropped, noteTyped, selectNoteDraft } from '@/store/noteDrafts';
 import { studyApi } from '@/store/study';
 import type { Note } from '@/study/notes';
 import { openingWords } from '@/study/openingWords';
 
 const WORDS_SHOWN = 5;
 
-export function NoteForm({ ayah, note }: { ayah: Ayah; note?: Note }) {
-  const savedBody = note?.body ?? '';
+interface Props {
+  ayah: Ayah;
+  id?: string;
+  /** Missing for a new note, and for a deleted one whose draft remains. */
+  note?: Note;
+}
+
+export function NoteForm({ ayah, id, note }: Props) {
+  const { dispatch, getState } = useAppStore();
+  const subject = { surah: ayah.surah, ayah: ayah.ayah, id };
+  const [draft] = useState(() => selectNoteDraft(getState(), subject));
+  const startedFrom = draft?.startedFrom ?? note?.body ?? '';
+  const dropDraft = () => dispatch(draftDropped(subject));
   const [asking, setAsking] = useState(false);
   const [saveNote] = studyApi.useSaveNoteMutation();
   const [deleteNote, deleting] = studyApi.useDeleteNoteMutation();
   const form = useAppForm({
-    defaultValues: { body: savedBody },
+    defaultValues: { body: draft?.body ?? startedFrom },
     async onSubmit({ body }) {
-      await saveNote({ ref: ayah, id: note?.id, body }).unwrap();
-      showToast(t('study.noteSaved'));
+      const editing = id ? { id, body: startedFrom } : undefined;
+      const outcome = await saveNote({ ref: subject, body, editing }).unwrap();
+      dropDraft();
+      showToast(outcome === 'saved' ? t('study.noteSaved') : t('study.noteSavedBeside'));
     },
   });
+  function type(body: string): void {
+    form.setValue('body', body, { shouldValidate: true });
+    dispatch(noteTyped({ ...subject, body, startedFrom }));
+  }
   const done = form.done || deleting.isSuccess;
 
   return (
@@ -41,7 +61,9 @@ export function NoteForm({ ayah, note }: { ayah: Ayah; note?: Note }) {
         name="body"
         label={t('study.note')}
         limit={STUDY_TEXTS.note}
+        onChangeText={type}
       />
+      {draft && <AppText variant="caption">{t('study.draftRestored')}</AppText>}
       <ErrorNote message={form.error} />
       <Button
         kind="primary"
@@ -65,11 +87,18 @@ export function NoteForm({ ayah, note }: { ayah: Ayah; note?: Note }) {
           onCancel={() => setAsking(false)}
           onConfirm={() => {
             setAsking(false);
-            toastOutcome(deleteNote(note.id), t('study.noteDeleted'));
+            toastOutcome(deleteNote(note.id), () => {
+              dropDraft();
+              return t('study.noteDeleted');
+            });
           }}
         />
       )}
-      <DiscardGuard unsaved={form.watch('body').trim() !== savedBody} done={done} />
+      <DiscardGuard
+        unsaved={form.watch('body').trim() !== startedFrom}
+        done={done}
+        onDiscard={dropDraft}
+      />
     </>
   );
 }

@@ -8,11 +8,12 @@ import type { ScreenProps } from '@/navigation/routes';
 import { studyApi } from '@/store/study';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 import { NoteForm } from './NoteForm';
+import { OtherNotes } from './OtherNotes';
 
 export function NoteScreen({ route, navigation }: ScreenProps<'Note'>) {
   const { surah, ayah, id } = route.params;
   const query = studyApi.useNoteToEditQuery(
-    { surah, ayah, id },
+    { surah, ayah, id, screenKey: route.key },
     { skip: !isValidRef(route.params) },
   );
   if (!isValidRef(route.params)) return <NotFoundScreen />;
@@ -25,7 +26,14 @@ export function NoteScreen({ route, navigation }: ScreenProps<'Note'>) {
         <IconButton icon="book-outline" label={t('study.openInReader')} onPress={openReader} />
       }
     >
-      <QueryView query={query}>{(data) => <NoteForm key={data.note?.id} {...data} />}</QueryView>
+      <QueryView query={query}>
+        {(data) => (
+          <>
+            <NoteForm key={`${nameRef(data.ayah)} ${data.id}`} {...data} />
+            <OtherNotes surah={surah} ayah={ayah} id={data.id} />
+          </>
+        )}
+      </QueryView>
     </SheetScreen>
   );
 }

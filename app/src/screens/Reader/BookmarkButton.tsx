@@ -1,15 +1,15 @@
 import { formatRef, type AyahRef } from '@core/reference';
 import { IconButton } from '@/components/IconButton';
+import { useBookmarking } from '@/components/study/useBookmarking';
 import { t } from '@/messages';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsBookmarked } from '@/store/study';
-import { useBookmarking } from './useBookmarking';
 
 /** Reads its own state, so that a change redraws no row. */
 export function BookmarkButton({ surah, ayah }: AyahRef) {
   const ref = { surah, ayah };
   const bookmarked = useAppSelector((state) => selectIsBookmarked(state, ref));
-  const { mark, unmark } = useBookmarking();
+  const { mark, unmark, chooseFolder } = useBookmarking();
   return (
     <IconButton
       icon={bookmarked ? 'bookmark' : 'bookmark-outline'}
@@ -18,6 +18,7 @@ export function BookmarkButton({ surah, ayah }: AyahRef) {
       aria-checked={bookmarked}
       label={t('study.bookmarkAyah', { ayah: formatRef(ref) })}
       onPress={() => (bookmarked ? unmark : mark)(ref)}
+      onLongPress={() => chooseFolder(ref)}
     />
   );
 }

@@ -4,13 +4,13 @@ import { setStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
 import { nameRef } from '@core/reference';
 import type { IconName } from '@/components/Icon';
+import { useBookmarking } from '@/components/study/useBookmarking';
 import { showToast } from '@/components/Toasts';
 import { logged } from '@/failures/log';
 import { t } from '@/messages';
 import type { Ayah } from '@/quran/surahText';
 import type { SurahTranslation } from '@/quran/translations';
 import { useServices } from '@/store/hooks';
-import { useBookmarking } from './useBookmarking';
 
 interface AyahAction {
   label: string;
@@ -30,7 +30,7 @@ async function copyAyah(ayah: Ayah, translations: SurahTranslation[]): Promise<v
 export function useAyahActions(translations: SurahTranslation[], onPlay: () => void) {
   const { playback } = useServices();
   const navigation = useNavigation();
-  const { mark } = useBookmarking();
+  const { mark, chooseFolder } = useBookmarking();
   return useMemo(
     () =>
       ({
@@ -43,6 +43,11 @@ export function useAyahActions(translations: SurahTranslation[], onPlay: () => v
           },
         },
         bookmark: { label: t('reader.actions.bookmark'), icon: 'bookmark-outline', run: mark },
+        folder: {
+          label: t('study.chooseFolder'),
+          icon: 'folder-outline',
+          run: chooseFolder,
+        },
         note: {
           label: t('reader.actions.note'),
           icon: 'document-text-outline',
@@ -64,6 +69,6 @@ export function useAyahActions(translations: SurahTranslation[], onPlay: () => v
           run: ({ surah, ayah }) => navigation.navigate('AddToPlan', { surah, ayah }),
         },
       }) satisfies Record<string, AyahAction>,
-    [translations, onPlay, navigation, playback, mark],
+    [translations, onPlay, navigation, playback, mark, chooseFolder],
   );
 }

@@ -19,6 +19,7 @@ import {
   type Settings,
 } from '@/store/settings';
 import { ColorDiscs } from './ColorDiscs';
+import { DataCard } from './DataCard';
 import { ProblemLogCard } from './ProblemLogCard';
 import { RemindersCard } from './RemindersCard';
 import { SwitchCard } from '@/components/SwitchCard';
@@ -94,6 +95,7 @@ export function SettingsScreen() {
       />
       <SwitchCard icon="wifi-outline" label={t('settings.wifiOnly')} {...bind('wifiOnly')} />
       <RemindersCard />
+      <DataCard />
       <LabelCard
         icon="information-circle-outline"
         label={t('settings.credits')}

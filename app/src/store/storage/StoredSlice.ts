@@ -53,9 +53,20 @@ export const encode = (stored: StoredSlice, values: Values) =>
     _persist: JSON.stringify({ version: versionOf(stored), rehydrated: true }),
   });
 
-/** The sound fields of a saved text, migrated to today's version. */
-export function decode(stored: StoredSlice, text: string | null) {
+/** The sound ones of fields that were saved at `version`, migrated to today's. */
+export function upgrade(stored: StoredSlice, saved: Values, version: number): Values {
   const { slice, migrations = [] } = stored;
+  const migrated = migrations.slice(version - 1).reduce((values, step) => step(values), saved);
+  return mapFields(stored, (name, field) => {
+    const sound = field.keepSound(migrated[name]);
+    if (!same(sound, migrated[name]))
+      logProblem(`checking the saved ${slice.name}.${name}`, 'unsound');
+    return sound;
+  });
+}
+
+export function decode(stored: StoredSlice, text: string | null) {
+  const { slice } = stored;
   const { _persist, ...saved }: Values = Object.fromEntries(
     Object.entries<string>(Object(text && parse(text, slice.name))).map(([name, value]) => [
       name,
@@ -63,14 +74,8 @@ export function decode(stored: StoredSlice, text: string | null) {
     ]),
   );
   const version = Math.max(1, Number(Object(_persist).version) || 1);
-  const migrated = text
-    ? migrations.slice(version - 1).reduce((values, migrate) => migrate(values), saved)
-    : {};
-  const values = mapFields(stored, (name, field) => {
-    const sound = field.keepSound(migrated[name]);
-    if (!same(sound, migrated[name]))
-      logProblem(`checking the saved ${slice.name}.${name}`, 'unsound');
-    return sound;
-  });
-  return { values, isFromLaterRelease: version > versionOf(stored) };
+  return {
+    values: text ? upgrade(stored, saved, version) : {},
+    isFromLaterRelease: version > versionOf(stored),
+  };
 }

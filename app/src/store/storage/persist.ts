@@ -8,7 +8,10 @@ import { logged, logProblem } from '@/failures/log';
 import { same } from './fields';
 import { decode, encode, mapFields, versionOf, type StoredSlice, type Values } from './StoredSlice';
 
-const changedElsewhere = createAction<{ name: string; values: Values }>('storage/changedElsewhere');
+/** Sets stored fields to what another tab, or an imported file, holds. */
+export const changedElsewhere = createAction<{ name: string; values: Values }>(
+  'storage/changedElsewhere',
+);
 
 export interface StorageOptions {
   storage: KeyValues;
