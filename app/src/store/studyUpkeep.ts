@@ -6,7 +6,7 @@ import { addAppListener } from './listen';
 import { studyApi } from './study';
 
 /** By name, since its endpoint loads with Settings. */
-const isImportDone = (action: unknown): action is unknown =>
+const isImportDone = (action: unknown) =>
   isFulfilled(action) && Object(action.meta.arg).endpointName === 'importData';
 
 export function startStudyUpkeep({ dispatch, getState }: AppStore): void {
@@ -16,12 +16,12 @@ export function startStudyUpkeep({ dispatch, getState }: AppStore): void {
   });
 
   const { createPlan, addToPlan, deletePlan, rate } = studyApi.endpoints;
+  const isPlanChanged = isAnyOf(
+    ...[createPlan, addToPlan, deletePlan, rate].map((one) => one.matchFulfilled),
+  );
   dispatch(
     addAppListener({
-      matcher: isAnyOf(
-        ...[createPlan, addToPlan, deletePlan, rate].map((one) => one.matchFulfilled),
-        isImportDone,
-      ),
+      predicate: (action) => isPlanChanged(action) || isImportDone(action),
       async effect() {
         if (getState().settings.reminders) await (await import('./reminders')).reschedule(true);
       },
