@@ -151,17 +151,13 @@ export type HiddenPostPage = Page & { items: HiddenPost[] };
 export type ModerationPage = Page & { items: ReportedPost[] };
 export type CommentModerationPage = Page & { items: ReportedComment[] };
 
-/** The events that keep a feed's posts and comment counts current. */
-export interface FeedEvents {
+/** What the server sends to the `feed` room. */
+export interface CommunityEvents {
   /** Published or restored. `inFollowing`: it belongs in the recipient's Following tab. */
   'post:new': (post: Post & { inFollowing: boolean }) => void;
   /** Hidden or deleted. */
   'post:hidden': (event: { postId: string }) => void;
   'comment:new': (event: CountedComment) => void;
-}
-
-/** All that the server sends to the `feed` room. */
-export interface CommunityEvents extends FeedEvents {
   /** Gathered, and sent twice a second at most. */
   'post:likes': (event: { posts: { postId: string; likeCount: number }[] }) => void;
   /** To its author alone. */

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
-import { PASSWORD, signUp, signUpMany } from '../server/community/testing/client';
-import { openAs, submitSignIn } from './support/community';
+import { clientOf, PASSWORD, signUp, signUpMany } from '../server/community/testing/client';
+import { joinedFeed, openAs, submitSignIn } from './support/community';
 import { startServer } from './support/server';
 import { field, openTab, press } from './support/steps';
 
@@ -39,6 +39,10 @@ test('anonymous use requests only the app, the catalogue and media', async ({ pa
     'moderation',
     'edit-profile',
     'share',
+    'members',
+    'blocked',
+    'hidden-posts',
+    'password',
   ]) {
     await page.goto(`${server.url}/community/${path}`);
     await expect(prompt(page)).toBeVisible();
@@ -55,7 +59,13 @@ test('a member registers, edits their profile and deletes their account', async 
   const taken = await signUp(server.url);
   await page.goto(`${server.url}/community`);
   await press(page, 'Sign in');
+  await server.cli('policy', 'contact', 'help@example.org');
   await openTab(page, 'Register');
+  await expect(page.getByText('Be respectful')).toBeVisible();
+  await press(page, 'Rules and privacy');
+  await expect(page.getByText('no advertising or tracking')).toBeVisible();
+  await expect(page.getByText('help@example.org', { exact: true })).toBeVisible();
+  await press(page, 'Back');
   await press(page, 'Create account');
   await expect(page.getByRole('alert')).toHaveCount(3);
   await field(page, 'Display name').fill('New Member');
@@ -123,10 +133,50 @@ test('a pending post waits for its author while someone else uses the device', a
   await field(page, 'Caption').fill('Mine alone');
   await press(page, 'Post');
 
+  const token = (await savedToken(page)).split(' ').at(-1);
   await switchTo(other);
+  // The sign-out was made offline, and still ends the session.
+  await expect.poll(async () => (await clientOf(server.url, token).get('/me')).status).toBe(401);
   await expect(page.getByText('Find members in Discover')).toBeVisible();
   await expect(page.getByText('Mine alone')).toBeHidden();
   await switchTo(author);
   await expect.poll(() => author.feedIds('following')).toHaveLength(1);
   expect(await other.feedIds('following')).toEqual([]);
+});
+
+test('a draft waits for its author to sign in again, and is shown to nobody else', async ({
+  browser,
+}) => {
+  const [author, other] = await signUpMany(server.url, 2);
+  const page = await openAs(browser, server.url, author);
+  await press(page, 'New post');
+  await field(page, 'Caption').fill('Private thoughts');
+  for (const [member, caption] of [
+    [author, 'Private thoughts'],
+    [other, ''],
+  ]) {
+    const joined = joinedFeed(page);
+    await clientOf(server.url, (await savedToken(page)).split(' ').at(-1)).post('/auth/logout');
+    await press(page, 'Sign in');
+    await submitSignIn(page, member);
+    await expect(field(page, 'Caption')).toHaveValue(caption);
+    await joined;
+  }
+});
+
+test('a member changes their password', async ({ browser }) => {
+  const member = await signUp(server.url);
+  const page = await openAs(browser, server.url, member);
+  await press(page, 'My profile');
+  await press(page, 'Edit profile');
+  await press(page, 'Change password');
+  await field(page, 'Current password').fill('not the one');
+  await field(page, 'New password').fill('a new password');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('The current password is wrong');
+  await field(page, 'Current password').fill(PASSWORD);
+  await press(page, 'Save');
+  await expect(page.getByText('Password changed')).toBeVisible();
+  const login = { username: member.username, password: 'a new password' };
+  expect((await clientOf(server.url).post('/auth/login', login)).status).toBe(200);
 });

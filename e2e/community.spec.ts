@@ -48,6 +48,7 @@ test('Acceptance 11: Share', async ({ browser }) => {
   await press(page, 'My profile');
   await expect(page.getByText('1 follower')).toBeVisible();
   await expect(cardOf(page, id).last()).toContainText('36:1–5');
+  await expect(cardOf(page, id).last()).toContainText('By the wise Qur');
 
   // The friend's feed changed without a reload. The card plays its range once, with its reciter.
   const settings = () => friendsPage.evaluate(() => localStorage.getItem('persist:listening'));
@@ -140,9 +141,10 @@ test('members follow, like and comment, and see each other do it', async ({ brow
 
   await card.getByRole('link', { name: '<b>Author</b>' }).click();
   await press(page, 'Follow');
-  await expect(page.getByText('1 follower · 0 following')).toBeVisible();
+  await expect(page.getByRole('link', { name: '1 follower' })).toBeVisible();
   await press(page, 'Like, 0');
   await expect.poll(async () => (await author.get(`/posts/${post.id}`)).body.likeCount).toBe(1);
+  await expect(authorsPage.getByRole('button', { name: 'Like, 1' })).toBeVisible();
   await press(page, 'Back');
   await openTab(page, 'Following');
   await expect(card.getByRole('button', { name: 'Unlike, 1' })).toBeVisible();
@@ -153,7 +155,7 @@ test('members follow, like and comment, and see each other do it', async ({ brow
   await expect(field(page, 'Comment')).toHaveValue('');
   await press(authorsPage, 'Comments, 1');
   await expect(authorsPage.getByText('Beautiful')).toBeVisible();
-  await expect(authorsPage.getByRole('button', { name: 'Delete comment' })).toBeHidden();
+  await expect(authorsPage.getByRole('button', { name: 'Delete comment' })).toBeVisible();
   const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
   expect(violations).toEqual([]);
 
@@ -161,6 +163,7 @@ test('members follow, like and comment, and see each other do it', async ({ brow
   await press(page, 'Delete');
   await expect(page.getByText('No comments yet')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Comments, 0' })).toBeVisible();
+  await expect(authorsPage.getByText('No comments yet')).toBeVisible();
   await press(authorsPage, 'Delete post');
   await press(authorsPage, 'Delete');
   await expect(page.getByText('This post is no longer available')).toBeVisible();
@@ -202,26 +205,71 @@ test('a post written offline is sent when the connection returns', async ({ brow
   expect(await member.feedIds('following')).toHaveLength(1);
 });
 
-test('a post whose answer was lost is sent again after a restart, from Home, and appears once', async ({
+async function compose(page, caption) {
+  await press(page, 'New post');
+  await field(page, 'Caption').fill(caption);
+  await press(page, 'Post');
+}
+
+const loseAnswer = (route) => route.fetch().then(() => route.abort());
+
+test('a post whose answer was lost counts as posted', async ({ browser }) => {
+  const page = await openAs(browser, server.url, await signUp(server.url));
+  await page.route('**/posts', loseAnswer);
+  await compose(page, 'It went through');
+  await expect(page.getByText('Posted')).toBeVisible();
+  await expect(page.getByText('It went through')).toHaveCount(1);
+  await expect(page.getByTestId('pending-post')).toBeHidden();
+});
+
+test('a pending post that did arrive is sent again after a restart, from Home, and appears once', async ({
   browser,
 }) => {
   const member = await signUp(server.url);
   const page = await openAs(browser, server.url, member);
-  await page.route('**/posts', async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
-  await press(page, 'New post');
-  await field(page, 'Caption').fill('Once only');
-  await press(page, 'Post');
-  await expect(page.getByTestId('pending-post')).toBeVisible();
+  await page.route('**/posts', (route) => route.abort());
+  const sent = page.waitForRequest('**/posts');
+  await compose(page, 'Once only');
+  await expect(page.getByTestId('pending-post')).toContainText("Couldn't post");
+  const content = (await sent).postDataJSON();
   await page.goto('about:blank');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await member.post('/posts', content);
 
   const resent = page.waitForResponse('**/posts');
   await page.goto(server.url);
   expect((await resent).status()).toBe(200);
   expect(await member.feedIds('following')).toHaveLength(1);
+});
+
+test('a pending post that is deleted while it is being sent is never published', async ({
+  browser,
+}) => {
+  const member = await signUp(server.url);
+  const page = await openAs(browser, server.url, member);
+  await page.context().setOffline(true);
+  await compose(page, 'Second thoughts');
+  await expect(page.getByTestId('pending-post')).toBeVisible();
+  const held = new Promise((resolve) => page.route('**/posts', resolve));
+  await page.context().setOffline(false);
+  const route = await held;
+  const withdrawn = page.waitForResponse('**/withdraw');
+  await press(page, 'Delete post');
+  await press(page, 'Delete');
+  await withdrawn;
+  expect((await (await route.fetch()).json()).state).toBe('deleted');
+  expect(await member.feedIds('following')).toEqual([]);
+  await expect(page.getByText('Second thoughts')).toBeHidden();
+});
+
+test('Compose takes no reciter who lacks the ayahs', async ({ browser }) => {
+  const page = await openAs(browser, server.url, await signUp(server.url));
+  await page.goto(`${server.url}/community/share?surah=36&ayah=7`);
+  await field(page, 'To ayah').fill('9');
+  await press(page, 'Post');
+  await expect(page.getByRole('alert')).toContainText('does not have all these ayahs');
+  await press(page, /^Reciter/);
+  await expect(page.getByText('no recording of all these ayahs')).toBeVisible();
 });
 
 test('a refused post is shown and keeps its text, at once or from the queue', async ({

@@ -13,14 +13,18 @@ export async function submitSignIn(page: Page, { username }: Pick<Member, 'usern
   await page.keyboard.press('Enter');
 }
 
-/** A browser profile of its own, showing the member's Following tab. */
-export async function openAs(browser: Browser, url: string, member: Member): Promise<Page> {
-  const page = await (await browser.newContext()).newPage();
-  const joined = page
+/** Resolves when the page's next socket has been admitted. */
+export const joinedFeed = (page: Page) =>
+  page
     .waitForEvent('websocket')
     .then((socket) =>
       socket.waitForEvent('framereceived', ({ payload }) => /^40/.test(`${payload}`)),
     );
+
+/** A browser profile of its own, showing the member's Following tab. */
+export async function openAs(browser: Browser, url: string, member: Member): Promise<Page> {
+  const page = await (await browser.newContext()).newPage();
+  const joined = joinedFeed(page);
   await page.goto(`${url}/community`);
   await press(page, 'Sign in');
   await submitSignIn(page, member);

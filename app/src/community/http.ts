@@ -15,6 +15,9 @@ const withSelectors = (facts: Record<string, unknown>) => ({
   count: facts.minutes,
 });
 
+const secondsUntil = (secondsOrDate: string) =>
+  Number(secondsOrDate) || (Date.parse(secondsOrDate) - Date.now()) / 1000 || 0;
+
 /** Rejects with a Failure. */
 export async function callServer(call: Call, token?: string): Promise<unknown> {
   if (!HAS_USABLE_SERVER) throw new CodedError('noServerAddress');
@@ -25,7 +28,11 @@ export async function callServer(call: Call, token?: string): Promise<unknown> {
     if (status === 204 || typeof data === 'object') return data || null;
   } catch (error) {
     if (!isAxiosError(error)) throw error;
-    const { status, data } = error.response ?? {};
+    const { status, data, headers } = error.response ?? {};
+    // A proxy in front of the server says it only in the header.
+    const wait = headers?.['retry-after'] && {
+      retryAfterSeconds: secondsUntil(headers['retry-after']),
+    };
     if (typeof data?.message === 'string') {
       const { code, message: wording, field, ...facts } = data;
       throw {
@@ -33,11 +40,11 @@ export async function callServer(call: Call, token?: string): Promise<unknown> {
         code: String(code),
         wording,
         field,
-        facts: withSelectors(facts),
+        facts: withSelectors({ ...wait, ...facts }),
       } satisfies Failure;
     }
     if (status && status < 500)
-      throw new CodedError('refusedWithStatus', { status, facts: { status } });
+      throw new CodedError('refusedWithStatus', { status, facts: { status, ...wait } });
   }
   throw new CodedError('communityUnreachable');
 }

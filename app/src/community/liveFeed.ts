@@ -1,12 +1,15 @@
 // The connection to the server's feed room. Socket.IO reconnects by itself, with backoff.
 import { io } from 'socket.io-client';
-import { SIGNED_OUT, type FeedEvents } from '@core/community';
+import type { ErrorBody } from '@core/apiErrors';
+import { SIGNED_OUT, type CommunityEvents } from '@core/community';
 import { SERVER_URL } from '@/device/serverUrl';
 import { logProblem } from '@/failures/log';
 import { readToken } from './token';
 
+const REFUSED_RETRY_MS = 10_000;
+
 interface Listeners {
-  events: FeedEvents;
+  events: CommunityEvents;
   /** Events before this moment were missed. */
   onJoined(): void;
   /** The server no longer accepts the session. */
@@ -33,8 +36,15 @@ export function joinFeed(uid: string, { events, onJoined, onRejected }: Listener
   for (const [name, listener] of Object.entries(events)) socket.on(name, listener);
   socket.on('connect', onJoined);
   socket.on('disconnect', (reason) => reason === 'io server disconnect' && onRejected());
-  socket.on('connect_error', (error: Error & { data?: { code?: string } }) => {
-    if (error.data?.code === SIGNED_OUT) onRejected();
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  socket.on('connect_error', ({ data }: Error & { data?: ErrorBody }) => {
+    if (data?.code === SIGNED_OUT || data?.code === 'account_suspended') onRejected();
+    // Socket.IO gives up on a refusal, even one that will pass, such as the database being away.
+    else if (!socket.active)
+      retry = setTimeout(() => socket.connect(), REFUSED_RETRY_MS * (0.5 + Math.random()));
   });
-  return () => void socket.close();
+  return () => {
+    clearTimeout(retry);
+    socket.close();
+  };
 }

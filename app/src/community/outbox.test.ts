@@ -15,8 +15,8 @@ function setUp(...ids) {
     network,
     send,
     next: () => waiting[0],
-    onSent: (id) => settle(`${id} sent`),
-    onRefused: (id, { message }) => settle(`${id} refused: ${message}`),
+    onAnswered: ({ id }, refusal) =>
+      settle(refusal ? `${id} refused: ${refusal.code}` : `${id} sent`),
   });
   return { flush, network, send, outcomes };
 }
@@ -44,8 +44,7 @@ test('retries an unreachable or failing server after 2, 8 and then every 30 seco
   const seconds = [];
   send.mockImplementation(async () => {
     seconds.push((Date.now() - start) / 1000);
-    if (seconds.length <= 4)
-      throw { message: 'Down', status: seconds.length % 2 ? 503 : undefined };
+    if (seconds.length <= 4) throw { code: 'down', status: seconds.length % 2 ? 503 : undefined };
   });
   await flush();
   await vi.runAllTimersAsync();
@@ -55,12 +54,29 @@ test('retries an unreachable or failing server after 2, 8 and then every 30 seco
   ]);
 });
 
-test('a refusal is not retried and does not hold up the next post', async () => {
+test.each([
+  { status: 400, code: 'no_such_reciter' },
+  { status: 429, code: 'refusedWithStatus' },
+  { status: 429, code: 'daily_post_limit', facts: { retryAfterSeconds: 60 } },
+])('the refusal %j is not retried and does not hold up the next post', async (refusal) => {
   const { flush, send, outcomes } = setUp('a', 'b');
-  send.mockRejectedValueOnce({ status: 429, message: 'Too many' });
+  send.mockRejectedValueOnce(refusal);
   await flush();
   await vi.runAllTimersAsync();
-  expect(outcomes).toEqual(['a refused: Too many', 'b sent']);
+  expect(outcomes).toEqual([`a refused: ${refusal.code}`, 'b sent']);
+});
+
+test.each([
+  [{ status: 408, code: 'request_timeout' }, 2],
+  [{ status: 429, code: 'too_many_requests', facts: { retryAfterSeconds: 45 } }, 45],
+])('%j is a delay of %i seconds', async (failure, seconds) => {
+  const { flush, send, outcomes } = setUp('a');
+  send.mockRejectedValueOnce(failure);
+  await flush();
+  await vi.advanceTimersByTimeAsync(seconds * 1000 - 1);
+  expect(outcomes).toEqual([]);
+  await vi.advanceTimersByTimeAsync(1);
+  expect(outcomes).toEqual(['a sent']);
 });
 
 test('after a 401 the post stays, with no retry', async () => {

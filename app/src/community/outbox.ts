@@ -1,49 +1,50 @@
-// Sends pending posts in the order they were written, and keeps trying until each has an answer.
-import { SIGNED_OUT, type PostContent } from '@core/community';
+// Sends what is waiting in the order it was written, and keeps trying until each has an answer.
+import { SIGNED_OUT } from '@core/community';
 import type { Network } from '@/device/network/Network';
-import type { Failure } from '@/failures/Failure';
+import { toFailure, type Failure } from '@/failures/Failure';
 
 const RETRY_DELAYS_MS = [2000, 8000, 30_000];
+const LONGEST_WAIT_MS = 60 * 60 * 1000;
 
-/** The server understood and said no, so sending the same again is pointless. */
-const isRefusal = ({ status = 0 }: Failure) => status >= 400 && status < 500;
-
-interface Parts {
-  network: Network;
-  /** The signed-in member's oldest post that has had no answer. */
-  next(): PostContent | undefined;
-  /** Rejects with a Failure. */
-  send(post: PostContent): Promise<unknown>;
-  onSent(id: string): void;
-  onRefused(id: string, failure: Failure): void;
+/** The server understood and said no. A timeout, or a limit that will soon pass, is only a delay. */
+function isRefusal({ status = 0, code, facts }: Failure): boolean {
+  if (status === 429) return code === 'daily_post_limit' || facts?.retryAfterSeconds === undefined;
+  return status >= 400 && status < 500 && status !== 408;
 }
 
-export function createOutbox({ network, next, send, onSent, onRefused }: Parts) {
+interface Parts<Item> {
+  network: Network;
+  /** The oldest that has had no answer. */
+  next(): Item | undefined;
+  send(item: Item): Promise<unknown>;
+  /** It must take the item out of `next`'s way. */
+  onAnswered(item: Item, refusal?: Failure): void;
+}
+
+export function createOutbox<Item>({ network, next, send, onAnswered }: Parts<Item>) {
   let sending = Promise.resolve();
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
 
+  function retryLater({ facts }: Failure): void {
+    const askedMs = Math.min(Number(facts?.retryAfterSeconds ?? 0) * 1000, LONGEST_WAIT_MS);
+    const ownMs = RETRY_DELAYS_MS[Math.min(failures++, RETRY_DELAYS_MS.length - 1)]!;
+    retry = setTimeout(flush, Math.max(askedMs, ownMs));
+  }
+
   async function sendAll(): Promise<void> {
     clearTimeout(retry);
-    for (let post = next(); post && network.current().online; post = next()) {
-      try {
-        await send(post);
-        onSent(post.id);
-      } catch (thrown) {
-        const failure = thrown as Failure;
-        // After a 401 the post waits for its author to sign in again.
-        if (failure.code === SIGNED_OUT) return;
-        if (!isRefusal(failure)) {
-          retry = setTimeout(flush, RETRY_DELAYS_MS[failures++] ?? RETRY_DELAYS_MS.at(-1));
-          return;
-        }
-        onRefused(post.id, failure);
-      }
+    for (let item = next(); item && network.current().online; item = next()) {
+      const failure = await send(item).then(() => undefined, toFailure);
+      // After a 401 it waits for its author to sign in again.
+      if (failure?.code === SIGNED_OUT) return;
+      if (failure && !isRefusal(failure)) return retryLater(failure);
       failures = 0;
+      onAnswered(item, failure);
     }
   }
 
-  /** Resolves once every post that is waiting now has had its chance. */
+  /** Resolves once everything that is waiting now has had its chance. */
   const flush = () => (sending = sending.then(sendAll));
 
   network.subscribe(({ online }) => {

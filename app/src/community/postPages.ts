@@ -17,9 +17,8 @@ export function changePost(pages: PostPage[], id: string, change: Partial<Post>)
   }
 }
 
-export function removePost(pages: PostPage[], id: string): void {
+export function removePosts(pages: PostPage[], isGone: (post: Post) => boolean): void {
   for (const page of pages) {
-    const at = page.posts.findIndex((post) => post.id === id);
-    if (at >= 0) page.posts.splice(at, 1);
+    if (page.posts.some(isGone)) page.posts = page.posts.filter((post) => !isGone(post));
   }
 }

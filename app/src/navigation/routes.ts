@@ -27,6 +27,12 @@ export type StackParams = {
   Comments: { postId: string };
   Compose: ComposeSource | undefined;
   Moderation: undefined;
+  FindMembers: undefined;
+  Follows: { uid: string; list: 'followers' | 'following' };
+  Blocked: undefined;
+  HiddenPosts: undefined;
+  ChangePassword: undefined;
+  Policies: undefined;
   Note: AyahRef & { id?: string };
   Folders: AyahRef;
   AddToPlan: AyahRef;
@@ -76,6 +82,12 @@ export const linking: LinkingOptions<StackParams> = {
       Comments: 'community/posts/:postId',
       Compose: { path: 'community/share', parse: ayahParams },
       Moderation: 'community/moderation',
+      FindMembers: 'community/members',
+      Follows: 'community/members/:uid/:list(followers|following)',
+      Blocked: 'community/blocked',
+      HiddenPosts: 'community/hidden-posts',
+      ChangePassword: 'community/password',
+      Policies: 'privacy',
       Note: { path: 'note/:surah/:ayah', parse: ayahParams },
       Folders: { path: 'bookmark/:surah/:ayah', parse: ayahParams },
       AddToPlan: { path: 'memorize/add/:surah/:ayah', parse: ayahParams },

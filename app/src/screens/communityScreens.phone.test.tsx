@@ -138,7 +138,7 @@ test('a post that fails is pending, and is retried under the same id', async () 
   expect(JSON.parse(sent('POST /posts').at(-1).data)).toEqual(content);
 });
 
-test('a comment that fails keeps its text', async () => {
+test('a comment that fails keeps its text, and is sent again under the same id', async () => {
   await signIn();
   answers.set('GET /posts/first', [200, post('first')]);
   answers.set('GET /posts/first/comments', page('comments', []));
@@ -148,6 +148,9 @@ test('a comment that fails keeps its text', async () => {
   await press('Send');
   await screen.findByText(/^Couldn't reach the community/);
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Ameen');
+  await press('Send');
+  const [first, second] = sent('POST /posts/first/comments').map(({ data }) => JSON.parse(data));
+  expect([first, second]).toEqual([{ body: 'Ameen', id: expect.any(String) }, first]);
 });
 
 test("a picture is uploaded from the picker's address", async () => {
@@ -176,4 +179,15 @@ test('a moderator sees the reasons and restores a post', async () => {
   answers.set('GET /moderation/reports', page('items', []));
   await press('Restore');
   await screen.findByText(/^Nothing to review/);
+});
+
+test('a sign-out that cannot reach the server is sent when it can, and its token is then erased', async () => {
+  await signIn();
+  await press('My profile');
+  await press('Sign out');
+  await screen.findByText(/^Sign in to share/);
+  expect([...keychain.keys()]).toEqual([expect.stringMatching(/^ended-session\.v1\.[\w-]+$/)]);
+  answers.set('POST /auth/logout', [204]);
+  await waitFor(() => expect(keychain.size).toBe(0));
+  expect(sent('POST /auth/logout').at(-1).headers.Authorization).toBe('Bearer test-token');
 });

@@ -32,6 +32,12 @@ const EditProfileScreen = communityScreen('EditProfileScreen');
 const CommentsScreen = communityScreen('CommentsScreen');
 const ComposeScreen = communityScreen('ComposeScreen');
 const ModerationScreen = communityScreen('ModerationScreen');
+const FindMembersScreen = communityScreen('FindMembersScreen');
+const FollowsScreen = communityScreen('FollowsScreen');
+const BlockedScreen = communityScreen('BlockedScreen');
+const HiddenPostsScreen = communityScreen('HiddenPostsScreen');
+const ChangePasswordScreen = communityScreen('ChangePasswordScreen');
+const PoliciesScreen = communityScreen('PoliciesScreen');
 const NoteScreen = studyScreen('NoteScreen');
 const FoldersScreen = studyScreen('FoldersScreen');
 const AddToPlanScreen = studyScreen('AddToPlanScreen');
@@ -100,6 +106,12 @@ export function Navigation() {
         <Stack.Screen name="Comments" component={CommentsScreen} />
         <Stack.Screen name="Compose" component={ComposeScreen} />
         <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen name="FindMembers" component={FindMembersScreen} />
+        <Stack.Screen name="Follows" component={FollowsScreen} />
+        <Stack.Screen name="Blocked" component={BlockedScreen} />
+        <Stack.Screen name="HiddenPosts" component={HiddenPostsScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="Policies" component={PoliciesScreen} />
         <Stack.Screen name="Note" component={NoteScreen} />
         <Stack.Screen name="Folders" component={FoldersScreen} />
         <Stack.Screen name="AddToPlan" component={AddToPlanScreen} />

@@ -1,12 +1,14 @@
-// Who is signed in, and the posts still to be sent. The rest of the community loads on demand.
+// Who is signed in, and what the server is still to be told. The rest of the community loads on demand.
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { nullable, string, type } from 'superstruct';
-import type { Author, PostContent, Role } from '@core/community';
+import type { Account as OwnAccount, Author, PostContent } from '@core/community';
 import type { Failure } from '@/failures/Failure';
 import { listOf, single } from './storage/fields';
 import { withCodedFailure, type StoredSlice, type Values } from './storage/StoredSlice';
 
-export type Member = Author & { role: Role };
+export type Member = Author &
+  Pick<OwnAccount, 'role'> &
+  Partial<Pick<OwnAccount, 'suspended' | 'unseenHiddenPosts'>>;
 
 export interface PendingPost {
   authorUid: string;
@@ -18,25 +20,60 @@ export interface PendingPost {
 interface Account {
   member: Member | null;
   pending: PendingPost[];
+  /** Pending posts that were deleted. The server may have them, or be about to. */
+  withdrawn: { authorUid: string; id: string }[];
+  /** Names the tokens of sign-outs that the server has not heard of. */
+  endedSessions: string[];
+  /** The post that is on its first try, and so has not failed. */
+  sharingId: string | null;
 }
 
 type State = { account: Account };
 
 const slice = createSlice({
   name: 'account',
-  initialState: { member: null, pending: [] } as Account,
+  initialState: {
+    member: null,
+    pending: [],
+    withdrawn: [],
+    endedSessions: [],
+    sharingId: null,
+  } as Account,
   reducers: {
-    memberSeen(state, { payload: { uid, displayName, avatarKey, role } }: PayloadAction<Member>) {
-      state.member = { uid, displayName, avatarKey, role };
+    memberSeen(state, { payload }: PayloadAction<Member>) {
+      const { uid, displayName, avatarKey, role, suspended, unseenHiddenPosts } = payload;
+      state.member = { uid, displayName, avatarKey, role, suspended, unseenHiddenPosts };
+    },
+    suspensionSeen(state, { payload: uid }: PayloadAction<string>) {
+      if (state.member?.uid === uid) state.member.suspended = true;
+    },
+    sessionEnded(state, { payload: id }: PayloadAction<string>) {
+      state.endedSessions.push(id);
+    },
+    sessionRevoked(state, { payload: id }: PayloadAction<string>) {
+      state.endedSessions = state.endedSessions.filter((ended) => ended !== id);
     },
     signedOut(state, { payload: uid }: PayloadAction<string>) {
       if (state.member?.uid === uid) state.member = null;
     },
     accountDeleted(state, { payload: uid }: PayloadAction<string>) {
       state.pending = state.pending.filter(({ authorUid }) => authorUid !== uid);
+      state.withdrawn = state.withdrawn.filter(({ authorUid }) => authorUid !== uid);
     },
     postQueued(state, { payload: content }: PayloadAction<PostContent>) {
       if (state.member) state.pending.push({ authorUid: state.member.uid, content, refusal: null });
+      state.sharingId = content.id;
+    },
+    postTried(state, { payload: id }: PayloadAction<string>) {
+      if (state.sharingId === id) state.sharingId = null;
+    },
+    postWithdrawn(state, { payload: id }: PayloadAction<string>) {
+      const post = state.pending.find(({ content }) => content.id === id);
+      state.pending = state.pending.filter((other) => other !== post);
+      if (state.member && !post?.refusal) state.withdrawn.push({ authorUid: state.member.uid, id });
+    },
+    withdrawalSent(state, { payload: id }: PayloadAction<string>) {
+      state.withdrawn = state.withdrawn.filter((post) => post.id !== id);
     },
     postRefused(state, { payload }: PayloadAction<{ id: string; failure: Failure }>) {
       const post = state.pending.find(({ content }) => content.id === payload.id);
@@ -48,8 +85,20 @@ const slice = createSlice({
   },
 });
 
-export const { memberSeen, signedOut, accountDeleted, postQueued, postRefused, postUnqueued } =
-  slice.actions;
+export const {
+  memberSeen,
+  suspensionSeen,
+  signedOut,
+  sessionEnded,
+  sessionRevoked,
+  accountDeleted,
+  postQueued,
+  postTried,
+  postRefused,
+  postUnqueued,
+  postWithdrawn,
+  withdrawalSent,
+} = slice.actions;
 
 const codeRefusals = (saved: Values): Values => ({
   ...saved,
@@ -69,6 +118,8 @@ export const storedAccount: StoredSlice<Account> = {
       }),
       ({ content }) => content.id,
     ),
+    withdrawn: listOf<{ id: string }>(type({ authorUid: string(), id: string() }), ({ id }) => id),
+    endedSessions: listOf<string>(string(), (id) => id),
   },
 };
 
@@ -82,3 +133,12 @@ export const selectOwnPending = createSelector(
 
 export const selectNextToSend = (state: State) =>
   selectOwnPending(state).find(({ refusal }) => !refusal)?.content;
+
+export const selectNextWithdrawn = ({ account }: State) =>
+  account.withdrawn.find(({ authorUid }) => authorUid === account.member?.uid)?.id;
+
+export const selectNextEndedSession = ({ account }: State): string | undefined =>
+  account.endedSessions[0];
+
+export const selectHasUnsent = (state: State) =>
+  [selectNextToSend, selectNextWithdrawn, selectNextEndedSession].some((select) => select(state));

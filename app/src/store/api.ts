@@ -32,7 +32,7 @@ export const deviceApi = createApi({
 export const serverApi = createApi({
   reducerPath: 'serverApi',
   baseQuery: runWork('server'),
-  tagTypes: ['Posts', 'Comments', 'Profile', 'Queue'],
+  tagTypes: ['Posts', 'Comments', 'Members', 'Queue', 'Hidden'],
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });

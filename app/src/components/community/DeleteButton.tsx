@@ -1,30 +1,17 @@
-import { useState } from 'react';
 import { t } from '@/messages';
-import { ConfirmDialog } from '../ConfirmDialog';
 import { IconButton } from '../IconButton';
+import { AskFirst } from './AskFirst';
 
-/** Asks first. */
 export function DeleteButton({ what, onDelete }: { what: 'post' | 'comment'; onDelete(): void }) {
-  const [asking, setAsking] = useState(false);
+  const title = t(`community.delete.${what}`);
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        label={t(`community.delete.${what}`)}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <ConfirmDialog
-          title={t(`community.delete.${what}`)}
-          message={t(`community.deleteQuestion.${what}`)}
-          confirmLabel={t('common.delete')}
-          onCancel={() => setAsking(false)}
-          onConfirm={() => {
-            setAsking(false);
-            onDelete();
-          }}
-        />
-      )}
-    </>
+    <AskFirst
+      title={title}
+      message={t(`community.deleteQuestion.${what}`)}
+      confirmLabel={t('common.delete')}
+      onConfirm={onDelete}
+    >
+      {(ask) => <IconButton icon="trash-outline" label={title} onPress={ask} />}
+    </AskFirst>
   );
 }

@@ -7,6 +7,7 @@ import { selectMember, type Member } from '@/store/account';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { SheetScreen } from '../SheetScreen';
 import { StatusView } from '../StatusView';
+import { Suspended } from './Suspended';
 
 interface Props extends Omit<ComponentProps<typeof SheetScreen>, 'children'> {
   children(member: Member): ReactNode;
@@ -17,6 +18,13 @@ export function MemberScreen({ children, ...screen }: Props) {
   const member = useAppSelector(selectMember);
   const { community } = useServices();
   useEffect(() => void community(), [community]);
+  if (member?.suspended) {
+    return (
+      <SheetScreen scroll title={screen.title} back={screen.back}>
+        <Suspended uid={member.uid} />
+      </SheetScreen>
+    );
+  }
   if (member && SERVER_URL) return <SheetScreen {...screen}>{children(member)}</SheetScreen>;
 
   const prompt = SERVER_URL

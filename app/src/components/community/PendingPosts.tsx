@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
-import { postUnqueued, selectOwnPending } from '@/store/account';
+import { postWithdrawn, selectOwnPending } from '@/store/account';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { AppText } from '../AppText';
 import { AyahBar } from '../AyahBar';
@@ -15,9 +15,12 @@ import { PostBody } from './PostBody';
 export function PendingPosts() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const sharingId = useAppSelector(({ account }) => account.sharingId);
   return useAppSelector(selectOwnPending).map(({ content, refusal }) => (
     <Card key={content.id} testID="pending-post">
-      <ErrorNote message={refusal ? describeFailure(refusal) : t('community.willRetry')} />
+      {content.id !== sharingId && (
+        <ErrorNote message={refusal ? describeFailure(refusal) : t('community.willRetry')} />
+      )}
       <PostBody post={content} />
       <AyahBar
         aside={
@@ -33,7 +36,7 @@ export function PendingPosts() {
             onPress={() => navigation.navigate('Compose', { refusedId: content.id })}
           />
         )}
-        <DeleteButton what="post" onDelete={() => dispatch(postUnqueued(content.id))} />
+        <DeleteButton what="post" onDelete={() => dispatch(postWithdrawn(content.id))} />
       </AyahBar>
     </Card>
   ));

@@ -12,13 +12,15 @@ import { usePalette } from '@/theme/usePalette';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
+import { Opening } from './Opening';
+import { Prose } from './Prose';
 
 export function PostBody({ post }: { post: PostContent }) {
   const { playback } = useServices();
   const navigation = useNavigation();
   const { lifted } = usePalette();
   const { reciters } = useAppSelector(selectCatalog);
-  const caption = post.caption ? <AppText tone="ink">{post.caption}</AppText> : null;
+  const caption = post.caption ? <Prose tone="ink" text={post.caption} /> : null;
   const passage = passageOf(post);
   if (!passage) return caption;
 
@@ -37,14 +39,17 @@ export function PostBody({ post }: { post: PostContent }) {
     >
       {caption}
       <View style={[styles.passage, { backgroundColor: lifted }]}>
-        <Icon name="play-circle" size={40} tone="control" />
-        <View style={styles.texts}>
-          <AppText variant="label" tone="accent">
-            {title}
-          </AppText>
-          <AppText variant="caption" tone="ink">
-            {reciter}
-          </AppText>
+        <Opening range={range} />
+        <View style={styles.row}>
+          <Icon name="play-circle" size={40} tone="control" />
+          <View style={styles.texts}>
+            <AppText variant="label" tone="accent">
+              {title}
+            </AppText>
+            <AppText variant="caption" tone="ink">
+              {reciter}
+            </AppText>
+          </View>
         </View>
       </View>
     </Tappable>
@@ -53,12 +58,7 @@ export function PostBody({ post }: { post: PostContent }) {
 
 const styles = StyleSheet.create({
   body: { gap: space.s },
-  passage: {
-    padding: space.s,
-    borderRadius: radius.card,
-    flexDirection: 'row',
-    gap: space.s,
-    alignItems: 'center',
-  },
+  passage: { padding: space.s, gap: space.s, borderRadius: radius.card },
+  row: { flexDirection: 'row', gap: space.s, alignItems: 'center' },
   texts: { flex: 1, gap: 2 },
 });

@@ -46,7 +46,7 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }) {
             onDelete={() => toastOutcome(deletePost(post.id), t('community.postDeleted'))}
           />
         ) : (
-          <ReportButton postId={post.id} />
+          <ReportButton subject={post} />
         )}
       </AyahBar>
     </Card>

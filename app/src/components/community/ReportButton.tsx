@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { REPORT_REASONS } from '@core/community';
+import { REPORT_REASONS, type Comment, type Post } from '@core/community';
 import { t } from '@/messages';
 import { communityApi } from '@/store/community';
 import { AppText } from '../AppText';
@@ -8,22 +8,15 @@ import { IconButton } from '../IconButton';
 import { MenuItem } from '../MenuItem';
 import { toastOutcome } from '../toastOutcome';
 
-export function ReportButton({ postId }: { postId: string }) {
+export function ReportButton({ subject }: { subject: Post | Comment }) {
   const [asking, setAsking] = useState(false);
   const [report] = communityApi.useReportMutation();
+  const title = 'postId' in subject ? t('community.report.comment') : t('community.report.post');
   return (
     <>
-      <IconButton
-        icon="flag-outline"
-        label={t('community.reportPost')}
-        onPress={() => setAsking(true)}
-      />
+      <IconButton icon="flag-outline" label={title} onPress={() => setAsking(true)} />
       {asking && (
-        <Dialog
-          title={t('community.reportPost')}
-          closeLabel={t('common.cancel')}
-          onClose={() => setAsking(false)}
-        >
+        <Dialog title={title} closeLabel={t('common.cancel')} onClose={() => setAsking(false)}>
           <AppText>{t('community.reportQuestion')}</AppText>
           {REPORT_REASONS.map((reason) => (
             <MenuItem
@@ -32,7 +25,7 @@ export function ReportButton({ postId }: { postId: string }) {
               label={t(`community.reasons.${reason}`)}
               onPress={() => {
                 setAsking(false);
-                toastOutcome(report({ postId, reason }), t('community.reported'));
+                toastOutcome(report({ subject, reason }), t('community.reported'));
               }}
             />
           ))}

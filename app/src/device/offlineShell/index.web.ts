@@ -1,7 +1,27 @@
 import { logged } from '@/failures/log';
 
+/** True if a form would ask before the page is left. */
+const holdsTypedText = () => !dispatchEvent(new Event('beforeunload', { cancelable: true }));
+
+async function isFromEarlierBuild(): Promise<boolean> {
+  const response = await fetch('/', { cache: 'no-store' });
+  const page = new DOMParser().parseFromString(await response.text(), 'text/html');
+  const offered = [...page.querySelectorAll<HTMLScriptElement>('script[src^="/_expo/"]')];
+  const running = [...document.scripts].map((script) => script.getAttribute('src'));
+  return response.ok && offered.some((script) => !running.includes(script.getAttribute('src')));
+}
+
+/** For when one of the app's own files is missing: an upgrade of the server takes the old ones away. */
+export function reloadIfUpgraded(): void {
+  isFromEarlierBuild()
+    .then((isEarlier) => isEarlier && !holdsTypedText() && location.reload())
+    .catch(logged('looking for a new build'));
+}
+
 /** Lets the page reload offline, through the worker that the web build generates. */
 export function keepAppOffline(): void {
+  const onError = ({ target }: Event) => target instanceof HTMLScriptElement && reloadIfUpgraded();
+  addEventListener('error', onError, { capture: true });
   // Browsers allow workers only on HTTPS and loopback; elsewhere the app still works online.
   if (!__DEV__)
     navigator.serviceWorker

@@ -61,6 +61,7 @@ export const failures = {
 
   surahNotLoaded: 'This surah could not be loaded. Check your connection.',
   downloadsNotLoaded: "Couldn't start. Check your connection.",
+  reciterLacksAyahs: 'This reciter does not have all these ayahs here. Choose another.',
   communityUnreachable: "Couldn't reach the community. Check your connection and try again.",
   refusedWithStatus: 'The server refused this (error {{status}}).',
   ...serverErrors,

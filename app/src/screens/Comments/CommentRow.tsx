@@ -1,19 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 import type { Comment } from '@core/community';
-import { AppText } from '@/components/AppText';
 import { Byline } from '@/components/community/Byline';
 import { DeleteButton } from '@/components/community/DeleteButton';
+import { Prose } from '@/components/community/Prose';
+import { ReportButton } from '@/components/community/ReportButton';
+import { toastOutcome } from '@/components/toastOutcome';
+import { communityApi } from '@/store/community';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
-export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete?(): void }) {
+interface Props {
+  comment: Comment;
+  isOwn: boolean;
+  /** The viewer wrote the post, or is a moderator. */
+  mayRemove: boolean;
+}
+
+export function CommentRow({ comment, isOwn, mayRemove }: Props) {
+  const [deleteComment] = communityApi.useDeleteCommentMutation();
   return (
     <View style={[styles.row, { borderColor: usePalette().base }]}>
       <View style={styles.top}>
         <Byline author={comment.author} createdAt={comment.createdAt} />
-        {onDelete && <DeleteButton what="comment" onDelete={onDelete} />}
+        <View style={styles.top}>
+          {!isOwn && <ReportButton subject={comment} />}
+          {(isOwn || mayRemove) && (
+            <DeleteButton what="comment" onDelete={() => toastOutcome(deleteComment(comment))} />
+          )}
+        </View>
       </View>
-      <AppText>{comment.body}</AppText>
+      <Prose text={comment.body} />
     </View>
   );
 }

@@ -1,18 +1,17 @@
 // A post and its comments, newest first.
 import { PagedList } from '@/components/community/PagedList';
 import { PostCard } from '@/components/community/PostCard';
-import { toastOutcome } from '@/components/toastOutcome';
 import { StatusView } from '@/components/StatusView';
 import type { Failure } from '@/failures/Failure';
 import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
+import type { Member } from '@/store/account';
 import { communityApi } from '@/store/community';
 import { CommentRow } from './CommentRow';
 
-export function Thread({ postId, viewerUid }: { postId: string; viewerUid: string }) {
+export function Thread({ postId, viewer }: { postId: string; viewer: Member }) {
   const { currentData: post, error } = communityApi.usePostQuery(postId);
   const query = communityApi.useCommentsInfiniteQuery(postId);
-  const [deleteComment] = communityApi.useDeleteCommentMutation();
   const failure = error as Failure | undefined;
   if (failure?.status === 404)
     return <StatusView icon="eye-off-outline" message={describeFailure(failure)} />;
@@ -26,11 +25,8 @@ export function Thread({ postId, viewerUid }: { postId: string; viewerUid: strin
       renderItem={(comment) => (
         <CommentRow
           comment={comment}
-          onDelete={
-            post && comment.authorUid === viewerUid
-              ? () => toastOutcome(deleteComment({ post, id: comment.id }))
-              : undefined
-          }
+          isOwn={comment.authorUid === viewer.uid}
+          mayRemove={post?.authorUid === viewer.uid || viewer.role === 'moderator'}
         />
       )}
     />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Button } from '@/components/Button';
 import { MemberScreen } from '@/components/community/MemberScreen';
 import { PendingPosts } from '@/components/community/PendingPosts';
 import { PostList } from '@/components/community/PostList';
@@ -42,13 +43,21 @@ export function CommunityScreen() {
         )
       }
     >
-      {({ role }) => (
+      {({ role, unseenHiddenPosts: count = 0 }) => (
         <PostList
           list={FEEDS[shown]}
           emptyMessage={t(`community.emptyFeeds.${shown}`)}
           header={
             <>
               <FeedActions role={role} />
+              {count > 0 && (
+                <Button
+                  kind="primary"
+                  icon="eye-off-outline"
+                  label={t('community.hiddenNotice', { count })}
+                  onPress={() => navigation.navigate('HiddenPosts')}
+                />
+              )}
               <PendingPosts />
             </>
           }

@@ -18,6 +18,11 @@ export function FeedActions({ role }: { role: Role }) {
         onPress={() => navigation.navigate('Compose')}
         style={styles.compose}
       />
+      <IconButton
+        icon="search"
+        label={t('community.findMembers')}
+        onPress={() => navigation.navigate('FindMembers')}
+      />
       {role === 'moderator' && (
         <IconButton
           icon="shield-checkmark-outline"

@@ -1,25 +1,30 @@
 import { useState } from 'react';
 import { LIMITS } from '@core/community';
 import { formatRange } from '@core/reference';
-import { draftSchema, toDraft } from '@/community/draft';
+import { draftSchema, recitersOf, toDraft } from '@/community/draft';
 import { worded } from '@/community/worded';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { MemberScreen } from '@/components/community/MemberScreen';
+import { withOwnDraft } from '@/components/community/withOwnDraft';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorNote } from '@/components/ErrorNote';
 import { FormField } from '@/components/form/FormField';
 import { useAppForm } from '@/components/form/useAppForm';
 import { showToast } from '@/components/Toasts';
 import { newUuid } from '@/device/newUuid';
+import { CodedError } from '@/failures/Failure';
 import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
 import { postUnqueued } from '@/store/account';
+import { selectCatalog } from '@/store/catalog';
 import { selectPrefill } from '@/store/community/prefill';
 import { useAppStore, useServices } from '@/store/hooks';
 import { PassageFields } from './PassageFields';
 
-export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>) {
+export const ComposeScreen = withOwnDraft(function ComposeScreen({
+  route: { params },
+}: ScreenProps<'Compose'>) {
   const { dispatch, getState } = useAppStore();
   const { community } = useServices();
   // Read once: playback moves on while the member writes.
@@ -29,6 +34,10 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>) {
     defaultValues: { ...toDraft(prefill), id },
     schema: worded(draftSchema),
     async onSubmit(content) {
+      const able = recitersOf(selectCatalog(getState()).reciters, content);
+      if (content.reciterId && !able.some(({ id }) => id === content.reciterId)) {
+        throw new CodedError('reciterLacksAyahs', { field: 'reciterId' });
+      }
       const pending = await (await community()).share(content);
       if (pending?.refusal) {
         // The form still holds the text.
@@ -69,4 +78,4 @@ export function ComposeScreen({ route: { params } }: ScreenProps<'Compose'>) {
       <DiscardGuard unsaved={unsaved && !busy} done={done} />
     </>
   );
-}
+});

@@ -4,7 +4,7 @@ import { useController, useFormState, useWatch, type Control } from 'react-hook-
 import { StyleSheet, View } from 'react-native';
 import type { PostContent } from '@core/community';
 import { SURAHS } from '@core/surahs';
-import { readNumber, type Draft } from '@/community/draft';
+import { readAyahs, recitersOf, type Draft } from '@/community/draft';
 import { AppText } from '@/components/AppText';
 import { Dialog } from '@/components/Dialog';
 import { ErrorNote } from '@/components/ErrorNote';
@@ -23,7 +23,9 @@ export function PassageFields({ control }: { control: Control<Draft, unknown, Po
   const { reciters } = useAppSelector(selectCatalog);
   const { errors } = useFormState({ control });
   const { field: reciter } = useController({ control, name: 'reciterId' });
-  const surah = SURAHS[(readNumber(useWatch({ control, name: 'surah' })) ?? 0) - 1];
+  const ayahs = readAyahs(useWatch({ control }) as Draft);
+  const able = recitersOf(reciters, ayahs);
+  const surah = SURAHS[(ayahs.surah ?? 0) - 1];
   const fault = NUMBERS.find((name) => errors[name]);
   return (
     <>
@@ -64,24 +66,20 @@ export function PassageFields({ control }: { control: Control<Draft, unknown, Po
       <ErrorNote message={errors.reciterId?.message} />
       {choosing && (
         <Dialog title={t('community.reciter')} onClose={() => setChoosing(false)}>
-          {reciters.some(({ available }) => available) || (
-            <AppText>{t('community.noRecordings')}</AppText>
-          )}
-          {reciters
-            .filter(({ available }) => available)
-            .map(({ id, name, style }) => (
-              <MenuItem
-                key={id}
-                role="radio"
-                aria-checked={id === reciter.value}
-                icon={id === reciter.value ? 'radio-button-on' : 'radio-button-off'}
-                label={`${name} · ${style}`}
-                onPress={() => {
-                  reciter.onChange(id);
-                  setChoosing(false);
-                }}
-              />
-            ))}
+          {able.length === 0 && <AppText>{t('community.noRecordings')}</AppText>}
+          {able.map(({ id, name, style }) => (
+            <MenuItem
+              key={id}
+              role="radio"
+              aria-checked={id === reciter.value}
+              icon={id === reciter.value ? 'radio-button-on' : 'radio-button-off'}
+              label={`${name} · ${style}`}
+              onPress={() => {
+                reciter.onChange(id);
+                setChoosing(false);
+              }}
+            />
+          ))}
         </Dialog>
       )}
     </>

@@ -2,7 +2,9 @@ import { LIMITS } from '@core/community';
 import { profileChangeSchema } from '@core/communitySchemas';
 import { worded } from '@/community/worded';
 import { Button } from '@/components/Button';
+import { DeleteAccount } from '@/components/community/DeleteAccount';
 import { MemberScreen } from '@/components/community/MemberScreen';
+import { withOwnDraft } from '@/components/community/withOwnDraft';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorNote } from '@/components/ErrorNote';
 import { FormField } from '@/components/form/FormField';
@@ -12,10 +14,10 @@ import { t } from '@/messages';
 import { selectMember } from '@/store/account';
 import { communityApi } from '@/store/community';
 import { useAppSelector } from '@/store/hooks';
+import { AccountLinks } from './AccountLinks';
 import { AvatarEditor } from './AvatarEditor';
-import { DeleteAccount } from './DeleteAccount';
 
-export function EditProfileScreen() {
+export const EditProfileScreen = withOwnDraft(function EditProfileScreen() {
   const uid = useAppSelector(selectMember)?.uid ?? '';
   const query = communityApi.useProfileQuery(uid, { skip: !uid });
   const profile = query.currentData;
@@ -47,6 +49,7 @@ export function EditProfileScreen() {
             />
             <ErrorNote message={error} />
             <Button kind="primary" label={t('common.save')} busy={busy} onPress={submit} />
+            <AccountLinks />
             <DeleteAccount uid={member.uid} />
             <DiscardGuard unsaved={unsaved} done={saving.isSuccess} />
           </>
@@ -56,4 +59,4 @@ export function EditProfileScreen() {
       }
     </MemberScreen>
   );
-}
+});

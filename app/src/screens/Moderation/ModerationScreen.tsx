@@ -1,35 +1,35 @@
+import { useState } from 'react';
 import { MemberScreen } from '@/components/community/MemberScreen';
-import { PagedList } from '@/components/community/PagedList';
 import { useRefresh } from '@/components/community/useRefresh';
+import { FolderTabs } from '@/components/FolderTabs';
 import { IconButton } from '@/components/IconButton';
 import { t } from '@/messages';
-import { selectMember } from '@/store/account';
-import { communityApi } from '@/store/community';
-import { useAppSelector } from '@/store/hooks';
-import { ReportedCard } from './ReportedCard';
+import { CommentQueue } from './CommentQueue';
+import { PostQueue } from './PostQueue';
+import { SuspendedList } from './SuspendedList';
+
+const LISTS = { posts: PostQueue, comments: CommentQueue, suspended: SuspendedList };
+
+type ListName = keyof typeof LISTS;
 
 export function ModerationScreen() {
   const refresh = useRefresh();
-  const query = communityApi.useQueueInfiniteQuery(undefined, {
-    skip: !useAppSelector(selectMember),
-  });
+  const [shown, setShown] = useState<ListName>('posts');
+  const List = LISTS[shown];
   return (
     <MemberScreen
       title={t('community.moderationQueue')}
       actions={<IconButton icon="refresh" label={t('community.refresh')} onPress={refresh} />}
-    >
-      {() => (
-        <PagedList
-          query={query}
-          items={query.currentData?.pages.flatMap(({ items }) => items)}
-          idOf={({ post }) => post.id}
-          renderItem={(item) => <ReportedCard {...item} />}
-          empty={{
-            icon: 'shield-checkmark-outline',
-            message: t('community.nothingToReview'),
-          }}
+      above={
+        <FolderTabs
+          tabs={Object.keys(LISTS) as ListName[]}
+          labelOf={(name) => t(`community.queues.${name}`)}
+          active={shown}
+          onChange={setShown}
         />
-      )}
+      }
+    >
+      {() => <List />}
     </MemberScreen>
   );
 }

@@ -1,66 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import type { UserProfile } from '@core/community';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { Avatar } from '@/components/community/Avatar';
-import { toastOutcome } from '@/components/toastOutcome';
+import { Prose } from '@/components/community/Prose';
+import { Tappable } from '@/components/Tappable';
 import { t } from '@/messages';
-import { joinDetails } from '@/messages/format';
-import { communityApi } from '@/store/community';
-import { useServices } from '@/store/hooks';
-import { space } from '@/theme/metrics';
+import { space, TOUCH } from '@/theme/metrics';
 
-export function ProfileSummary({ uid, isOwn }: { uid: string; isOwn: boolean }) {
+export function ProfileSummary({ profile }: { profile: UserProfile }) {
   const navigation = useNavigation();
-  const { currentData: profile } = communityApi.useProfileQuery(uid);
-  const [follow, { isLoading }] = communityApi.useFollowMutation();
-  const { community } = useServices();
-  const leave = () => {
-    navigation.goBack();
-    void community().then(({ signOut }) => signOut(uid));
-  };
+  const counts = [
+    ['followers', t('community.followers', { count: profile.followers })],
+    ['following', t('community.following', { number: profile.following })],
+  ] as const;
   return (
     <View style={styles.summary}>
-      {profile && (
-        <>
-          <Avatar of={profile} size={88} />
-          <AppText role="heading" variant="title" style={styles.text}>
-            {profile.displayName}
-          </AppText>
-          {profile.bio ? <AppText style={styles.text}>{profile.bio}</AppText> : null}
-          <AppText variant="caption" style={styles.text}>
-            {joinDetails(
-              profile.role === 'moderator' && t('community.moderator'),
-              t('community.follows', { count: profile.followers, following: profile.following }),
-            )}
-          </AppText>
-        </>
+      <Avatar of={profile} size={88} />
+      <AppText role="heading" variant="title" style={styles.text}>
+        {profile.displayName}
+      </AppText>
+      {profile.role === 'moderator' && (
+        <AppText variant="caption">{t('community.moderator')}</AppText>
       )}
-      <View style={styles.buttons}>
-        {profile && isOwn && (
-          <Button
-            kind="primary"
-            label={t('community.editProfile')}
-            onPress={() => navigation.navigate('EditProfile')}
-          />
-        )}
-        {/* Signing out must not wait for the server. */}
-        {isOwn && <Button label={t('community.signOut')} onPress={leave} />}
-        {profile && !isOwn && (
-          <Button
-            kind={profile.followedByMe ? 'plain' : 'primary'}
-            label={profile.followedByMe ? t('community.unfollow') : t('community.follow')}
-            busy={isLoading}
-            onPress={() => toastOutcome(follow({ uid, follows: !profile.followedByMe }))}
-          />
-        )}
+      {profile.bio ? <Prose text={profile.bio} style={styles.text} /> : null}
+      <View style={styles.counts}>
+        {counts.map(([list, label]) => (
+          <Tappable
+            key={list}
+            role="link"
+            onPress={() => navigation.navigate('Follows', { uid: profile.uid, list })}
+            style={styles.count}
+          >
+            <AppText style={styles.link}>{label}</AppText>
+          </Tappable>
+        ))}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.s, alignItems: 'center' },
+  summary: { gap: space.xs, alignItems: 'center' },
   text: { maxWidth: '100%', textAlign: 'center' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, justifyContent: 'center' },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l, justifyContent: 'center' },
+  count: { minHeight: TOUCH, justifyContent: 'center' },
+  link: { textDecorationLine: 'underline' },
 });

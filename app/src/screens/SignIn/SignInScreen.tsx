@@ -9,24 +9,23 @@ import {
 import { worded } from '@/community/worded';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { PasswordField } from '@/components/community/PasswordField';
 import { ErrorNote } from '@/components/ErrorNote';
 import { FolderTabs } from '@/components/FolderTabs';
 import { FormField } from '@/components/form/FormField';
 import { useAppForm } from '@/components/form/useAppForm';
-import { IconButton } from '@/components/IconButton';
 import { SheetScreen } from '@/components/SheetScreen';
 import { toFailure } from '@/failures/Failure';
 import { t } from '@/messages';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectMember } from '@/store/account';
 import { useAppSelector, useServices } from '@/store/hooks';
+import { Agreement } from './Agreement';
 
 const TABS = ['signIn', 'register'] as const;
-const exactText = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('signIn');
-  const [passwordShown, setPasswordShown] = useState(false);
   const isNew = tab === 'register';
   const { community } = useServices();
   const { control, setFocus, clearErrors, submit, busy, error } = useAppForm<
@@ -73,29 +72,21 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       }
     >
       <FormField
-        {...exactText}
+        autoCapitalize="none"
+        autoCorrect={false}
         control={control}
         name="username"
         label={t('community.username')}
         autoComplete="username"
         {...leadsTo('password')}
       />
-      <FormField
-        {...exactText}
+      <PasswordField
         control={control}
         name="password"
         label={t('community.password')}
         placeholder={isNew ? t('community.passwordHint', { min: LIMITS.password.min }) : undefined}
         autoComplete={isNew ? 'new-password' : 'current-password'}
-        secureTextEntry={!passwordShown}
         {...(isNew ? leadsTo('displayName') : submits)}
-        trailing={
-          <IconButton
-            icon={passwordShown ? 'eye-off-outline' : 'eye-outline'}
-            label={passwordShown ? t('community.hidePassword') : t('community.showPassword')}
-            onPress={() => setPasswordShown(!passwordShown)}
-          />
-        }
       />
       {isNew && (
         <FormField
@@ -107,6 +98,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           {...submits}
         />
       )}
+      {isNew && <Agreement />}
       <ErrorNote message={error} />
       <Button
         kind="primary"

@@ -1,8 +1,10 @@
 // Applies a change to every loaded list in place, so that one new post does not make every member
 // reload their feed.
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { FeedEvents, Post, PostPage } from '@core/community';
-import { changePost, insertPost, removePost } from '@/community/postPages';
+import type { CommunityEvents, Post, PostPage } from '@core/community';
+import { changePost, insertPost, removePosts } from '@/community/postPages';
+import type { RootState } from '..';
+import { uidIn } from './membership';
 import { authorList, feedList, queries, TAGS } from './queries';
 
 const { util } = queries;
@@ -39,22 +41,46 @@ export function feedCache({ dispatch, getState }: CacheAccess) {
     });
   }
 
-  const events: FeedEvents = {
+  const remove = (isGone: (post: Post) => boolean) =>
+    applyLastingly(() => editLists((pages) => removePosts(pages, isGone)));
+
+  function showComments({ postId: id, commentCount }: { postId: string; commentCount: number }) {
+    showChange(id, { commentCount });
+    reload({ type: 'Comments', id });
+  }
+
+  const reloadAll = () => reload(...TAGS);
+  const isWithdrawn = (post: Post) =>
+    (getState() as RootState).account.withdrawn.some(({ id }) => id === post.id);
+
+  const events: CommunityEvents = {
     'post:new'({ inFollowing, ...post }) {
+      if (isWithdrawn(post)) return;
       const lists = [feedList('discover'), authorList(post.authorUid)];
       if (inFollowing) lists.push(feedList('following'));
       applyLastingly(() => editLists((pages) => insertPost(pages, post), lists));
       reload({ type: 'Posts', id: post.id }, { type: 'Comments', id: post.id });
     },
     'post:hidden'({ postId: id }) {
-      applyLastingly(() => editLists((pages) => removePost(pages, id)));
+      remove((post) => post.id === id);
       reload({ type: 'Posts', id }, 'Queue');
     },
-    'comment:new'({ postId: id, commentCount }) {
-      showChange(id, { commentCount });
-      reload({ type: 'Comments', id });
+    'post:moderated': () => reload('Hidden'),
+    'post:likes'({ posts }) {
+      for (const { postId, likeCount } of posts) showChange(postId, { likeCount });
     },
+    'comment:new': showComments,
+    'comment:deleted': showComments,
+    'follow:changed'({ followerUid }) {
+      reload('Members');
+      if (followerUid === uidIn(getState())) reload({ type: 'Posts', id: feedList('following') });
+    },
+    'member:hidden'({ uid }) {
+      remove(({ authorUid }) => authorUid === uid);
+      reload('Members', 'Comments', 'Queue');
+    },
+    'member:shown': reloadAll,
   };
 
-  return { events, showChange, reloadAll: () => reload(...TAGS) };
+  return { events, showChange, reloadAll };
 }

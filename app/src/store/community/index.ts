@@ -1,2 +1,9 @@
 export { communityApi } from './mutations';
-export { authorList, feedList } from './queries';
+export {
+  authorList,
+  BLOCKED_LIST,
+  feedList,
+  followList,
+  foundList,
+  SUSPENDED_LIST,
+} from './queries';

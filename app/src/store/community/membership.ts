@@ -3,11 +3,18 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import { SIGNED_OUT, type SignedIn } from '@core/community';
 import type { Login, Registration } from '@core/communitySchemas';
 import { callServer, type Call } from '@/community/http';
-import { clearToken, readToken, saveToken } from '@/community/token';
+import { clearToken, endedTokens, readToken, saveToken } from '@/community/token';
+import { newUuid } from '@/device/newUuid';
 import { CodedError, toFailure } from '@/failures/Failure';
-import { logged } from '@/failures/log';
 import type { RootState } from '..';
-import { accountDeleted, memberSeen, selectMember, signedOut } from '../account';
+import {
+  accountDeleted,
+  memberSeen,
+  selectMember,
+  sessionEnded,
+  signedOut,
+  suspensionSeen,
+} from '../account';
 
 interface Access {
   dispatch: Dispatch;
@@ -30,7 +37,9 @@ export const asMember =
     try {
       if (token) return await callServer(call, token);
     } catch (thrown) {
-      if (toFailure(thrown).status !== 401) throw thrown;
+      const { code, status } = toFailure(thrown);
+      if (uid && code === 'account_suspended') dispatch(suspensionSeen(uid));
+      if (status !== 401) throw thrown;
     }
     // A late answer about an old token must not sign out the member who has a new one.
     if (uid && (await readToken(uid)) === token) await forgetMember(uid, dispatch);
@@ -46,12 +55,14 @@ export const createMembership = (store: Access) => ({
     store.dispatch(memberSeen(user));
   },
 
-  /** Takes effect here at once, whether or not the server can be told. */
+  /** Takes effect here at once. The server is told as soon as it can be. */
   async signOut(uid: string): Promise<void> {
     store.dispatch(signedOut(uid));
     const token = await readToken(uid);
-    await clearToken(uid);
-    await callServer({ method: 'POST', url: '/auth/logout' }, token).catch(logged('signing out'));
+    if (!token) return;
+    const id = newUuid();
+    await endedTokens.save(id, token).finally(() => clearToken(uid));
+    store.dispatch(sessionEnded(id));
   },
 
   async deleteAccount(uid: string): Promise<void> {
@@ -60,3 +71,12 @@ export const createMembership = (store: Access) => ({
     await forgetMember(uid, store.dispatch);
   },
 });
+
+export async function revokeSession(id: string): Promise<void> {
+  const token = await endedTokens.read(id);
+  if (!token) return;
+  await callServer({ method: 'POST', url: '/auth/logout' }, token).catch((thrown) => {
+    // A 401 means that it has ended already.
+    if (toFailure(thrown).status !== 401) throw thrown;
+  });
+}

@@ -1,13 +1,26 @@
 // What a member changes on the server. Each answer updates the screen itself, so nothing here
 // depends on the socket being up.
-import type { Account, Comment, Post, PostContent, ReportReason } from '@core/community';
-import type { ProfileChange } from '@core/communitySchemas';
+import type {
+  Account,
+  Comment,
+  CountedComment,
+  Post,
+  PostContent,
+  ReportReason,
+  UndoneReports,
+} from '@core/community';
+import type { NewComment, PasswordChange, ProfileChange } from '@core/communitySchemas';
 import { memberSeen } from '../account';
 import { feedCache, type CacheAccess } from './cache';
 import { asMember, uidIn } from './membership';
-import { feedList, postPath, queries, userPath } from './queries';
+import { feedList, postPath, queries, TAGS, userPath } from './queries';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
+const FIND_TIMEOUT_MS = 3000;
+
+const commentPath = ({ postId, id }: Comment) => `${postPath(postId)}/comments/${id}`;
+const doOrUndo = (does: boolean, url: string) =>
+  asMember({ method: does ? 'POST' : 'DELETE', url });
 
 type Lifecycle<Data> = CacheAccess & { queryFulfilled: Promise<{ data: Data }> };
 
@@ -30,6 +43,10 @@ const onAccountChanged = onAnswer((account: Account, access) => {
   feedCache(access).reloadAll();
 });
 
+const onPostGone = onAnswer((_: null, access, postId: string) =>
+  feedCache(access).events['post:hidden']({ postId }),
+);
+
 export const communityApi = queries.injectEndpoints({
   endpoints: (build) => ({
     /** Learns of a change of role or name, or that the member was signed out. */
@@ -39,23 +56,22 @@ export const communityApi = queries.injectEndpoints({
     }),
     publish: build.mutation<Post, PostContent>({
       query: (data) => asMember({ method: 'POST', url: '/posts', data }),
-      onQueryStarted: onAnswer((post, access) => {
-        if (post.state === 'published')
-          feedCache(access).events['post:new']({ ...post, inFollowing: true });
-      }),
+    }),
+    /** Asks after a post whose answer was lost. */
+    findPublished: build.mutation<Post, string>({
+      query: (id) => asMember({ url: postPath(id), timeout: FIND_TIMEOUT_MS }),
     }),
     deletePost: build.mutation<null, string>({
       query: (id) => asMember({ method: 'DELETE', url: postPath(id) }),
-      onQueryStarted: onAnswer((_, access, postId) =>
-        feedCache(access).events['post:hidden']({ postId }),
-      ),
+      onQueryStarted: onPostGone,
+      invalidatesTags: ['Hidden'],
+    }),
+    withdraw: build.mutation<null, string>({
+      query: (id) => asMember({ method: 'POST', url: `${postPath(id)}/withdraw` }),
+      onQueryStarted: onPostGone,
     }),
     toggleLike: build.mutation<Post, Post>({
-      query: ({ id, likedByMe }) =>
-        asMember({
-          method: likedByMe ? 'DELETE' : 'POST',
-          url: `${postPath(id)}/like`,
-        }),
+      query: ({ id, likedByMe }) => doOrUndo(!likedByMe, `${postPath(id)}/like`),
       async onQueryStarted(before, access) {
         const showLikes = ({ likedByMe, likeCount }: Post) =>
           feedCache(access).showChange(before.id, { likedByMe, likeCount });
@@ -69,7 +85,7 @@ export const communityApi = queries.injectEndpoints({
         );
       },
     }),
-    comment: build.mutation<Comment & { commentCount: number }, Pick<Comment, 'postId' | 'body'>>({
+    comment: build.mutation<CountedComment, NewComment & { postId: string }>({
       query: ({ postId, ...data }) =>
         asMember({
           method: 'POST',
@@ -80,25 +96,34 @@ export const communityApi = queries.injectEndpoints({
         feedCache(access).events['comment:new'](comment),
       ),
     }),
-    deleteComment: build.mutation<null, { post: Post; id: string }>({
-      query: ({ post, id }) =>
-        asMember({ method: 'DELETE', url: `${postPath(post.id)}/comments/${id}` }),
-      onQueryStarted: onAnswer((_, access, { post }) =>
-        feedCache(access).showChange(post.id, { commentCount: post.commentCount - 1 }),
-      ),
-      invalidatesTags: ['Comments'],
+    deleteComment: build.mutation<null, Comment>({
+      query: (comment) => asMember({ method: 'DELETE', url: commentPath(comment) }),
+      invalidatesTags: (_answer, _error, { postId: id }) => [
+        { type: 'Comments', id },
+        'Posts',
+        'Queue',
+      ],
     }),
-    report: build.mutation<unknown, { postId: string; reason: ReportReason }>({
-      query: ({ postId, ...data }) =>
-        asMember({ method: 'POST', url: `${postPath(postId)}/report`, data }),
+    report: build.mutation<unknown, { subject: Post | Comment; reason: ReportReason }>({
+      query: ({ subject, ...data }) => {
+        const path = 'postId' in subject ? commentPath(subject) : postPath(subject.id);
+        return asMember({ method: 'POST', url: `${path}/report`, data });
+      },
     }),
     follow: build.mutation<unknown, { uid: string; follows: boolean }>({
-      query: ({ uid, follows }) =>
-        asMember({
-          method: follows ? 'POST' : 'DELETE',
-          url: `${userPath(uid)}/follow`,
-        }),
-      invalidatesTags: ['Profile', { type: 'Posts', id: feedList('following') }],
+      query: ({ uid, follows }) => doOrUndo(follows, `${userPath(uid)}/follow`),
+      invalidatesTags: ['Members', { type: 'Posts', id: feedList('following') }],
+    }),
+    block: build.mutation<null, { uid: string; blocks: boolean }>({
+      query: ({ uid, blocks }) => doOrUndo(blocks, `${userPath(uid)}/block`),
+      invalidatesTags: TAGS,
+    }),
+    markHiddenSeen: build.mutation<Account, void>({
+      query: () => asMember({ method: 'POST', url: '/me/hidden-posts/seen' }),
+      onQueryStarted: onAnswer(showAccount),
+    }),
+    changePassword: build.mutation<null, PasswordChange>({
+      query: (data) => asMember({ method: 'POST', url: '/me/password', data }),
     }),
     changeProfile: build.mutation<Account, ProfileChange>({
       query: (data) => asMember({ method: 'PATCH', url: '/me', data }),
@@ -113,6 +138,18 @@ export const communityApi = queries.injectEndpoints({
       query: ({ id, action }) =>
         asMember({ method: 'POST', url: `/moderation${postPath(id)}/${action}` }),
       invalidatesTags: ['Queue', 'Posts'],
+    }),
+    keepComment: build.mutation<null, string>({
+      query: (id) => asMember({ method: 'POST', url: `/moderation/comments/${id}/keep` }),
+      invalidatesTags: ['Queue'],
+    }),
+    undoReports: build.mutation<UndoneReports, string>({
+      query: (uid) => asMember({ method: 'POST', url: `/moderation${userPath(uid)}/undo-reports` }),
+      invalidatesTags: ['Queue', 'Posts'],
+    }),
+    suspend: build.mutation<null, { uid: string; suspends: boolean }>({
+      query: ({ uid, suspends }) => doOrUndo(suspends, `/moderation${userPath(uid)}/suspend`),
+      invalidatesTags: TAGS,
     }),
   }),
 });

@@ -1,8 +1,9 @@
 import type { PostContent } from '@core/community';
 import { isValidRef, type AyahRange } from '@core/reference';
-import { rangeToShare, type ComposeSource } from '@/community/draft';
+import { rangeToShare, recitersOf, type ComposeSource } from '@/community/draft';
 import type { RootState } from '..';
 import { selectOwnPending } from '../account';
+import { selectCatalog } from '../catalog';
 import { selectPlaybackConfig } from '../playback/selectors';
 
 export function selectPrefill(
@@ -14,5 +15,7 @@ export function selectPrefill(
   const { reciter, range } = selectPlaybackConfig(state);
   const playing = state.nowPlaying.step?.ref ?? range?.from;
   const shared = isValidRef({ surah, ayah }) ? { surah, ayah } : playing;
-  return { reciterId: reciter?.id, ...(shared && rangeToShare(shared, range)) };
+  const ayahs = shared && rangeToShare(shared, range);
+  const able = recitersOf(selectCatalog(state).reciters, ayahs ?? {});
+  return { ...ayahs, reciterId: (able.find(({ id }) => id === reciter?.id) ?? able[0])?.id };
 }

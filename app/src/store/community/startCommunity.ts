@@ -1,38 +1,46 @@
-// Listens to the feed for as long as someone is signed in, and sends their pending posts.
+// Listens to the feed for as long as someone is signed in, and sends what is waiting.
 import { AppState } from 'react-native';
-import type { PostContent } from '@core/community';
+import type { CommunityEvents } from '@core/community';
 import { joinFeed } from '@/community/liveFeed';
-import { createOutbox } from '@/community/outbox';
 import type { Network } from '@/device/network/Network';
 import { HAS_USABLE_SERVER } from '@/device/serverUrl';
-import type { AppStore } from '..';
-import { postQueued, postRefused, postUnqueued, selectNextToSend } from '../account';
+import type { AppStore, RootState } from '..';
+import { selectMember } from '../account';
 import { onChange } from '../listen';
 import { feedCache } from './cache';
 import { createMembership, uidIn } from './membership';
 import { communityApi } from './mutations';
+import { startOutboxes } from './outboxes';
 
 export type Community = ReturnType<typeof startCommunity>;
+
+const selectIsSuspended = (state: RootState) => selectMember(state)?.suspended ?? false;
 
 export function startCommunity(store: AppStore, network: Network) {
   const { dispatch, getState } = store;
   const { endpoints, util } = communityApi;
-  const { events, reloadAll } = feedCache(store);
-  const outbox = createOutbox({
-    network,
-    next: () => selectNextToSend(getState()),
-    send: (post) => dispatch(endpoints.publish.initiate(post, { track: false })).unwrap(),
-    onSent: (id) => dispatch(postUnqueued(id)),
-    onRefused: (id, failure) => dispatch(postRefused({ id, failure })),
-  });
+  const cache = feedCache(store);
+  const { share, flushAll, noteArrived } = startOutboxes(store, network);
 
   const checkAccount = () =>
     void dispatch(endpoints.checkAccount.initiate(undefined, { track: false }));
 
+  const events: CommunityEvents = {
+    ...cache.events,
+    'post:new'(post) {
+      cache.events['post:new'](post);
+      noteArrived(post);
+    },
+    'post:moderated'(event) {
+      cache.events['post:moderated'](event);
+      checkAccount();
+    },
+  };
+
   function refresh(): void {
-    reloadAll();
+    cache.reloadAll();
     checkAccount();
-    void outbox.flush();
+    flushAll();
   }
 
   let leaveFeed: (() => void) | undefined;
@@ -42,9 +50,10 @@ export function startCommunity(store: AppStore, network: Network) {
     const uid = uidIn(getState());
     leaveFeed?.();
     leaveFeed = undefined;
-    if (!uid || !HAS_USABLE_SERVER || !network.current().online) return;
-    void outbox.flush();
-    if (AppState.currentState === 'background') return;
+    if (!HAS_USABLE_SERVER || !network.current().online) return;
+    flushAll();
+    if (!uid || AppState.currentState === 'background') return;
+    // A suspended member is refused, and finds out by that whether it has been lifted.
     leaveFeed = joinFeed(uid, { events, onJoined: refresh, onRejected: checkAccount });
   }
 
@@ -52,20 +61,12 @@ export function startCommunity(store: AppStore, network: Network) {
     dispatch(util.resetApiState());
     reconnect();
   });
+  onChange(store, selectIsSuspended, (isSuspended) => isSuspended || reconnect());
   AppState.addEventListener('change', (state) => {
     if (state === 'background' || !leaveFeed) reconnect();
   });
   network.subscribe(reconnect);
   reconnect();
 
-  return {
-    ...createMembership(store),
-    refresh,
-    /** Saves the post, then tries to send it. Answers it if it is still pending afterwards. */
-    async share(content: PostContent) {
-      dispatch(postQueued(content));
-      await outbox.flush();
-      return getState().account.pending.find((post) => post.content.id === content.id);
-    },
-  };
+  return { ...createMembership(store), refresh, share };
 }
