@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     gap: space.s,
     alignItems: 'center',
   },
-  texts: { flex: 1, gap: 2 },
+  // Text that runs the other way still starts beside what leads it.
+  texts: { flex: 1, gap: 2, alignItems: 'flex-start' },
 });
