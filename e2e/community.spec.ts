@@ -27,10 +27,10 @@ test('Acceptance 11: Share', async ({ browser }) => {
 
   await page.goto(`${server.url}/read/36/1`);
   await press(page, 'Listening options');
-  await press(page, 'Choose ayahs');
+  await press(page, /^Loop/);
   await field(page, 'From').fill('36:1');
   await field(page, 'To').fill('36:5');
-  await press(page, 'Loop');
+  await press(page, 'Start looping');
   await press(page, 'Play');
   await press(page, 'Share to community');
   await expect(field(page, 'Surah')).toHaveValue('36');

@@ -3,12 +3,15 @@ import { logged } from '@/failures/log';
 /** True if a form would ask before the page is left. */
 const holdsTypedText = () => !dispatchEvent(new Event('beforeunload', { cancelable: true }));
 
+const scriptsOf = (page: Document) =>
+  Array.from(page.querySelectorAll('script[src^="/_expo/"]'), (tag) => tag.getAttribute('src'));
+
 async function isFromEarlierBuild(): Promise<boolean> {
   const response = await fetch('/', { cache: 'no-store' });
   const page = new DOMParser().parseFromString(await response.text(), 'text/html');
-  const offered = [...page.querySelectorAll<HTMLScriptElement>('script[src^="/_expo/"]')];
-  const running = [...document.scripts].map((script) => script.getAttribute('src'));
-  return response.ok && offered.some((script) => !running.includes(script.getAttribute('src')));
+  const offered = scriptsOf(page);
+  const running = scriptsOf(document);
+  return response.ok && offered.some((script) => !running.includes(script));
 }
 
 /** For when one of the app's own files is missing: an upgrade of the server takes the old ones away. */
