@@ -1,7 +1,7 @@
 // Turns a file's bytes, however they arrive, into whole MP3 frames that can follow another file's.
 import { borrowedBytes, frameMs, readFrameHeader } from '@core/mp3/frameHeader';
 import { muteFrame } from '@core/mp3/silence';
-import { readSummary } from '@core/mp3/summary';
+import { DECODER_DELAY_SAMPLES, readSummary } from '@core/mp3/summary';
 
 const HEADER_BYTES = 4;
 
@@ -10,6 +10,8 @@ export class FrameSplitter {
   framesMs = 0;
   /** What the encoder put before the audio. */
   skippedMs = 0;
+  /** A Media Source drops the decoder's delay itself. The times of a file that states none count it. */
+  droppedMs = 0;
   /** The audio's own length, when the file states it. */
   lengthMs = Infinity;
   /** The length of the frames that were left out as shared. */
@@ -33,10 +35,12 @@ export class FrameSplitter {
       if (!header) throw new Error('Not MP3 audio');
       if (at + header.bytes > bytes.length) break;
       const summary = framesMs === 0 && at === 0 && readSummary(bytes, header);
+      const toMs = (samples: number) => (samples * 1000) / header.sampleRate;
+      if (this.skippedMs === 0) this.droppedMs = toMs(DECODER_DELAY_SAMPLES);
       if (summary) {
         const { frames = Infinity, skippedSamples, paddingSamples } = summary;
-        const toMs = (samples: number) => (samples * 1000) / header.sampleRate;
-        this.skippedMs = toMs(skippedSamples);
+        this.skippedMs = toMs(Math.max(0, skippedSamples - DECODER_DELAY_SAMPLES));
+        if (skippedSamples > 0) this.droppedMs = 0;
         if (paddingSamples > 0)
           this.lengthMs = toMs(frames * header.samples - skippedSamples - paddingSamples);
         start = header.bytes;

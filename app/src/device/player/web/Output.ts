@@ -13,3 +13,16 @@ export const isFlowing = (element: HTMLMediaElement) =>
 export function setRate(element: HTMLMediaElement, speed: number): void {
   element.defaultPlaybackRate = element.playbackRate = speed;
 }
+
+/**
+ * How far the sound is ahead of the element's clock, in the recording's time. To keep the pitch,
+ * Chromium picks each piece from round about the clock. Fitted to recordings of its output.
+ */
+export function stretchLeadMs({
+  playbackRate: rate,
+  paused,
+  currentTime,
+}: HTMLMediaElement): number {
+  if (rate === 1 || paused || currentTime === 0 || !('chrome' in window)) return 0;
+  return 10 + 8 * Math.sign(1 - rate) + 22 * (1 - rate);
+}

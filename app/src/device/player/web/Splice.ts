@@ -44,7 +44,8 @@ export class Splice {
 
   /** Where on the tape the track's own time zero is. */
   get zeroMs(): number {
-    return (this.startMs ?? 0) - (this.track.entry?.ms ?? this.splitter.sharedMs);
+    const { sharedMs, droppedMs } = this.splitter;
+    return (this.startMs ?? 0) - (this.track.entry?.ms ?? sharedMs) - droppedMs;
   }
 
   drop(): void {

@@ -1,7 +1,7 @@
 // Plays the queue as one unbroken stream: each track's frames are written after the last one's, on
 // the Media Source of a single audio element.
 import { NOTHING_LOADED, type PlayerStatus, type Track } from '../Player';
-import { ELEMENT_CHANGES, isFlowing, setRate, type Output } from './Output';
+import { ELEMENT_CHANGES, isFlowing, setRate, stretchLeadMs, type Output } from './Output';
 import { Splice } from './Splice';
 import { Tape } from './Tape';
 
@@ -124,7 +124,7 @@ export function createSeamlessOutput(onChange: () => void): Output {
         trackId: active.track.id,
         state: now,
         playWhenReady: wantsSound && now !== 'paused',
-        positionMs: tape.positionMs - active.zeroMs,
+        positionMs: Math.max(0, tape.positionMs - active.zeroMs + stretchLeadMs(element)),
         durationMs: active.state === 'whole' ? active.endMs - active.zeroMs : 0,
       };
     },
