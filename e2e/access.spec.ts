@@ -64,10 +64,10 @@ for (const [look, { fontSize, ...options }] of Object.entries(LOOKS)) {
     await check('reader', 'In the name of Allah');
     await press(page, 'Listening options');
     await check('player', 'Repeat each ayah');
-    await press(page, 'Choose ayahs');
+    await press(page, /Loop/);
     await check('loop', 'Loop a range');
     await press(page, 'Cancel');
-    await press(page, /^Reciter/);
+    await press(page, /Reciter/);
     await check('reciters', 'Tones');
     await back();
     await back();

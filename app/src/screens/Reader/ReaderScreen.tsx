@@ -31,7 +31,7 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
   const { surah, ayah } = route.params;
   const query = useReaderContent(surah, ayah);
   const content = query.error ? undefined : query.data;
-  const { cue, takeUp } = useCue(route.params);
+  const cue = useCue(route.params);
   const reciter = useAppSelector(selectReciter);
   const { follower, away } = useFollowing({
     opened: route.params,
@@ -61,10 +61,7 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
         <MiniPlayer
           cue={cue}
           oneLine={fullScreen || low}
-          onCommand={() => {
-            takeUp();
-            follower.resume();
-          }}
+          onCommand={() => follower.resume()}
           onExpand={() => navigation.navigate('Player', cue ?? undefined)}
           leading={
             fullScreen && (

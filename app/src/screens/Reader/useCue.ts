@@ -1,17 +1,15 @@
-import { useEffect, useState } from 'react';
-import { useStore } from 'react-redux';
-import { formatRef, sameRef, type AyahRef } from '@core/reference';
-import type { RootState } from '@/store';
-import { useAppSelector, useServices } from '@/store/hooks';
+import { useEffect, useMemo, useState } from 'react';
+import { sameRef, type AyahRef } from '@core/reference';
+import { useAppSelector, useAppStore, useServices } from '@/store/hooks';
 
 /**
  * Where Play would start: the ayah that the Reader was opened at. Null while playback is under way,
- * and while it is paused in this surah after being opened at, heard or commanded here.
+ * and while it is paused in this surah after being opened at, heard or moved here.
  */
-export function useCue(opened: AyahRef): { cue: AyahRef | null; takeUp(): void } {
+export function useCue(opened: AyahRef): AyahRef | null {
   const { playback } = useServices();
   const { surah, ayah } = opened;
-  const store = useStore<RootState>();
+  const store = useAppStore();
   useEffect(() => {
     const { step } = store.getState().nowPlaying;
     // A problem belongs to the ayah that met it.
@@ -20,18 +18,17 @@ export function useCue(opened: AyahRef): { cue: AyahRef | null; takeUp(): void }
 
   const paused = useAppSelector(({ nowPlaying }) => nowPlaying.phase.is === 'paused');
   const inSurah = useAppSelector(({ nowPlaying }) => nowPlaying.step?.ref.surah === surah);
-  const meets = useAppSelector(
-    ({ nowPlaying: { phase, step } }) =>
-      inSurah && (phase.is === 'sounding' || step?.ref.ayah === ayah),
-  );
   // When a passage ends playback goes back to another place, and the meeting is over.
   const inPassage = useAppSelector(({ nowPlaying }) => nowPlaying.passage !== null);
-  const visit = `${formatRef(opened)} ${inPassage}`;
-  const [met, setMet] = useState({ visit, yet: false });
-  const yet = meets || (met.visit === visit && met.yet);
-  if (met.visit !== visit || met.yet !== yet) setMet({ visit, yet });
-  return {
-    cue: paused && !(yet && inSurah) ? opened : null,
-    takeUp: () => void (yet || setMet({ visit, yet: true })),
-  };
+  const visit = useMemo(
+    () => ({ surah, ayah, inPassage, found: store.getState().nowPlaying.step }),
+    [store, surah, ayah, inPassage],
+  );
+  const meets = useAppSelector(
+    ({ nowPlaying: { phase, step } }) =>
+      inSurah && (phase.is === 'sounding' || step?.ref.ayah === ayah || step !== visit.found),
+  );
+  const [met, setMet] = useState<typeof visit | null>(null);
+  if (meets && met !== visit) setMet(visit);
+  return paused && !(inSurah && (meets || met === visit)) ? opened : null;
 }

@@ -2,12 +2,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useStore } from 'react-redux';
 import { sameRef, type AyahRef } from '@core/reference';
 import { SURAHS } from '@core/surahs';
 import { loadSurah } from '@/quran/surahText';
-import type { RootState } from '@/store';
-import { useAppSelector, useServices } from '@/store/hooks';
+import { useAppSelector, useAppStore, useServices } from '@/store/hooks';
 import { selectPlaying } from '@/store/playback/selectors';
 import { Follower } from './Follower';
 import { useReadingPlace } from './useReadingPlace';
@@ -29,7 +27,7 @@ const AFTER_HIGHLIGHT_MS = 40;
 
 export function useFollowing({ opened, marksPlace, openedNow, open }: Options) {
   const { playback } = useServices();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const { surah, ayah } = opened;
   const [away, setAway] = useState(false);
   const [follower] = useState(
@@ -50,6 +48,16 @@ export function useFollowing({ opened, marksPlace, openedNow, open }: Options) {
     const { step } = store.getState().nowPlaying;
     follower.reopen(!step || !sameRef(step.ref, { surah, ayah }));
   }, [follower, store, surah, ayah]);
+
+  useEffect(() => {
+    let { range } = store.getState().listening;
+    // The Reader goes with a new loop, or its Play would leave the loop again.
+    return store.subscribe(() => {
+      if (range === store.getState().listening.range) return;
+      ({ range } = store.getState().listening);
+      if (range) queueMicrotask(() => follower.resume());
+    });
+  }, [follower, store]);
 
   const autoScroll = useAppSelector(({ settings }) => settings.autoScroll);
   const playing = useAppSelector(selectPlaying);
