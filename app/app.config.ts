@@ -28,6 +28,8 @@ const config: ExpoConfig = {
     './plugins/withBackgroundAudio',
     './plugins/withoutPush',
     './plugins/withUnclippedText',
+    // The app sets its own direction, which may differ from the device's.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: TEAL }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

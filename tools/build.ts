@@ -11,7 +11,7 @@ interface BuildStep {
 
 const steps: Record<string, BuildStep> = {
   text: {
-    inputs: ['core', 'tools/text'],
+    inputs: ['core', 'tools/text', 'app/src/messages/languages'],
     outputs: ['app/assets/generated', 'dist/data'],
     run: async () => (await import('./text/buildText')).buildText(),
   },

@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Toasts } from '@/components/Toasts';
 import { FaultBoundary } from '@/shell/FaultBoundary';
+import { LanguageFrame } from '@/shell/LanguageFrame';
 import { Navigation } from '@/shell/Navigation';
 import { ServicesContext } from '@/store/services';
 import { PaletteProvider } from '@/theme/usePalette';
@@ -19,10 +20,12 @@ export function App({ starting }: { starting: Promise<StartedApp> }) {
         <Provider store={app.store}>
           <ServicesContext value={app.services}>
             <PaletteProvider>
-              <FaultBoundary>
-                <Navigation />
-              </FaultBoundary>
-              <Toasts />
+              <LanguageFrame>
+                <FaultBoundary>
+                  <Navigation />
+                </FaultBoundary>
+                <Toasts />
+              </LanguageFrame>
             </PaletteProvider>
           </ServicesContext>
         </Provider>

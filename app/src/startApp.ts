@@ -9,6 +9,8 @@ import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
 import { createStore } from '@/store';
 import { refreshCatalog } from '@/store/catalog';
+import { startFirstTranslation } from '@/store/firstTranslation';
+import { startLanguage } from '@/store/language';
 import { startLibraryUpkeep } from '@/store/libraryUpkeep';
 import { startPendingPosts } from '@/store/pendingPosts';
 import { startPlayback } from '@/store/playback/startPlayback';
@@ -23,6 +25,7 @@ export async function startApp() {
     onWriteFailed: () => showToast(t('failures.storageFull')),
   });
 
+  const languageShown = startLanguage(store, () => showToast(t('settings.languageNotLoaded')));
   const services: Services = {
     playback: startPlayback(store, network),
     downloads: onDemand(async () =>
@@ -38,8 +41,10 @@ export async function startApp() {
   void store.dispatch(refreshCatalog());
   network.subscribe(({ online }) => online && void store.dispatch(refreshCatalog()));
   startLibraryUpkeep(store, services.downloads);
+  startFirstTranslation(store, services.downloads);
   startPendingPosts(store, network, services.community);
   startStudyUpkeep(store);
+  await languageShown;
   return { store, services };
 }
 

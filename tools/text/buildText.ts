@@ -1,5 +1,6 @@
 // Generates the app's bundled text and the server's data files.
 import { mkdirSync, rmSync } from 'node:fs';
+import { writeLanguageAssets } from './languageAssets';
 import { writeSearchAssets } from './searchAssets';
 import { readSourceAyahs } from './source';
 import { writeStarterEditions } from './starterEditions';
@@ -16,5 +17,6 @@ export function buildText(): void {
   const ayahs = readSourceAyahs();
   writeSurahAssets(ayahs, APP_ASSETS);
   writeSearchAssets(ayahs, APP_ASSETS, SERVER_DATA);
+  writeLanguageAssets(APP_ASSETS);
   writeStarterEditions(SERVER_DATA);
 }

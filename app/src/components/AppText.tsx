@@ -1,7 +1,9 @@
 // Interface text. White by default, as on the coloured browsing screens.
 import { Children, memo, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, Text, type TextProps } from 'react-native';
+import { isRightToLeft } from '@/messages/language';
 import { usePalette } from '@/theme/usePalette';
+import { flushStart } from './flush';
 
 export type Tone = 'onColor' | 'ink' | 'accent' | 'control' | 'danger' | 'onIdleTab';
 
@@ -27,7 +29,8 @@ export const AppText = memo(function AppText({
 }: Props) {
   const palette = usePalette();
   const Kind = rest['aria-live'] ? AnnouncedText : Text;
-  return <Kind {...rest} style={[styles[variant], { color: palette[tone] }, style]} />;
+  const side = isRightToLeft() && flushStart();
+  return <Kind {...rest} style={[styles[variant], side, { color: palette[tone] }, style]} />;
 });
 
 const styles = StyleSheet.create({

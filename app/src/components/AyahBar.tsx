@@ -33,7 +33,7 @@ export function AyahBar({ number, aside, children }: Props) {
 const styles = StyleSheet.create({
   bar: {
     minHeight: TOUCH,
-    paddingLeft: space.s,
+    paddingStart: space.s,
     borderRadius: radius.chip,
     flexDirection: 'row',
     alignItems: 'center',

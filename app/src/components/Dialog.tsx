@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/messages';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
@@ -18,7 +19,13 @@ interface Props {
 }
 
 /** Shown for as long as it is mounted. */
-export function Dialog({ title, closeLabel = 'Close', actions, onClose, children }: Props) {
+export function Dialog({
+  title,
+  closeLabel = t('common.close'),
+  actions,
+  onClose,
+  children,
+}: Props) {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   return (

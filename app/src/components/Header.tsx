@@ -7,10 +7,13 @@ import { t } from '@/messages';
 import { column, space, TOUCH } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
+import { ArabicTitle } from './ArabicTitle';
 import { IconButton } from './IconButton';
 
 export interface HeaderProps {
   title: string;
+  /** For a surah's name in Arabic. */
+  calligraphy?: boolean;
   /** Drawn after the title. */
   titleAside?: ReactNode;
   /** The tabs' own screens pass false. */
@@ -18,7 +21,7 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function Header({ title, titleAside, back = true, actions }: HeaderProps) {
+export function Header({ title, calligraphy, titleAside, back = true, actions }: HeaderProps) {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   return (
@@ -35,9 +38,15 @@ export function Header({ title, titleAside, back = true, actions }: HeaderProps)
           )}
         </View>
         <View style={styles.title}>
-          <AppText role="heading" variant="title" numberOfLines={1} style={styles.text}>
-            {title}
-          </AppText>
+          {calligraphy ? (
+            <View accessible role="heading" aria-label={title}>
+              <ArabicTitle size={28}>{title}</ArabicTitle>
+            </View>
+          ) : (
+            <AppText role="heading" variant="title" numberOfLines={1} style={styles.text}>
+              {title}
+            </AppText>
+          )}
           {titleAside}
         </View>
         <View style={styles.side}>{actions}</View>

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ComponentProps } from 'react';
+import { isRightToLeft } from '@/messages/language';
 import { usePalette } from '@/theme/usePalette';
 import type { Tone } from './AppText';
 
@@ -11,8 +12,13 @@ interface Props {
   tone?: Tone;
 }
 
+/** These point along the line. Play does not, as in the model app and on both phones. */
+const POINTING = /-(back|forward)\b|^(send|list|log-(in|out)|arrow-(undo|redo))\b/;
+const MIRRORED = { transform: [{ scaleX: -1 }] };
+
 /** Decoration: the control around it carries the name. */
 export const Icon = memo(function Icon({ name, size = 22, tone = 'onColor' }: Props) {
   const color = usePalette()[tone];
-  return <Ionicons aria-hidden name={name} size={size} color={color} style={{ width: size }} />;
+  const style = [{ width: size }, isRightToLeft() && POINTING.test(name) && MIRRORED];
+  return <Ionicons aria-hidden name={name} size={size} color={color} style={style} />;
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
+import { flushEnd } from './flush';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -27,7 +28,7 @@ export function LabelCard({ icon, label, value, control, onPress, children }: Pr
         <AppText variant="label" style={styles.label}>
           {label}
         </AppText>
-        {value ? <AppText style={styles.value}>{value}</AppText> : null}
+        {value ? <AppText style={[styles.value, flushEnd()]}>{value}</AppText> : null}
         {control}
         {onPress && <Icon name="chevron-forward" size={18} />}
       </Card>
@@ -48,5 +49,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   label: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 2, textAlign: 'right' },
+  value: { flexShrink: 2 },
 });

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     marginTop: space.m,
     paddingHorizontal: space.l,
     paddingVertical: space.s,
-    borderTopRightRadius: radius.card,
-    borderBottomRightRadius: radius.card,
+    borderTopEndRadius: radius.card,
+    borderBottomEndRadius: radius.card,
   },
 });

@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
+import { ArabicTitle } from './ArabicTitle';
 import { Tappable, type TappableProps } from './Tappable';
 
 interface Props extends TappableProps {
   title: string;
+  /** For a surah's name in Arabic. The detail then stands across the row from it. */
+  calligraphy?: boolean;
   detail?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -16,7 +19,16 @@ interface Props extends TappableProps {
   chosen?: boolean;
 }
 
-export function RuledRow({ title, detail, leading, trailing, actions, chosen, ...press }: Props) {
+export function RuledRow({
+  title,
+  calligraphy,
+  detail,
+  leading,
+  trailing,
+  actions,
+  chosen,
+  ...press
+}: Props) {
   const palette = usePalette();
   const Main = press.onPress ? Tappable : View;
   return (
@@ -24,8 +36,12 @@ export function RuledRow({ title, detail, leading, trailing, actions, chosen, ..
       <View style={[styles.row, { borderColor: palette.base }]}>
         <Main {...(press as object)} style={styles.main}>
           {leading}
-          <View style={styles.texts}>
-            <AppText variant="label">{title}</AppText>
+          <View style={[styles.texts, calligraphy && styles.across]}>
+            {calligraphy ? (
+              <ArabicTitle size={25}>{title}</ArabicTitle>
+            ) : (
+              <AppText variant="label">{title}</AppText>
+            )}
             {detail ? <AppText variant="caption">{detail}</AppText> : null}
           </View>
           {trailing}
@@ -53,4 +69,10 @@ const styles = StyleSheet.create({
   },
   // Text that runs the other way still starts beside what leads it.
   texts: { flex: 1, gap: 2, alignItems: 'flex-start' },
+  across: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -8,6 +8,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import { isRightToLeft } from '@/messages/language';
 import { radius, space, TOUCH } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
@@ -35,7 +36,12 @@ export function TextField({ label, hideLabel, error, trailing, style, ...input }
           aria-invalid={Boolean(error)}
           placeholderTextColor={palette.placeholder}
           {...input}
-          style={[styles.input, input.multiline && styles.tall, { color: palette.onColor }]}
+          style={[
+            styles.input,
+            input.multiline && styles.tall,
+            isRightToLeft() && styles.fromRight,
+            { color: palette.onColor },
+          ]}
         />
         {trailing}
       </View>
@@ -55,5 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     fontSize: 16,
   },
+  // Unlike a Text, a field takes `right` to mean right on phones too.
+  fromRight: { textAlign: 'right' },
   tall: { minHeight: 130, paddingVertical: space.m, textAlignVertical: 'top' },
 });

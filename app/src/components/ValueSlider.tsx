@@ -1,9 +1,12 @@
 // The community slider, with the focus, arrow keys and spoken value that it lacks.
 import Slider from '@react-native-community/slider';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { formatNumber } from '@/messages/format';
+import { isRightToLeft } from '@/messages/language';
 import { TOUCH } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
+import { arrowKeys } from './arrowKeys';
 
 interface Props {
   label: string;
@@ -20,14 +23,14 @@ interface Props {
   onChange(value: number): void;
 }
 
-const KEY_STEPS: Record<string, number> = {
-  ArrowRight: 1,
+const keySteps = (): Record<string, number> => ({
+  [arrowKeys().onward]: 1,
   ArrowUp: 1,
-  ArrowLeft: -1,
+  [arrowKeys().backward]: -1,
   ArrowDown: -1,
   End: Infinity,
   Home: -Infinity,
-};
+});
 
 export function ValueSlider({
   label,
@@ -49,7 +52,7 @@ export function ValueSlider({
   const keyboard = {
     tabIndex: 0 as const,
     onKeyDown(event: KeyboardEvent) {
-      const steps = KEY_STEPS[event.key];
+      const steps = keySteps()[event.key];
       if (!steps) return;
       event.preventDefault();
       nudge(steps);
@@ -64,19 +67,20 @@ export function ValueSlider({
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}
-      aria-valuetext={valueText ?? String(value)}
+      aria-valuetext={valueText ?? formatNumber(value)}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) =>
         nudge(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
     >
-      <View aria-hidden>
+      <View aria-hidden style={styles.track}>
         <Slider
           style={styles.slider}
           value={value}
           minimumValue={min}
           maximumValue={max}
           step={step}
+          inverted={isRightToLeft()}
           tapToSeek
           thumbTintColor={filled}
           minimumTrackTintColor={filled}
@@ -94,4 +98,9 @@ export function ValueSlider({
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: TOUCH } });
+const styles = StyleSheet.create({
+  // On phones `inverted` turns the whole slider round, so the layout must not turn it as well. On
+  // the web it turns only the touches, and the layout does the rest.
+  track: Platform.OS === 'web' ? {} : { direction: 'ltr' },
+  slider: { height: TOUCH },
+});

@@ -19,4 +19,10 @@ export const i18n = createInstance({
 });
 void i18n.init();
 
+// i18next would write numbers for the bare language, and "ar" has other digits than "ar-EG".
+i18n.services.formatter!.addCached('number', (language) => {
+  const locale = i18n.t('common.formatLocale', { lng: language });
+  return new Intl.NumberFormat(locale).format;
+});
+
 export const { t } = i18n;

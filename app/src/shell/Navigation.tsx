@@ -15,6 +15,7 @@ import { loadFont } from '@/theme/fonts';
 import { usePalette } from '@/theme/usePalette';
 import { CoverableScreen, DETACH_COVERED } from './CoverableScreen';
 import { FaultBoundary } from './FaultBoundary';
+import { useLanguage } from './LanguageFrame';
 import { Tabs } from './Tabs';
 
 const Reciters = lazyComponent(
@@ -64,6 +65,7 @@ function preloadReader(store: AppStore): void {
 
 export function Navigation() {
   const store = useAppStore();
+  const { code, direction } = useLanguage();
   useTranslationNotice();
   useScrollKeys(focusMainList);
   useEffect(() => {
@@ -72,9 +74,15 @@ export function Navigation() {
   }, [store]);
   const backgroundColor = usePalette().base;
   return (
-    <NavigationContainer linking={linking} documentTitle={{ formatter: () => t('common.appName') }}>
+    <NavigationContainer
+      linking={linking}
+      direction={direction}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
       {/* Without flex: 1 a card grows with its list, which then mounts every row. */}
       <Stack.Navigator
+        // Words are read as a screen is drawn, so a new language draws every screen afresh.
+        key={code}
         screenLayout={({ children, navigation, route }) => (
           <CoverableScreen>
             <FaultBoundary

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { boolean, enums } from 'superstruct';
+import { boolean, enums, nullable, string } from 'superstruct';
 import { between, single } from './storage/fields';
 import type { StoredSlice } from './storage/StoredSlice';
 
@@ -18,6 +18,8 @@ export const FONT_SIZE = { min: 18, max: 44 };
 export const TRANSLATION_SIZE = { min: 12, max: 30 };
 
 export interface Settings {
+  /** Of the interface. Null follows the device. */
+  language: string | null;
   /** Of the Arabic. */
   fontSize: number;
   translationSize: number;
@@ -33,6 +35,7 @@ export interface Settings {
 }
 
 const initialState: Settings = {
+  language: null,
   fontSize: 26,
   translationSize: 16,
   readerLayout: 'cards',
@@ -61,6 +64,7 @@ export const { settingsChanged } = slice.actions;
 export const storedSettings: StoredSlice<Settings> = {
   slice,
   fields: {
+    language: single(nullable(string())),
     fontSize: single(between(FONT_SIZE.min, FONT_SIZE.max)),
     translationSize: single(between(TRANSLATION_SIZE.min, TRANSLATION_SIZE.max)),
     readerLayout: single(enums(READER_LAYOUTS)),

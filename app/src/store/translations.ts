@@ -1,6 +1,6 @@
 // Which translations are installed, shown and heard.
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { array, enums, nullable, string, type } from 'superstruct';
+import { array, boolean, enums, nullable, string, type } from 'superstruct';
 import { BUNDLED_EDITION, type InstalledEdition } from '@/quran/translations';
 import { between, listOf, single } from './storage/fields';
 import type { StoredSlice } from './storage/StoredSlice';
@@ -11,6 +11,8 @@ interface Translations {
   installed: InstalledEdition[];
   /** May name an edition whose text is still on its way. */
   shownIds: string[];
+  /** False until the listener, or the first start, has said which to show. */
+  shownChosen: boolean;
   /** Null until the listener picks one. */
   audioEditionId: string | null;
 }
@@ -20,6 +22,7 @@ type State = { translations: Translations };
 const initialState: Translations = {
   installed: [BUNDLED_EDITION],
   shownIds: [BUNDLED_EDITION.id],
+  shownChosen: false,
   audioEditionId: null,
 };
 
@@ -32,14 +35,26 @@ const slice = createSlice({
       state.installed[at < 0 ? state.installed.length : at] = payload;
     },
     editionRemoved(state, { payload }: PayloadAction<string>) {
+      state.shownChosen = true;
       state.installed = state.installed.filter(({ id }) => id !== payload);
       if (payload === BUNDLED_EDITION.id) state.installed.unshift(BUNDLED_EDITION);
       else state.shownIds = state.shownIds.filter((id) => id !== payload);
     },
-    editionShown({ shownIds }, { payload }: PayloadAction<string>) {
+    /** What is shown stays so until its text has come. */
+    firstEditionAwaited({ shownIds }, { payload }: PayloadAction<string>) {
+      shownIds.unshift(payload);
+    },
+    firstEditionsChosen(state, { payload }: PayloadAction<string[]>) {
+      state.shownIds = payload;
+      state.shownChosen = true;
+    },
+    editionShown(state, { payload }: PayloadAction<string>) {
+      const { shownIds } = state;
+      state.shownChosen = true;
       if (shownIds.length < MAX_SHOWN && !shownIds.includes(payload)) shownIds.push(payload);
     },
     editionHidden(state, { payload }: PayloadAction<string>) {
+      state.shownChosen = true;
       state.shownIds = state.shownIds.filter((id) => id !== payload);
     },
     audioEditionChosen(state, { payload }: PayloadAction<string | null>) {
@@ -48,8 +63,15 @@ const slice = createSlice({
   },
 });
 
-export const { editionInstalled, editionRemoved, editionShown, editionHidden, audioEditionChosen } =
-  slice.actions;
+export const {
+  editionInstalled,
+  editionRemoved,
+  firstEditionAwaited,
+  firstEditionsChosen,
+  editionShown,
+  editionHidden,
+  audioEditionChosen,
+} = slice.actions;
 
 const edition = type({
   id: string(),
@@ -64,6 +86,7 @@ export const storedTranslations: StoredSlice<Translations> = {
   fields: {
     installed: listOf<InstalledEdition>(edition, ({ id }) => id),
     shownIds: single(array(string())),
+    shownChosen: single(boolean()),
     audioEditionId: single(nullable(string())),
   },
   migrations: [
@@ -72,6 +95,8 @@ export const storedTranslations: StoredSlice<Translations> = {
       ...saved,
       audioEditionId: id === BUNDLED_EDITION.id ? null : id,
     }),
+    // Whoever has used the app before keeps what they read.
+    (saved) => ({ ...saved, shownChosen: true }),
   ],
 };
 

@@ -5,6 +5,7 @@ import type { Author } from '@core/community';
 import { formatDateAndTime } from '@/messages/format';
 import { space, TOUCH } from '@/theme/metrics';
 import { AppText, type Tone } from '../AppText';
+import { flushStart } from '../flush';
 import { Tappable } from '../Tappable';
 import { Avatar } from './Avatar';
 
@@ -24,7 +25,7 @@ export function Byline({ author, createdAt, tone }: Props) {
     >
       <Avatar of={author} />
       <View style={styles.texts}>
-        <AppText variant="label" tone={tone} numberOfLines={1} style={styles.name}>
+        <AppText variant="label" tone={tone} numberOfLines={1} style={flushStart()}>
           {author.displayName}
         </AppText>
         <AppText variant="caption" tone={tone}>
@@ -44,5 +45,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   texts: { flexShrink: 1 },
-  name: { textAlign: 'left' },
 });

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   button: {
     minWidth: TOUCH,
     minHeight: TOUCH,
-    paddingRight: space.m,
+    paddingEnd: space.m,
     flexDirection: 'row',
     gap: space.xs,
     alignItems: 'center',

@@ -2,9 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { passageOf, type PostContent } from '@core/community';
-import { formatRange } from '@core/reference';
-import { getSurah } from '@core/surahs';
 import { t } from '@/messages';
+import { localName } from '@/messages/language';
+import { showRange, surahName } from '@/messages/places';
 import { selectCatalog } from '@/store/catalog';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { radius, space } from '@/theme/metrics';
@@ -25,8 +25,8 @@ export function PostBody({ post }: { post: PostContent }) {
   if (!passage) return caption;
 
   const { range, reciterId } = passage;
-  const title = `${getSurah(range.from.surah).nameTranslit} ${formatRange(range)}`;
-  const reciter = reciters.find(({ id }) => id === reciterId)?.name ?? reciterId;
+  const title = `${surahName(range.from.surah)} ${showRange(range)}`;
+  const reciter = localName(reciters.find(({ id }) => id === reciterId)?.name ?? reciterId);
   const play = () => {
     void playback.playPassage(passage);
     navigation.navigate('Reader', range.from);

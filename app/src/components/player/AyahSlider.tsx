@@ -1,10 +1,11 @@
 // The slider that counts ayahs, captioned with the current one and the last.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { nameRef, type AyahRef } from '@core/reference';
+import type { AyahRef } from '@core/reference';
 import { getSurah } from '@core/surahs';
 import { t } from '@/messages';
 import { formatNumber } from '@/messages/format';
+import { nameRef } from '@/messages/places';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 import { AppText } from '../AppText';

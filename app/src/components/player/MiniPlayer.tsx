@@ -3,12 +3,15 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { nameRef, type AyahRef } from '@core/reference';
+import type { AyahRef } from '@core/reference';
 import { t } from '@/messages';
+import { localName } from '@/messages/language';
+import { nameRef } from '@/messages/places';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { selectPlaying, selectPlayingReciter } from '@/store/playback/selectors';
 import { space, TOUCH } from '@/theme/metrics';
 import { AppText } from '../AppText';
+import { arrowKeys } from '../arrowKeys';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Tappable } from '../Tappable';
@@ -53,8 +56,8 @@ export function MiniPlayer({ cue, onCommand, onExpand, oneLine, leading }: Props
   const { playback } = useServices();
   const hasPlace = useAppSelector(({ nowPlaying }) => nowPlaying.step !== null);
   const playing = useAppSelector(selectPlaying);
-  const reciter = useAppSelector(
-    (state) => selectPlayingReciter(state)?.name ?? t('player.reciter'),
+  const reciter = useAppSelector((state) =>
+    localName(selectPlayingReciter(state)?.name ?? t('player.reciter')),
   );
   const speed = useAppSelector(({ listening }) => listening.speed);
   const { bottom } = useSafeAreaInsets();
@@ -73,8 +76,8 @@ export function MiniPlayer({ cue, onCommand, onExpand, oneLine, leading }: Props
   ];
   usePlayerKeys(focused, {
     ' ': playing ? playback.pause : play,
-    ArrowRight: next,
-    ArrowLeft: previous,
+    [arrowKeys().onward]: next,
+    [arrowKeys().backward]: previous,
   });
 
   return (

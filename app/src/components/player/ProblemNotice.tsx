@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { covers } from '@core/media';
 import { t } from '@/messages';
+import { localName } from '@/messages/language';
 import type { RootState } from '@/store';
 import { selectCatalog } from '@/store/catalog';
 import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
@@ -53,7 +54,7 @@ export function ProblemNotice() {
       )}
       {standIn && (
         <Button
-          label={t('player.problems.continueWith', { reciter: standIn.name })}
+          label={t('player.problems.continueWith', { reciter: localName(standIn.name) })}
           onPress={() => playback.playWithStandIn(standIn.id)}
         />
       )}

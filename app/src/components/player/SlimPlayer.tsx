@@ -1,8 +1,9 @@
 // The one-line player above the tabs. Tapping it opens the Reader at the playing ayah.
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { nameRef } from '@core/reference';
 import { t } from '@/messages';
+import { localName } from '@/messages/language';
+import { nameRef } from '@/messages/places';
 import { useAppSelector, useServices } from '@/store/hooks';
 import { selectPlayingReciter } from '@/store/playback/selectors';
 import { column, space } from '@/theme/metrics';
@@ -20,7 +21,7 @@ export function SlimPlayer() {
   const ref = useAppSelector(({ nowPlaying: { engaged, passage, step } }) =>
     focused && (engaged || passage) ? step?.ref : undefined,
   );
-  const reciter = useAppSelector((state) => selectPlayingReciter(state)?.name);
+  const reciter = useAppSelector((state) => localName(selectPlayingReciter(state)?.name ?? ''));
   const reconnecting = useAppSelector(({ nowPlaying }) => nowPlaying.phase.is === 'reconnecting');
   const backgroundColor = usePalette().sheet;
   if (!ref) return null;

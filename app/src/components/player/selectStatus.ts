@@ -1,7 +1,8 @@
 // Where practice has got to: "Your turn · 2 of 3 · Loop 112:1–4".
-import { formatRange } from '@core/reference';
 import { t } from '@/messages';
 import { joinDetails } from '@/messages/format';
+import { shownLanguage } from '@/messages/language';
+import { showRange } from '@/messages/places';
 import type { PlaybackConfig } from '@/playback/config';
 import { stageCount, stageRange } from '@/playback/course';
 import { REPEAT_FOREVER } from '@/playback/options';
@@ -24,11 +25,11 @@ function describeLoop({ range, loopCount, buildUp }: PlaybackConfig, step: Step 
   if (!range || step?.phrase) return [];
   const { stage = 0, pass = 1 } = step ?? {};
   if (buildUp && stage > 0 && pass === 1) {
-    const heard = formatRange(stageRange(range, stage));
+    const heard = showRange(stageRange(range, stage));
     return [t('player.status.stage', { at: stage, total: stageCount(range), range: heard })];
   }
   return [
-    t('player.status.loop', { range: formatRange(range) }),
+    t('player.status.loop', { range: showRange(range) }),
     loopCount > 1 && t('player.status.pass', { at: pass, total: Math.max(loopCount, pass) }),
   ];
 }
@@ -38,13 +39,14 @@ export const selectStatus = createSelector(
   ({ nowPlaying }: RootState) => nowPlaying.step,
   ({ nowPlaying }: RootState) => nowPlaying.phase.is,
   ({ nowPlaying }: RootState) => nowPlaying.passage,
+  shownLanguage,
   (config, step, phase, passage) => {
     if (phase === 'reconnecting') return t('player.status.reconnecting');
     return joinDetails(
       phase === 'sounding' && step && step.kind !== 'recitation' && t(`player.status.${step.kind}`),
       step && describePlay(config, step),
       ...(passage
-        ? [t('player.status.passage', { range: formatRange(passage.range) })]
+        ? [t('player.status.passage', { range: showRange(passage.range) })]
         : describeLoop(config, step)),
     );
   },

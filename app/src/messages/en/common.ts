@@ -1,7 +1,16 @@
 export const common = {
+  languageName: 'English',
+  direction: 'ltr',
   /** The locale that numbers and dates are written in. */
   formatLocale: 'en-GB',
   listSeparator: ', ',
+  sizes: {
+    B: '{{value, number}}\u00a0B',
+    kB: '{{value, number}}\u00a0kB',
+    MB: '{{value, number}}\u00a0MB',
+    GB: '{{value, number}}\u00a0GB',
+    TB: '{{value, number}}\u00a0TB',
+  },
   appName: 'Quran Audio',
   back: 'Back',
   cancel: 'Cancel',

@@ -1,4 +1,7 @@
 export const settings = {
+  language: 'Language',
+  deviceLanguage: 'Same as the device',
+  languageNotLoaded: 'The language could not be loaded. Check your connection.',
   fontSize: 'Font size',
   translationSize: 'Translation size',
   translationSample: 'Translations are this size.',
@@ -49,7 +52,9 @@ export const settings = {
     settings: 'settings',
   },
   credits: 'Credits',
-  credited: { text: 'Text', fonts: 'Fonts', recordings: 'Recordings' },
+  credited: { text: 'Text', fonts: 'Fonts', recordings: 'Recordings', interface: 'Interface' },
+  modelTranslated:
+    'The interface is written in English. Its other languages are model-translated, and no native speaker has checked them. The Quran and its translations are never model-translated. Licence notices are shown as they were published.',
   problemLog: 'Problem log',
   problemLogAbout: 'What went wrong lately. It stays on this device unless you copy it.',
   problemLogEmpty: 'Nothing has gone wrong.',

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { LIMITS } from '@core/community';
-import { formatRange } from '@core/reference';
 import { draftSchema, recitersOf, toDraft } from '@/community/draft';
 import { worded } from '@/community/worded';
 import { AppText } from '@/components/AppText';
@@ -15,6 +14,7 @@ import { showToast } from '@/components/Toasts';
 import { newUuid } from '@/device/newUuid';
 import { CodedError } from '@/failures/Failure';
 import { t } from '@/messages';
+import { showRange } from '@/messages/places';
 import type { ScreenProps } from '@/navigation/routes';
 import { postUnqueued } from '@/store/account';
 import { selectCatalog } from '@/store/catalog';
@@ -58,7 +58,7 @@ export const ComposeScreen = withOwnDraft(function ComposeScreen({
             {prefill.clippedFrom && (
               <AppText variant="caption">
                 {t('community.loopShortened', {
-                  range: formatRange(prefill.clippedFrom),
+                  range: showRange(prefill.clippedFrom),
                   max: LIMITS.ayahsPerPost,
                 })}
               </AppText>

@@ -12,6 +12,8 @@ import { FormField } from '@/components/form/FormField';
 import { LabelCard } from '@/components/LabelCard';
 import { MenuItem } from '@/components/MenuItem';
 import { t } from '@/messages';
+import { localName } from '@/messages/language';
+import { surahName } from '@/messages/places';
 import { selectCatalog } from '@/store/catalog';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
@@ -30,7 +32,7 @@ export function PassageFields({ control }: { control: Control<Draft, unknown, Po
   return (
     <>
       <AppText variant={surah ? 'title' : 'body'} style={styles.heading}>
-        {surah?.nameTranslit ?? t('community.chooseAyahs')}
+        {surah ? surahName(surah.number) : t('community.chooseAyahs')}
       </AppText>
       <View style={styles.row}>
         {NUMBERS.map((field) => (
@@ -60,7 +62,7 @@ export function PassageFields({ control }: { control: Control<Draft, unknown, Po
       <LabelCard
         icon="mic-outline"
         label={t('community.reciter')}
-        value={reciters.find(({ id }) => id === reciter.value)?.name}
+        value={localName(reciters.find(({ id }) => id === reciter.value)?.name ?? '')}
         onPress={() => setChoosing(true)}
       />
       <ErrorNote message={errors.reciterId?.message} />
@@ -73,7 +75,7 @@ export function PassageFields({ control }: { control: Control<Draft, unknown, Po
               role="radio"
               aria-checked={id === reciter.value}
               icon={id === reciter.value ? 'radio-button-on' : 'radio-button-off'}
-              label={`${name} · ${style}`}
+              label={`${localName(name)} · ${localName(style)}`}
               onPress={() => {
                 reciter.onChange(id);
                 setChoosing(false);

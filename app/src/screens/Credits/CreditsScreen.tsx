@@ -4,6 +4,8 @@ import type { Edition, Reciter } from '@core/media';
 import { AppText } from '@/components/AppText';
 import { SheetScreen } from '@/components/SheetScreen';
 import { t } from '@/messages';
+import { LANGUAGES } from '@/messages/catalogues';
+import { localName } from '@/messages/language';
 import { selectCatalog } from '@/store/catalog';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
@@ -14,7 +16,7 @@ const creditsOf = (entries: (Reciter | Edition)[]): Credit[] =>
   entries
     .filter(({ available }) => available)
     .map((entry) => ({
-      name: `${entry.name} (${'style' in entry ? entry.style : entry.languageEnglish})`,
+      name: `${localName(entry.name)} (${localName('style' in entry ? entry.style : entry.languageEnglish)})`,
       notice: [entry.credit, entry.terms].filter(Boolean).join(' '),
     }));
 
@@ -23,6 +25,15 @@ export function CreditsScreen() {
   const sections = [
     { title: t('settings.credited.text'), data: TEXT_CREDITS },
     { title: t('settings.credited.fonts'), data: FONT_CREDITS },
+    {
+      title: t('settings.credited.interface'),
+      data: [
+        {
+          name: LANGUAGES.map(({ name }) => name).join(t('common.listSeparator')),
+          notice: t('settings.modelTranslated'),
+        },
+      ],
+    },
     { title: t('settings.credited.recordings'), data: creditsOf(reciters) },
     { title: t('library.translations'), data: creditsOf(editions) },
   ].filter(({ data }) => data.length > 0);

@@ -1,11 +1,12 @@
 // The last place heard or read.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { nameRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/messages';
+import { localName } from '@/messages/language';
+import { nameRef } from '@/messages/places';
 import { selectReciter } from '@/store/catalog';
 import { useAppSelector } from '@/store/hooks';
 import { selectContinue } from '@/store/place';
@@ -27,7 +28,9 @@ export function ContinueCard() {
       <Icon name="headset-outline" size={26} tone="control" />
       <View style={styles.texts}>
         <AppText variant="caption" tone="accent" numberOfLines={1}>
-          {[t(surah ? 'home.continue' : 'home.begin'), reciter].filter(Boolean).join(' · ')}
+          {[t(surah ? 'home.continue' : 'home.begin'), reciter && localName(reciter)]
+            .filter(Boolean)
+            .join(' · ')}
         </AppText>
         <AppText variant="label" tone="ink">
           {nameRef(ref)}

@@ -7,6 +7,7 @@ import { useDownloadCommand } from '@/components/useDownloadCommand';
 import { network } from '@/device/network';
 import { holdReason, reciterPack } from '@/downloads/pack';
 import { t } from '@/messages';
+import { surahName } from '@/messages/places';
 import { selectReciter } from '@/store/catalog';
 import type { SurahDownload } from '@/store/downloads';
 import { useAppStore } from '@/store/hooks';
@@ -35,7 +36,7 @@ export function DownloadBadge({ surah, status }: { surah: Surah; status: SurahDo
     <IconButton
       testID={`download-${surah.number}`}
       icon={ICONS[status]}
-      label={t(`home.download.${status}`, { surah: surah.nameTranslit })}
+      label={t(`home.download.${status}`, { surah: surahName(surah.number) })}
       disabled={status === 'lacking'}
       onPress={status === 'offered' ? download : () => navigation.navigate('Downloads')}
     />

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { nameRef } from '@core/reference';
 import { JUZS } from '@core/surahs';
 import { Icon } from '@/components/Icon';
 import { RuledRow } from '@/components/RuledRow';
 import { StarNumber } from '@/components/StarNumber';
 import { t } from '@/messages';
+import { nameRef } from '@/messages/places';
 
 export function JuzList({ header }: { header: ReactElement }) {
   const navigation = useNavigation();

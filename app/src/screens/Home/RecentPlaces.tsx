@@ -2,9 +2,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { nameRef } from '@core/reference';
 import { Button } from '@/components/Button';
 import { t } from '@/messages';
+import { nameRef } from '@/messages/places';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 

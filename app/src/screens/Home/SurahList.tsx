@@ -6,6 +6,8 @@ import { ArabicTitle } from '@/components/ArabicTitle';
 import { RuledRow } from '@/components/RuledRow';
 import { StarNumber } from '@/components/StarNumber';
 import { t } from '@/messages';
+import { isRightToLeft } from '@/messages/language';
+import { surahName } from '@/messages/places';
 import { selectSurahDownloads, type SurahDownload } from '@/store/downloads';
 import { useAppSelector } from '@/store/hooks';
 import { DownloadBadge } from './DownloadBadge';
@@ -20,10 +22,11 @@ const SurahRow = memo(function SurahRow({ surah, download }: RowProps) {
   return (
     <RuledRow
       testID={`surah-${surah.number}`}
-      title={surah.nameTranslit}
+      title={surahName(surah.number)}
+      calligraphy={isRightToLeft()}
       detail={t(`home.${surah.revelation}`, { count: surah.ayahCount })}
       leading={<StarNumber number={surah.number} />}
-      trailing={<ArabicTitle size={23}>{surah.nameArabic}</ArabicTitle>}
+      trailing={!isRightToLeft() && <ArabicTitle size={23}>{surah.nameArabic}</ArabicTitle>}
       actions={<DownloadBadge surah={surah} status={download} />}
       onPress={() => navigation.navigate('Reader', { surah: surah.number, ayah: 1 })}
     />

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { formatRange, formatRef, parseRange, wholeSurah, type AyahRef } from '@core/reference';
+import { formatRef, parseRange, wholeSurah, type AyahRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/ChoiceChips';
@@ -11,6 +11,7 @@ import { SwitchCard } from '@/components/SwitchCard';
 import { CodedError } from '@/failures/Failure';
 import { t } from '@/messages';
 import { joinDetails } from '@/messages/format';
+import { showRange } from '@/messages/places';
 import { REPEAT_FOREVER } from '@/playback/options';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { listeningChanged } from '@/store/listening';
@@ -33,7 +34,7 @@ export function LoopOption(props: Props) {
       label={t('player.loop.title')}
       value={
         range
-          ? joinDetails(formatRange(range), rounds, buildUp && t('player.loop.buildUp'))
+          ? joinDetails(showRange(range), rounds, buildUp && t('player.loop.buildUp'))
           : t('player.off')
       }
     >

@@ -11,6 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { SwitchCard } from '@/components/SwitchCard';
 import { ValueSlider } from '@/components/ValueSlider';
 import { t } from '@/messages';
+import { localName } from '@/messages/language';
 import type { ScreenProps } from '@/navigation/routes';
 import { PLAY_MODES, RECITE_BACK_FACTORS, REPEAT_FOREVER, SPEED, STOPS } from '@/playback/options';
 import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
@@ -64,7 +65,7 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
             <LabelCard
               icon="mic-outline"
               label={t('player.reciter')}
-              value={reciter?.name ?? t('player.none')}
+              value={reciter ? localName(reciter.name) : t('player.none')}
               onPress={() => navigation.navigate('Reciters', cue)}
             />
             <ChoiceOption

@@ -6,6 +6,8 @@ import { ArabicTitle } from '@/components/ArabicTitle';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { t } from '@/messages';
+import { isRightToLeft } from '@/messages/language';
+import { surahName } from '@/messages/places';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { settingsChanged } from '@/store/settings';
 
@@ -24,13 +26,14 @@ export const ReaderHeader = memo(function ReaderHeader({ surah, onFullScreen }: 
     settings.readerLayout === 'cards' ? 'flowing' : 'cards',
   );
   const { width, fontScale } = useWindowDimensions();
-  const { nameTranslit, nameArabic } = getSurah(surah);
   return (
     <Header
-      title={nameTranslit}
+      title={surahName(surah)}
+      calligraphy={isRightToLeft()}
       titleAside={
+        !isRightToLeft() &&
         width / fontScale >= ROOM_FOR_BOTH_NAMES && (
-          <ArabicTitle size={22}>{nameArabic}</ArabicTitle>
+          <ArabicTitle size={22}>{getSurah(surah).nameArabic}</ArabicTitle>
         )
       }
       actions={

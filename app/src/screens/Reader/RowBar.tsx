@@ -1,10 +1,10 @@
 // The bar under an ayah in the Reader.
 import { memo } from 'react';
-import { formatRef } from '@core/reference';
 import { AyahBar } from '@/components/AyahBar';
 import { IconButton } from '@/components/IconButton';
 import { t } from '@/messages';
 import { formatNumber } from '@/messages/format';
+import { showRef } from '@/messages/places';
 import type { Ayah } from '@/quran/surahText';
 import { BookmarkButton } from './BookmarkButton';
 import { NoteMark } from './NoteMark';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export const RowBar = memo(function RowBar({ ayah, actions, onMenu }: Props) {
-  const name = formatRef(ayah);
+  const name = showRef(ayah);
   return (
     <AyahBar
       number={formatNumber(ayah.ayah)}

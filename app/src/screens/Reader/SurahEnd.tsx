@@ -3,6 +3,7 @@ import type { AyahRef } from '@core/reference';
 import { SURAHS } from '@core/surahs';
 import { Button } from '@/components/Button';
 import { t } from '@/messages';
+import { surahName } from '@/messages/places';
 import { space } from '@/theme/metrics';
 
 interface Props {
@@ -22,7 +23,7 @@ export function SurahEnd({ surah, tall, onOpen }: Props) {
     <View style={[styles.end, tall && { minHeight: height - ALWAYS_FILLED }]}>
       {next && (
         <Button
-          label={t('reader.nextSurah', { surah: next.nameTranslit })}
+          label={t('reader.nextSurah', { surah: surahName(next.number) })}
           onPress={() => onOpen({ surah: next.number, ayah: 1 })}
         />
       )}

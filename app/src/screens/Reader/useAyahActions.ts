@@ -2,12 +2,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
-import { nameRef } from '@core/reference';
 import type { IconName } from '@/components/Icon';
 import { useBookmarking } from '@/components/study/useBookmarking';
 import { showToast } from '@/components/Toasts';
 import { logged } from '@/failures/log';
 import { t } from '@/messages';
+import { nameRef } from '@/messages/places';
 import type { Ayah } from '@/quran/surahText';
 import type { SurahTranslation } from '@/quran/translations';
 import { useServices } from '@/store/hooks';

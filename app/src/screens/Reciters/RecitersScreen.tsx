@@ -1,7 +1,6 @@
 // Picks the reciter. Playback follows the store, so the choice is heard at once.
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { covers, type Reciter } from '@core/media';
-import { formatRef } from '@core/reference';
 import { SURAHS } from '@core/surahs';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { DownloadsLink } from '@/components/DownloadsLink';
@@ -11,6 +10,8 @@ import { describeSize } from '@/downloads/describe';
 import { packId, type AudioPack } from '@/downloads/pack';
 import { t } from '@/messages';
 import { joinDetails } from '@/messages/format';
+import { localName } from '@/messages/language';
+import { showRef } from '@/messages/places';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectReciter } from '@/store/catalog';
 import { selectPacks } from '@/store/downloads';
@@ -31,7 +32,7 @@ export function RecitersScreen({ route }: Partial<ScreenProps<'Reciters'>>) {
   function describeHolding(reciter: Reciter) {
     if (!reciter.available) return lacking;
     const key = at && covers(reciter, at) ? 'hasAyah' : 'lacksAyah';
-    return at && t(`player.reciters.${key}`, { ayah: formatRef(at) });
+    return at && t(`player.reciters.${key}`, { ayah: showRef(at) });
   }
   function describeDownload({ id }: Reciter) {
     const count = (packs[packId('reciter', id)] as AudioPack | undefined)?.surahsDone.length ?? 0;
@@ -54,9 +55,9 @@ export function RecitersScreen({ route }: Partial<ScreenProps<'Reciters'>>) {
               testID={`reciter-${reciter.id}`}
               role="radio"
               entry={reciter}
-              title={reciter.name}
+              title={localName(reciter.name)}
               detail={joinDetails(
-                capitalized(reciter.style),
+                capitalized(localName(reciter.style)),
                 describeSize(reciter),
                 describeHolding(reciter),
                 describeDownload(reciter),

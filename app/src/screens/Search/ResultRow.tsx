@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { nameRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { flush } from '@/components/flush';
 import { inLanguage } from '@/components/inLanguage';
 import { QuranText } from '@/components/QuranText';
 import { Tappable } from '@/components/Tappable';
+import { nameRef } from '@/messages/places';
 import type { Hit } from '@/quran/search/Searcher';
 import { arabicSnippet, textSnippet } from '@/quran/search/snippet';
 import { space } from '@/theme/metrics';

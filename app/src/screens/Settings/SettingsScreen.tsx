@@ -8,6 +8,7 @@ import { TranslationText } from '@/components/TranslationText';
 import { ValueSlider } from '@/components/ValueSlider';
 import { t } from '@/messages';
 import { formatNumber } from '@/messages/format';
+import { localName } from '@/messages/language';
 import { BASMALA } from '@/quran/surahText';
 import { selectReciter } from '@/store/catalog';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -20,6 +21,7 @@ import {
 } from '@/store/settings';
 import { ColorDiscs } from './ColorDiscs';
 import { DataCard } from './DataCard';
+import { LanguageCard } from './LanguageCard';
 import { ProblemLogCard } from './ProblemLogCard';
 import { RemindersCard } from './RemindersCard';
 import { SwitchCard } from '@/components/SwitchCard';
@@ -43,6 +45,7 @@ export function SettingsScreen() {
           {t('settings.translationSample')}
         </TranslationText>
       </AyahCard>
+      <LanguageCard {...bind('language')} />
       <LabelCard
         icon="text-outline"
         label={t('settings.fontSize')}
@@ -80,7 +83,7 @@ export function SettingsScreen() {
       <LabelCard
         icon="mic-outline"
         label={t('settings.defaultReciter')}
-        value={reciter?.name}
+        value={reciter && localName(reciter.name)}
         onPress={() => navigate('Reciters')}
       />
       <LabelCard

@@ -1,9 +1,9 @@
 // What playback says, on the lock screen and in the player.
-import { formatRef, nameRef } from '@core/reference';
-import { getSurah } from '@core/surahs';
 import type { Caption } from '@/device/player/Player';
 import { HAS_USABLE_SERVER } from '@/device/serverUrl';
 import { t } from '@/messages';
+import { localName } from '@/messages/language';
+import { nameRef, showRef, surahName } from '@/messages/places';
 import { setOf, type PlaybackConfig } from '@/playback/config';
 import type { Step } from '@/playback/plan';
 import type { ProblemKind } from '@/playback/problem';
@@ -14,16 +14,16 @@ export function problemMessage(problem: ProblemKind, { kind, ref }: Step): strin
   if (problem === 'serverFailing' || problem === 'signInPage') return t(`failures.${problem}`);
   if (problem === 'offline' && kind === 'translation')
     return t('player.problems.translationOffline');
-  return t(`player.problems.${problem}`, { ayah: formatRef(ref) });
+  return t(`player.problems.${problem}`, { ayah: showRef(ref) });
 }
 
 export function captionOf(config: PlaybackConfig, step: Step, phase: Phase): Caption {
   const { kind, ref } = step;
-  const surah = getSurah(ref.surah).nameTranslit;
+  const surah = surahName(ref.surah);
   const title = kind === 'basmala' ? t('player.basmalaOf', { surah }) : nameRef(ref);
   if (phase.is === 'stuck') return { title, artist: problemMessage(phase.problem, step) };
   if (phase.is === 'reconnecting') return { title, artist: t('player.status.reconnecting') };
   if (kind === 'translation' && config.translationVoice)
     return { title, artist: t('player.spoken.synthetic') };
-  return { title, artist: setOf(config, step)?.name ?? t('common.appName') };
+  return { title, artist: localName(setOf(config, step)?.name ?? t('common.appName')) };
 }

@@ -1,9 +1,9 @@
 // A small sign in the margin beside the first line of each ayah that has a bookmark or a note.
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { formatRef } from '@core/reference';
 import { Icon } from '@/components/Icon';
 import { t } from '@/messages';
+import { showRef } from '@/messages/places';
 import type { Ayah } from '@/quran/surahText';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsBookmarked, selectNoteId } from '@/store/study';
@@ -33,10 +33,10 @@ export function MarginMarks({ ayahs, runs }: { ayahs: Ayah[]; runs: Extent[] }) 
   );
   return [
     ...bookmarked.map((ayah) =>
-      sign(ayah, 'bookmark', t('study.bookmarked', { ayah: formatRef(ayah) }), SIZE),
+      sign(ayah, 'bookmark', t('study.bookmarked', { ayah: showRef(ayah) }), SIZE),
     ),
     ...noted.map((ayah) =>
-      sign(ayah, 'document-text', t('study.noteOn', { ayah: formatRef(ayah) }), SIZE * 2.2),
+      sign(ayah, 'document-text', t('study.noteOn', { ayah: showRef(ayah) }), SIZE * 2.2),
     ),
   ];
 }

@@ -1,12 +1,12 @@
 // The translation of one ayah, above the player. Its height is fixed, so the text never jumps.
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatRef } from '@core/reference';
 import { IconButton } from '@/components/IconButton';
 import { useTranslationType } from '@/components/TranslationText';
 import { AppText } from '@/components/AppText';
 import { Tappable } from '@/components/Tappable';
 import { Icon } from '@/components/Icon';
 import { t } from '@/messages';
+import { showRef } from '@/messages/places';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { settingsChanged } from '@/store/settings';
 import { column, radius, space, TOUCH } from '@/theme/metrics';
@@ -40,7 +40,7 @@ export function TranslationStrip({ content, chosen, start }: Props) {
   const height = Math.max(Math.min(most, lines * lineHeight + space.s), (low ? 1 : 2) * TOUCH);
   const backgroundColor = usePalette().note;
   const ayah = ayahs[(chosen ?? playing ?? start) - 1]!;
-  const name = formatRef(ayah);
+  const name = showRef(ayah);
   return (
     <View style={styles.margins}>
       <View testID="translation-strip" style={[styles.strip, { backgroundColor, height }]}>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { formatRef } from '@core/reference';
 import { Button } from '@/components/Button';
 import { t } from '@/messages';
+import { showRef } from '@/messages/places';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -13,7 +13,7 @@ export function BackToPlaying({ onPress }: { onPress(): void }) {
   return (
     <Button
       icon="locate-outline"
-      label={t('player.backTo', { ayah: formatRef(ref) })}
+      label={t('player.backTo', { ayah: showRef(ref) })}
       onPress={onPress}
       style={[styles.floating, { borderColor }]}
     />

@@ -1,7 +1,6 @@
 // Chooses a phrase by its first and last word. The Reader itself may scroll on at any moment.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { nameRef } from '@core/reference';
 import { signedWords } from '@core/words';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -11,6 +10,7 @@ import { inLanguage } from '@/components/inLanguage';
 import { QuranText } from '@/components/QuranText';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/messages';
+import { nameRef } from '@/messages/places';
 import type { Words } from '@/playback/options';
 import type { Ayah } from '@/quran/surahText';
 import { radius, space, TOUCH } from '@/theme/metrics';

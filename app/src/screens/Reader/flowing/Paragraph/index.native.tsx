@@ -2,11 +2,11 @@
 // each ayah's place is worked out from the lines, and an unseen view there serves screen readers.
 import { memo, useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, Text, View, type TextLayoutEvent } from 'react-native';
-import { formatRef } from '@core/reference';
 import { QuranText, useQuranType } from '@/components/QuranText';
 import { INVISIBLE } from '@/components/Word/WordProps';
 import { Words } from '@/components/Words';
 import { t } from '@/messages';
+import { showRef } from '@/messages/places';
 import type { Ayah } from '@/quran/surahText';
 import { useAppSelector } from '@/store/hooks';
 import { usePalette } from '@/theme/usePalette';
@@ -67,7 +67,7 @@ function SpokenAyah({ ayah, run }: { ayah: Ayah; run: Extent }) {
     <View
       accessible
       accessibilityLanguage="ar"
-      accessibilityHint={t('reader.moreFor', { ayah: formatRef(ayah) })}
+      accessibilityHint={t('reader.moreFor', { ayah: showRef(ayah) })}
       aria-selected={playing}
       {...access}
       accessibilityActions={[{ name: 'activate' }, ...access.accessibilityActions]}

@@ -1,10 +1,10 @@
 // Ayahs running on in one justified paragraph. A browser can measure, tint and focus each by itself.
 import { memo, useLayoutEffect, useRef, type CSSProperties, type KeyboardEvent } from 'react';
 import { Pressable, StyleSheet, type GestureResponderEvent, type Text } from 'react-native';
-import { formatRef } from '@core/reference';
 import { QuranText } from '@/components/QuranText';
 import { Words } from '@/components/Words';
 import { t } from '@/messages';
+import { showRef } from '@/messages/places';
 import type { Ayah } from '@/quran/surahText';
 import { radius } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -46,7 +46,7 @@ const Run = memo(function Run({ ayah, chosen }: { ayah: Ayah; chosen: boolean })
       <span
         role="button"
         tabIndex={0}
-        aria-label={t('reader.moreFor', { ayah: formatRef(ayah) })}
+        aria-label={t('reader.moreFor', { ayah: showRef(ayah) })}
         onClick={(event) => (event.stopPropagation(), openMenu(ayah))}
         onKeyDown={onKeyDown}
         style={{ ...OVER_TINT, color: accent, cursor: 'pointer' }}
