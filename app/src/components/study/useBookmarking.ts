@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
-import { nameRef, type AyahRef } from '@core/reference';
+import type { AyahRef } from '@core/reference';
 import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
+import { nameRef } from '@/messages/places';
 import { useAppDispatch } from '@/store/hooks';
 import { studyApi } from '@/store/study';
 import type { Bookmark } from '@/study/bookmarks';

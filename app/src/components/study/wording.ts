@@ -1,7 +1,7 @@
 // Folders, schedules and progress as the study screens say them.
-import { formatRange } from '@core/reference';
 import { t } from '@/messages';
 import { formatDate } from '@/messages/format';
+import { showRange } from '@/messages/places';
 import type { Plan } from '@/study/plans';
 import { isDue, type Schedule } from '@/study/schedule';
 
@@ -16,4 +16,4 @@ export function describeSchedule(schedule: Schedule, now: number) {
 }
 
 export const describeProgress = ({ range, recalled, total, due }: Plan) =>
-  t('study.planProgress', { range: formatRange(range), recalled, total, due });
+  t('study.planProgress', { range: showRange(range), recalled, total, due });

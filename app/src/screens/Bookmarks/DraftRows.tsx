@@ -1,9 +1,9 @@
 // Leads back to the notes that were typed and never saved.
 import { useNavigation } from '@react-navigation/native';
-import { nameRef } from '@core/reference';
 import { Icon } from '@/components/Icon';
 import { RuledRow } from '@/components/RuledRow';
 import { t } from '@/messages';
+import { nameRef } from '@/messages/places';
 import { useAppSelector } from '@/store/hooks';
 
 export function DraftRows() {

@@ -1,5 +1,5 @@
 // Every folder, ticked where it holds the ayah.
-import { formatRef, isValidRef, type AyahRef } from '@core/reference';
+import { isValidRef, type AyahRef } from '@core/reference';
 import { Button } from '@/components/Button';
 import { ErrorNote } from '@/components/ErrorNote';
 import { FormField } from '@/components/form/FormField';
@@ -10,6 +10,7 @@ import { SheetScreen } from '@/components/SheetScreen';
 import { useBookmarking } from '@/components/study/useBookmarking';
 import { folderName } from '@/components/study/wording';
 import { t } from '@/messages';
+import { showRef } from '@/messages/places';
 import type { ScreenProps } from '@/navigation/routes';
 import { studyApi } from '@/store/study';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
@@ -50,7 +51,7 @@ export function FoldersScreen({ route: { params: ref } }: ScreenProps<'Folders'>
   const { mark, remove } = useBookmarking();
   if (!isValidRef(ref)) return <NotFoundScreen />;
   return (
-    <SheetScreen title={t('study.foldersOf', { ayah: formatRef(ref) })} scroll>
+    <SheetScreen title={t('study.foldersOf', { ayah: showRef(ref) })} scroll>
       <QueryView query={query}>
         {(held) => (
           <>

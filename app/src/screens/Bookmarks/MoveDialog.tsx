@@ -1,4 +1,3 @@
-import { formatRef } from '@core/reference';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { ErrorNote } from '@/components/ErrorNote';
@@ -7,6 +6,7 @@ import { useAppForm } from '@/components/form/useAppForm';
 import { MenuItem } from '@/components/MenuItem';
 import { folderName } from '@/components/study/wording';
 import { t } from '@/messages';
+import { showRef } from '@/messages/places';
 import { studyApi } from '@/store/study';
 import type { Bookmark } from '@/study/bookmarks';
 
@@ -26,7 +26,7 @@ export function MoveDialog({ bookmark, onClose }: { bookmark: Bookmark; onClose(
   }
   return (
     <Dialog
-      title={t('study.moveAyah', { ayah: formatRef(bookmark) })}
+      title={t('study.moveAyah', { ayah: showRef(bookmark) })}
       closeLabel={t('common.cancel')}
       onClose={onClose}
       actions={<Button kind="primary" label={t('study.move')} busy={busy} onPress={submit} />}

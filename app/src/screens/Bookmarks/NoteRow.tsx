@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { nameRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/messages';
 import { formatDate } from '@/messages/format';
+import { nameRef } from '@/messages/places';
 import type { Note } from '@/study/notes';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';

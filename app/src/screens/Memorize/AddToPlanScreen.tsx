@@ -1,9 +1,10 @@
 // "Add to memorization": offers the plans, or makes one.
-import { formatRef, isValidRef } from '@core/reference';
+import { isValidRef } from '@core/reference';
 import { SheetScreen } from '@/components/SheetScreen';
 import { PlanList } from '@/components/study/PlanList';
 import { toastOutcome } from '@/components/toastOutcome';
 import { t } from '@/messages';
+import { showRef } from '@/messages/places';
 import type { ScreenProps } from '@/navigation/routes';
 import { studyApi } from '@/store/study';
 import type { Plan } from '@/study/plans';
@@ -13,7 +14,7 @@ export function AddToPlanScreen({ route: { params: ref }, navigation }: ScreenPr
   const [addToPlan] = studyApi.useAddToPlanMutation();
   if (!isValidRef(ref)) return <NotFoundScreen />;
 
-  const ayah = formatRef(ref);
+  const ayah = showRef(ref);
   const addTo = ({ id, name: plan }: Plan) =>
     toastOutcome(addToPlan({ id, ref }), (added) => {
       if (navigation.isFocused()) navigation.goBack();

@@ -1,15 +1,7 @@
 // The form for a memorization plan. Opened from an ayah, it starts with that ayah.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  ayahNumber,
-  formatRef,
-  isValidRef,
-  nameRef,
-  type AyahRange,
-  type AyahRef,
-} from '@core/reference';
-import { getSurah } from '@core/surahs';
+import { ayahNumber, formatRef, isValidRef, type AyahRange, type AyahRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
@@ -20,6 +12,7 @@ import { LabelCard } from '@/components/LabelCard';
 import { SheetScreen } from '@/components/SheetScreen';
 import { showToast } from '@/components/Toasts';
 import { t } from '@/messages';
+import { nameRef, surahName } from '@/messages/places';
 import type { ScreenProps } from '@/navigation/routes';
 import { studyApi } from '@/store/study';
 import { planRange, type TypedRange } from '@/study/planRange';
@@ -37,7 +30,7 @@ const asTyped = ({ from, to }: AyahRange): TypedRange => ({
 function firstDraft(ref?: AyahRef): PlanDraft {
   const blank = { name: '', from: '', to: '', hideMode: 'firstWords', repeats: 3 } as const;
   if (!ref || !isValidRef(ref)) return blank;
-  return { ...blank, ...asTyped({ from: ref, to: ref }), name: getSurah(ref.surah).nameTranslit };
+  return { ...blank, ...asTyped({ from: ref, to: ref }), name: surahName(ref.surah) };
 }
 
 const describeRange = ({ from, to }: AyahRange) =>
@@ -82,7 +75,7 @@ export function NewPlanScreen({ route }: ScreenProps<'NewPlan'>) {
       <LabelCard
         icon="book-outline"
         label={t('study.surah')}
-        value={surah ? getSurah(surah).nameTranslit : t('study.chooseSurah')}
+        value={surah ? surahName(surah) : t('study.chooseSurah')}
         onPress={() => setChoosing(true)}
       />
       <View style={styles.range}>

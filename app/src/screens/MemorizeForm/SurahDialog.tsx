@@ -2,13 +2,14 @@
 import { useState } from 'react';
 import { findPlaces } from '@core/places';
 import { previousRef, wholeSurah, type AyahRange } from '@core/reference';
-import { getSurah, JUZS, SURAHS } from '@core/surahs';
+import { JUZS, SURAHS } from '@core/surahs';
 import { AppText } from '@/components/AppText';
 import { Dialog } from '@/components/Dialog';
 import { RuledRow } from '@/components/RuledRow';
 import { StarNumber } from '@/components/StarNumber';
 import { TextField } from '@/components/TextField';
 import { t } from '@/messages';
+import { surahName } from '@/messages/places';
 
 export interface Portion {
   name: string;
@@ -17,7 +18,7 @@ export interface Portion {
 }
 
 const surahPortion = (number: number): Portion => ({
-  name: getSurah(number).nameTranslit,
+  name: surahName(number),
   number,
   range: wholeSurah(number),
 });

@@ -1,7 +1,7 @@
 // One plan: its progress, the way into a session, and each ayah's schedule.
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { formatRef, nameRef } from '@core/reference';
+import { formatRef } from '@core/reference';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
 import { QueryStatus } from '@/components/QueryView';
@@ -14,6 +14,7 @@ import { describeSchedule } from '@/components/study/wording';
 import { toastOutcome } from '@/components/toastOutcome';
 import { useGrowingLimit } from '@/components/useGrowingLimit';
 import { t } from '@/messages';
+import { nameRef } from '@/messages/places';
 import type { ScreenProps } from '@/navigation/routes';
 import { studyApi } from '@/store/study';
 import type { Item, SessionKind } from '@/study/items';

@@ -1,7 +1,6 @@
 // One ayah of a session. A new one is heard first; a review asks first, then reveals and plays.
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { nameRef } from '@core/reference';
 import { wordSpans } from '@core/words';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,6 +9,7 @@ import { QueryView } from '@/components/QueryView';
 import { QuranText } from '@/components/QuranText';
 import { ButtonRow } from '@/components/study/ButtonRow';
 import { t } from '@/messages';
+import { nameRef } from '@/messages/places';
 import { studyApi } from '@/store/study';
 import type { Item } from '@/study/items';
 import { closingWords, hintLength } from '@/study/openingWords';

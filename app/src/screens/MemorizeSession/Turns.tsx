@@ -1,11 +1,11 @@
 // A session's ayahs one by one. Those that were forgotten come round again at the end, unrated.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { t } from '@/messages';
 import { formatDate } from '@/messages/format';
+import { showRef } from '@/messages/places';
 import type { Item } from '@/study/items';
 import type { Plan } from '@/study/plans';
 import { space } from '@/theme/metrics';
@@ -38,7 +38,7 @@ export function Turns({ plan, items, practising }: Props) {
           {last && (
             <AppText role="status" aria-live="polite" variant="caption">
               {t('study.comesBack', {
-                ayah: formatRef(last),
+                ayah: showRef(last),
                 count: last.intervalDays,
                 date: formatDate(last.dueAt),
               })}

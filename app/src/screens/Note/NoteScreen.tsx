@@ -1,9 +1,10 @@
 // Writes a note on an ayah, or edits the one with the given id.
-import { isValidRef, nameRef } from '@core/reference';
+import { isValidRef } from '@core/reference';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { SheetScreen } from '@/components/SheetScreen';
 import { t } from '@/messages';
+import { nameRef } from '@/messages/places';
 import type { ScreenProps } from '@/navigation/routes';
 import { studyApi } from '@/store/study';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';

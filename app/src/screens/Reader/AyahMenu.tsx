@@ -1,8 +1,8 @@
-import { nameRef } from '@core/reference';
 import { AppText } from '@/components/AppText';
 import { Dialog } from '@/components/Dialog';
 import { MenuItem } from '@/components/MenuItem';
 import { t } from '@/messages';
+import { nameRef } from '@/messages/places';
 import type { Ayah } from '@/quran/surahText';
 import type { AyahActions } from './useAyahActions';
 

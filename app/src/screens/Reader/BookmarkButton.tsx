@@ -1,7 +1,8 @@
-import { formatRef, type AyahRef } from '@core/reference';
+import type { AyahRef } from '@core/reference';
 import { IconButton } from '@/components/IconButton';
 import { useBookmarking } from '@/components/study/useBookmarking';
 import { t } from '@/messages';
+import { showRef } from '@/messages/places';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsBookmarked } from '@/store/study';
 
@@ -16,7 +17,7 @@ export function BookmarkButton({ surah, ayah }: AyahRef) {
       size={20}
       role="checkbox"
       aria-checked={bookmarked}
-      label={t('study.bookmarkAyah', { ayah: formatRef(ref) })}
+      label={t('study.bookmarkAyah', { ayah: showRef(ref) })}
       onPress={() => (bookmarked ? unmark : mark)(ref)}
       onLongPress={() => chooseFolder(ref)}
     />

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatRef, type AyahRef } from '@core/reference';
+import type { AyahRef } from '@core/reference';
 import { IconButton } from '@/components/IconButton';
 import { t } from '@/messages';
+import { showRef } from '@/messages/places';
 import { useAppSelector } from '@/store/hooks';
 import { selectNoteId } from '@/store/study';
 
@@ -14,7 +15,7 @@ export function NoteMark({ surah, ayah }: AyahRef) {
     <IconButton
       icon="document-text"
       size={20}
-      label={t('study.noteOn', { ayah: formatRef({ surah, ayah }) })}
+      label={t('study.noteOn', { ayah: showRef({ surah, ayah }) })}
       onPress={() => navigation.navigate('Note', { surah, ayah, id })}
     />
   );
