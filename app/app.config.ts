@@ -27,6 +27,8 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withBackgroundAudio',
     './plugins/withoutPush',
+    // After withoutPush: a plugin listed later runs earlier.
+    ['expo-notifications', { icon: './assets/notification.png', color: TEAL }],
     './plugins/withUnclippedText',
     // The app sets its own direction, which may differ from the device's.
     ['expo-localization', { supportsRTL: false }],

@@ -3,13 +3,24 @@ import type { AudioSet } from '@core/media';
 import { TOTAL_AYAHS } from '@core/surahs';
 import { t } from '@/messages';
 import { formatBytes, joinDetails } from '@/messages/format';
-import type { DownloadPack, Hold } from './pack';
+import { ayahsHeld, holdsWhole } from './coverage';
+import { storedBytes, type AudioPack, type DownloadPack, type Hold } from './pack';
 
 /** "1.7 GB", or "24 MB for 78 ayahs" when the server has only some. */
 export function describeSize({ totalBytes, coverage }: AudioSet): string {
   const count = coverage.reduce((sum, [first, last]) => sum + last - first + 1, 0);
   const size = formatBytes(totalBytes);
   return count === 0 || count === TOTAL_AYAHS ? size : t('library.sizeForAyahs', { size, count });
+}
+
+/** "2 surahs", and "part of 1 surah" for those that the set does not hold whole. */
+function describeSurahs({ surahsDone, coverage }: AudioPack) {
+  const held = surahsDone.filter((surah) => ayahsHeld(coverage, surah) > 0);
+  const whole = held.filter((surah) => holdsWhole(coverage, surah)).length;
+  return [
+    whole > 0 && t('library.surahs', { count: whole }),
+    held.length > whole && t('library.surahsInPart', { count: held.length - whole }),
+  ];
 }
 
 /** `hold` is why queued packs cannot start now. */
@@ -20,9 +31,8 @@ export function describePack(pack: DownloadPack, hold?: Hold): string {
   const status =
     state === 'queued' && hold ? t(`library.holds.${hold}`) : t(`library.states.${state}`);
   if (state === 'complete') {
-    const surahs =
-      pack.kind !== 'translationText' && t('library.surahs', { count: pack.surahsDone.length });
-    return joinDetails(status, surahs, size);
+    const surahs = pack.kind === 'translationText' ? [] : describeSurahs(pack);
+    return joinDetails(status, ...surahs, formatBytes(storedBytes(pack)));
   }
   const part = size && bytesDone > 0 && t('library.partOf', { done: formatBytes(bytesDone), size });
   return joinDetails(status, part || size);

@@ -2,7 +2,7 @@
 import type { EditionText } from '@core/media';
 import type { Files } from '@/device/files/Files';
 import { NotEnoughStorageError, type Transfer } from '@/device/transfer/Transfer';
-import { CodedError, toFailure } from '@/failures/Failure';
+import type { MediaRequest } from '@/library/fetchMedia';
 import type { DownloadPack, TextSource } from './pack';
 
 export interface DownloadDevices {
@@ -10,7 +10,8 @@ export interface DownloadDevices {
   transfer: Transfer;
   /** Makes an address from the catalogue absolute. */
   resolveUrl(url: string): string;
-  fetchText(url: string, signal: AbortSignal): Promise<string>;
+  fetchText(url: string, request: MediaRequest): Promise<string>;
+  md5Of(bytes: Uint8Array): Promise<string>;
   editions: {
     install(source: TextSource, text: EditionText): Promise<void>;
     remove(id: string): Promise<void>;
@@ -45,11 +46,12 @@ const waitUnlessAborted = (delayMs: number, signal: AbortSignal) =>
     signal.addEventListener('abort', finish);
   });
 
-/** Makes up to four attempts at fetching `file`. */
+/** Makes up to four attempts at fetching a file of `bytes`, and throws what the last one threw. */
 export async function withRetries<Result>(
   { signal, transfer }: Pick<Job<DownloadPack>, 'signal' | 'transfer'>,
-  file: { name: string; bytes: number },
+  bytes: number,
   attempt: () => Promise<Result>,
+  afterFailure?: () => Promise<void>,
 ): Promise<Result> {
   for (let failures = 0; !signal.aborted; failures++) {
     try {
@@ -57,13 +59,11 @@ export async function withRetries<Result>(
     } catch (error) {
       if (signal.aborted || error instanceof NotEnoughStorageError) throw error;
       // Phones report a full disk like any other failure.
-      await requireSpace(transfer, file.bytes);
+      await requireSpace(transfer, bytes);
       const delayMs = RETRY_DELAYS_MS[failures];
-      if (delayMs === undefined) {
-        const cause = toFailure(error, 'detail');
-        throw new CodedError('downloadFailed', { facts: { name: file.name }, cause });
-      }
-      if (!signal.aborted) await waitUnlessAborted(delayMs, signal);
+      const waiting = delayMs && !signal.aborted && waitUnlessAborted(delayMs, signal);
+      await Promise.all([waiting, afterFailure?.()]);
+      if (!delayMs) throw error;
     }
   }
   throw new Error('Stopped');

@@ -1,23 +1,13 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { SURAHS } from '@core/surahs';
-import { isOutdated } from './offers';
 import { reciterPack, textPack, translationAudioPack } from './pack';
-import { createRig, LATENCY_MS, manifestFiles, MP3_BYTES } from './testing/downloadRig';
-import { sampleEdition, sampleEditionText, sampleReciter } from './testing/samples';
+import { createRig, downloaded, LATENCY_MS, mp3s, roundTrips, settle } from './testing/downloadRig';
+import { MP3_BYTES } from './testing/publishedSet';
+import { sampleEdition, sampleReciter } from './testing/samples';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
-
-const settle = () => vi.runAllTimersAsync();
-const roundTrips = (count) => vi.advanceTimersByTimeAsync(count * LATENCY_MS);
-const mp3s = (names) => names.filter((name) => name.endsWith('.mp3'));
-
-async function downloaded(rig, surahs?) {
-  rig.manager.start(rig.offer, surahs);
-  await settle();
-  return rig;
-}
 
 describe('a whole reciter', () => {
   test.each([
@@ -26,12 +16,12 @@ describe('a whole reciter', () => {
   ])('%s: fetches each file once, and saves progress sparingly', async (layout, files) => {
     const startedAt = Date.now();
     const rig = await downloaded(createRig({ layout, surahs: SURAHS.map((s) => s.number) }));
-    const bytes = files * 100 + 114 * 10;
+    const bytes = rig.set.totalBytes;
     expect(rig.pack()).toMatchObject({ state: 'complete', filesDone: files, filesTotal: files });
     expect(rig.pack()).toMatchObject({ bytesDone: bytes, bytesTotal: bytes });
     expect(rig.pack().surahsDone).toHaveLength(114);
     expect(rig.requests).toHaveLength(files + 114 + 1);
-    expect(rig.saves).toBeLessThan((Date.now() - startedAt) / 1000 + 8);
+    expect(rig.history.length).toBeLessThan((Date.now() - startedAt) / 1000 + 8);
   });
 
   test('pauses, stays paused over a restart, and resumes by file', async () => {
@@ -116,12 +106,20 @@ describe('one surah', () => {
     expect(rig.pack()).toMatchObject({ state: 'paused', surahsDone: [112], filesTotal: 22 });
   });
 
-  test('goes next while the whole reciter downloads', async () => {
-    const rig = createRig();
-    rig.manager.start(rig.offer);
-    await roundTrips(2);
-    await downloaded(rig, [114]);
-    expect(rig.requested().indexOf('114006.mp3')).toBeLessThan(rig.requested().indexOf('112.json'));
+  test.each([
+    ['its own reciter is', []],
+    ['another pack is', ['other']],
+    ['its own reciter waits while another pack is', ['other', 'tones']],
+  ])('goes at once when %s in the middle of a long surah', async (_, ids) => {
+    const rig = createRig({ surahs: [1, 2, 114] });
+    for (const id of ids.length > 0 ? ids : ['tones'])
+      rig.manager.start(reciterPack(sampleReciter({ id })));
+    await roundTrips(10);
+    rig.manager.start(rig.offer, [114]);
+    await roundTrips(5);
+    expect(rig.pack().surahsDone).toContain(114);
+    await settle();
+    expect(Object.values(rig.packs).filter(({ state }) => state !== 'complete')).toEqual([]);
   });
 });
 
@@ -131,33 +129,82 @@ describe('failures', () => {
     return times.slice(1).map((at, before) => at - times[before] - LATENCY_MS);
   };
 
-  test.each(['112002.mp3', 'manifest.json'])(
-    '%s is retried after 2, 8 and 30 s, and then the pack fails',
-    async (file) => {
-      const rig = createRig();
-      rig.broken.add(file);
-      await downloaded(rig);
-      expect(gapsBetween(rig, file)).toEqual([2_000, 8_000, 30_000]);
-      expect(rig.pack().state).toBe('failed');
-      expect(rig.problems).toEqual([expect.stringMatching(/^Couldn't download .*\. HTTP 503$/)]);
-    },
-  );
-
-  test('a failed pack keeps its files, and Retry takes the failed files last', async () => {
+  test.each([
+    ['112002.mp3', 'Al-Ikhlas 112:2'],
+    ['112.json', 'Al-Ikhlas'],
+    ['manifest.json', 'Tones (murattal)'],
+  ])('%s is retried after 2, 8 and 30 s, and then the pack fails', async (file, name) => {
     const rig = createRig();
-    rig.broken = new Set(['001002.mp3', '113001.mp3']);
+    rig.broken.add(file);
     await downloaded(rig);
-    expect(rig.stored()).toContain('001007.mp3');
-    for (let retries = 0; retries < 2; retries++) {
-      rig.manager.resume(rig.offer.id);
-      await settle();
-    }
-    expect(rig.pack()).toMatchObject({ state: 'failed', filesDone: 20, surahsDone: [112, 114] });
+    expect(gapsBetween(rig, file)).toEqual([2_000, 8_000, 30_000]);
+    expect(rig.pack().state).toBe('failed');
+    expect(rig.problems).toEqual([`Couldn't download ${name}. The server does not have the file.`]);
+  });
+
+  test.each([404, 500, undefined])('files that fail with %s hold up no other', async (status) => {
+    const rig = createRig();
+    rig.brokenWith = status;
+    rig.broken = new Set(['001002.mp3', '001003.mp3', '001004.mp3', '001005.mp3', '113001.mp3']);
+    rig.manager.start(rig.offer);
+    await roundTrips(20);
+    expect(mp3s(rig.stored())).toHaveLength(17);
+    await settle();
+    expect(rig.pack()).toMatchObject({ state: 'failed', filesDone: 17, surahsDone: [112, 114] });
+    expect(rig.problems).toEqual([
+      expect.stringMatching(/1:2, .*1:3, .*1:4 and others \(5 in all\)/),
+    ]);
     rig.broken.clear();
     rig.manager.resume(rig.offer.id);
     await settle();
+    expect([rig.pack().state, rig.pack().problem]).toEqual(['complete', undefined]);
+  });
+
+  test('a surah from a badge that fails does not stop the rest of its reciter', async () => {
+    const rig = createRig();
+    rig.broken.add('114001.mp3');
+    rig.manager.start(rig.offer);
+    await downloaded(rig, [114]);
+    expect(rig.pack()).toMatchObject({ state: 'failed', filesDone: 21 });
+    expect(rig.problems).toHaveLength(1);
+  });
+
+  test('stops early when the server itself cannot be reached', async () => {
+    const rig = createRig({ surahs: [1, 2] });
+    rig.manager.start(rig.offer);
+    await roundTrips(5);
+    Object.assign(rig, { serverDown: true, requests: [] });
+    await settle();
+    expect(new Set(mp3s(rig.requested())).size).toBe(3);
+    expect(rig.problems).toEqual([
+      "Couldn't download Tones (murattal). The server could not be reached.",
+    ]);
+  });
+
+  test('a pack that resumes at launch and fails says so', async () => {
+    const rig = createRig();
+    rig.manager.start(rig.offer);
+    await roundTrips(2);
+    rig.broken.add('114001.mp3');
+    rig.launch();
+    await settle();
+    expect([rig.pack().state, rig.problems]).toEqual([
+      'failed',
+      [expect.stringContaining('114:1')],
+    ]);
+  });
+
+  test('a phone that cuts off a locked app does not fail its pack', async () => {
+    const rig = createRig();
+    rig.manager.start(rig.offer);
+    await roundTrips(2);
+    Object.assign(rig, { serverDown: true, inForeground: false });
+    await settle();
+    expect([rig.pack().state, rig.problems]).toEqual(['queued', []]);
+    Object.assign(rig, { serverDown: false, inForeground: true });
+    rig.manager.wake();
+    await settle();
     expect(rig.pack().state).toBe('complete');
-    expect(rig.pack().problem).toBeUndefined();
   });
 
   test.each([{ online: false }, { metered: true }])(
@@ -195,20 +242,20 @@ describe('failures', () => {
 describe('storage', () => {
   test('needs the total plus 10%', async () => {
     const rig = createRig();
-    rig.freeBytes = 2_463;
+    rig.freeBytes = Math.ceil(rig.set.totalBytes * 1.1) - 1;
     await downloaded(rig);
     expect(rig.pack()).toMatchObject({
       state: 'notStarted',
       problem: { code: 'notEnoughStorage' },
     });
     expect([rig.stored(), rig.problems]).toEqual([[], ['Not enough storage']]);
-    rig.freeBytes = 2_464;
+    rig.freeBytes++;
     expect((await downloaded(rig)).pack().state).toBe('complete');
   });
 
   test('a refused reciter does not stand in the way of one surah', async () => {
     const rig = createRig();
-    rig.freeBytes = 1_000;
+    rig.freeBytes = rig.set.totalBytes;
     await downloaded(await downloaded(rig), [112]);
     expect(rig.pack()).toMatchObject({ state: 'complete', filesTotal: 5 });
   });
@@ -227,56 +274,13 @@ describe('storage', () => {
   });
 });
 
-describe('changes on the server', () => {
-  test('a set that grew renews its indexes, and waits to be asked for the new audio', async () => {
-    const rig = await downloaded(createRig({ surahs: [1, 112] }));
-    rig.manifest = {
-      ...rig.manifest,
-      revision: 'r2',
-      files: manifestFiles('per-ayah', [1, 112, 114]),
-    };
-    const offer = reciterPack(sampleReciter({ revision: 'r2' }));
-    expect(isOutdated(rig.pack(), offer)).toBe(true);
-    rig.requests = [];
-    rig.manager.refresh(offer);
-    await settle();
-    expect(rig.requested()).toEqual(['manifest.json', '001.json', '112.json']);
-    expect(rig.pack()).toMatchObject({ state: 'paused', filesDone: 11, filesTotal: 17 });
-    expect(isOutdated(rig.pack(), offer)).toBe(false);
-
-    rig.requests = [];
-    rig.manager.resume(offer.id);
-    await settle();
-    expect(rig.requested().filter((name) => !name.startsWith('114'))).toEqual(['manifest.json']);
-    expect(rig.pack().state).toBe('complete');
-  });
-
-  test('a newer text replaces the old one, which stays if the new one is damaged', async () => {
-    const rig = createRig();
-    rig.offer = textPack(sampleEdition());
-    await downloaded(rig);
-    const newer = sampleEdition({ version: 2 });
-    expect(isOutdated(rig.pack(), textPack(newer))).toBe(true);
-    rig.text = { ...sampleEditionText(newer), ayahs: ['Only one'] };
-    rig.manager.refresh(textPack(newer));
-    await settle();
-    expect([rig.pack().state, rig.installed]).toEqual(['failed', { 'ur.sample': 1 }]);
-
-    rig.text = sampleEditionText(newer);
-    rig.manager.resume(rig.offer.id);
-    await settle();
-    expect([rig.pack().state, rig.installed]).toEqual(['complete', { 'ur.sample': 2 }]);
-    await rig.manager.remove(rig.offer.id);
-    expect([rig.packs, rig.installed]).toEqual([{}, {}]);
-  });
-});
-
 test('after any run of taps, drops and kills, the record matches the disk', async () => {
   const moves = {
     all: (rig) => rig.manager.start(rig.offer),
     surah: (rig) => rig.manager.start(rig.offer, [113]),
     pause: (rig) => rig.manager.pause(rig.offer.id),
     resume: (rig) => rig.manager.resume(rig.offer.id),
+    removeSurah: (rig) => void rig.manager.removeSurah(rig.offer.id, 113),
     remove: (rig) => void rig.manager.remove(rig.offer.id),
     offline: (rig) => rig.connect({ online: false }),
     online: (rig) => rig.connect({}),

@@ -5,8 +5,11 @@ import { NotEnoughStorageError } from '@/device/transfer/Transfer';
 import { CodedError, toFailure, type Failure } from '@/failures/Failure';
 import { fetchAudioPack } from './fetchAudioPack';
 import { fetchTextPack } from './fetchTextPack';
-import type { DownloadDevices, Job } from './job';
-import { holdReason, isActive, type AudioPack, type DownloadPack, type TextPack } from './pack';
+import type { DownloadDevices } from './job';
+import { holdReason, isActive, storedBytes, union } from './pack';
+import type { AudioPack, DownloadPack, TextPack } from './pack';
+import { removeSurah } from './removeSurah';
+import { readStoredSet } from './storedSet';
 
 /** Where packs are kept between launches. */
 export interface PackRecords {
@@ -20,60 +23,83 @@ export interface ManagerOptions extends DownloadDevices {
   records: PackRecords;
   network: Network;
   wifiOnly(): boolean;
+  inForeground(): boolean;
   /** A pack failed or was refused. */
   onProblem(problem: Failure): void;
+}
+
+interface Run {
+  lane: string;
+  hurried: boolean;
+  stop(): void;
+  ended: Promise<void>;
 }
 
 export type DownloadManager = ReturnType<typeof createDownloadManager>;
 
 const ALL_SURAHS = SURAHS.map(({ number }) => number);
-const union = (first: number[], second: number[]) => [...new Set([...first, ...second])];
 
 /** One pack runs in each lane, so a translation's text never waits for a whole reciter. */
 const laneOf = ({ kind }: DownloadPack) => (kind === 'translationText' ? 'text' : 'audio');
 
+const isHurried = (pack: DownloadPack) => 'surahsFirst' in pack && pack.surahsFirst.length > 0;
+
+/** A failure that names no file is put down to the whole pack. */
+function asProblem({ name }: DownloadPack, error: unknown): Failure {
+  const cause = toFailure(error, 'detail');
+  const isWorded = cause.cause !== undefined || error instanceof NotEnoughStorageError;
+  return isWorded ? cause : { code: 'downloadFailed', facts: { name }, cause };
+}
+
 export function createDownloadManager(options: ManagerOptions) {
-  const { records, network, wifiOnly, onProblem, ...devices } = options;
-  const runs = new Map<string, { lane: string; stop(): void; ended: Promise<void> }>();
-  const removing = new Set<string>();
+  const { records, network, wifiOnly, inForeground, onProblem, ...devices } = options;
+  const runs = new Map<string, Run>();
+  /** The latest piece of work on each pack's files, other than fetching. */
+  const tending = new Map<string, Promise<void>>();
+  /** Packs that lost the server while the phone was saving power. */
+  const parked = new Set<string>();
 
   const find = (id: string) => records.all()[id];
 
-  function update(id: string, changes: Partial<AudioPack> | Partial<TextPack>): void {
+  function update(id: string, changes: Partial<DownloadPack>): void {
     const pack = find(id);
     const updatedAt = new Date().toISOString();
     if (pack) records.save({ ...pack, ...changes, updatedAt } as DownloadPack);
   }
 
+  const workOn = <Pack extends DownloadPack>(id: string) => ({
+    ...devices,
+    pack: () => find(id) as Pack,
+    update: (changes: Partial<Pack>) => update(id, changes as Partial<DownloadPack>),
+  });
+
   function halt(pack: DownloadPack, state: DownloadPack['state'], problem?: Failure): void {
-    update(pack.id, { state, problem, ...(laneOf(pack) === 'audio' && { surahsQueued: [] }) });
+    const emptied = laneOf(pack) === 'audio' && { surahsQueued: [], surahsFirst: [] };
+    update(pack.id, { state, problem, ...emptied });
     runs.get(pack.id)?.stop();
   }
 
   function haltWithProblem(pack: DownloadPack, error: unknown): void {
-    const problem = toFailure(error);
-    const refused = pack.filesDone === 0 ? 'notStarted' : 'paused';
+    const problem = asProblem(pack, error);
+    if (problem.cause?.code === 'offline' && !inForeground()) {
+      parked.add(pack.id);
+      return runs.get(pack.id)?.stop();
+    }
+    const refused = storedBytes(pack) === 0 ? 'notStarted' : 'paused';
     halt(pack, error instanceof NotEnoughStorageError ? refused : 'failed', problem);
     onProblem(problem);
   }
 
-  async function run({ id, kind }: DownloadPack, controller: AbortController): Promise<void> {
-    const { signal } = controller;
-    const job: Job<DownloadPack> = {
-      ...devices,
-      signal,
-      pack: () => find(id)!,
-      update: (changes) => update(id, changes),
-      fail: (error) => !signal.aborted && haltWithProblem(job.pack(), error),
-    };
+  async function run({ id, kind }: DownloadPack, signal: AbortSignal): Promise<void> {
+    const fail = (error: unknown) => void (signal.aborted || haltWithProblem(find(id)!, error));
     await (
       kind === 'translationText'
-        ? fetchTextPack(job as Job<TextPack>)
-        : fetchAudioPack(job as Job<AudioPack>)
-    ).catch(job.fail);
+        ? fetchTextPack({ ...workOn<TextPack>(id), signal, fail })
+        : fetchAudioPack({ ...workOn<AudioPack>(id), signal, fail })
+    ).catch(fail);
 
-    const pack = job.pack();
-    if (pack.state !== 'downloading') return;
+    const pack = find(id);
+    if (pack?.state !== 'downloading') return;
     const askedForMore = pack.kind !== 'translationText' && pack.surahsQueued.length > 0;
     if (signal.aborted || askedForMore) update(id, { state: 'queued' });
     else update(id, { state: pack.bytesDone === pack.bytesTotal ? 'complete' : 'paused' });
@@ -82,22 +108,57 @@ export function createDownloadManager(options: ManagerOptions) {
   /** Starts and stops packs to suit the connection and the Wi-Fi-only setting. */
   function reschedule(): void {
     if (holdReason(network.current(), wifiOnly())) return runs.forEach(({ stop }) => stop());
-    for (const pack of Object.values(records.all())) {
-      const lane = laneOf(pack);
-      const busy = [...runs.values()].some((other) => other.lane === lane);
-      if (pack.state !== 'queued' || busy || removing.has(pack.id)) continue;
+    const ready = Object.values(records.all()).filter(
+      (pack) => isActive(pack) && !tending.has(pack.id) && !parked.has(pack.id),
+    );
+    for (const pack of union(ready.filter(isHurried), ready)) {
+      const [lane, hurried] = [laneOf(pack), isHurried(pack)];
+      const running = [...runs.values()].find((other) => other.lane === lane);
+      if (running && hurried && !running.hurried) running.stop();
+      // Another tab may be downloading it.
+      if (running || pack.state !== 'queued') continue;
       const controller = new AbortController();
-      const ended = run(pack, controller).finally(() => {
+      const ended = run(pack, controller.signal).finally(() => {
         runs.delete(pack.id);
         reschedule();
       });
-      runs.set(pack.id, { lane, stop: () => controller.abort(), ended });
+      runs.set(pack.id, { lane, hurried, stop: () => controller.abort(), ended });
       update(pack.id, { state: 'downloading' });
     }
   }
 
+  /** Works on a pack's files while nothing is fetched into it. */
+  function tend(id: string, work: () => Promise<void>): Promise<void> {
+    const running = runs.get(id);
+    const done: Promise<void> = Promise.allSettled([tending.get(id), running?.ended])
+      .then(() => find(id) && work())
+      .finally(() => {
+        if (tending.get(id) === done) tending.delete(id);
+        reschedule();
+      });
+    tending.set(id, done);
+    running?.stop();
+    return done;
+  }
+
+  function deleting(id: string, work: () => Promise<void>): Promise<void> {
+    return tend(id, work).catch((error: unknown) => {
+      const cause = toFailure(error, 'detail');
+      haltWithProblem(find(id)!, new CodedError('deleteFailed', { cause }));
+    });
+  }
+
+  async function removeFiles(pack: DownloadPack): Promise<void> {
+    if (pack.kind === 'translationText') return devices.editions.remove(pack.refId);
+    // Said first, so that no surah counts as downloaded after a kill in mid-delete.
+    update(pack.id, { surahsDone: [], coverage: [], uncounted: true });
+    devices.transfer.discardPartial(`${pack.source.id}/`);
+    await devices.files.remove(pack.source.id);
+  }
+
   function enqueue(pack: DownloadPack): void {
     const state = pack.state === 'downloading' ? pack.state : 'queued';
+    parked.delete(pack.id);
     records.save({ ...pack, state, problem: undefined, updatedAt: new Date().toISOString() });
     reschedule();
   }
@@ -106,13 +167,21 @@ export function createDownloadManager(options: ManagerOptions) {
   for (const pack of Object.values(records.all())) {
     if (pack.state === 'downloading') update(pack.id, { state: 'queued' });
   }
-  network.subscribe(reschedule);
+
+  /** Gives another chance to the packs that stopped while the app was away. */
+  function wake(): void {
+    parked.clear();
+    reschedule();
+  }
+
+  network.subscribe(wake);
   reschedule();
 
   return {
     reschedule,
+    wake,
 
-    /** Downloads an offered pack. The surahs named go before whatever else it has queued. */
+    /** Downloads an offered pack. Surahs that are named go before every other download. */
     start(offer: DownloadPack, surahs = ALL_SURAHS): void {
       const stored = find(offer.id);
       if (offer.kind === 'translationText') {
@@ -123,19 +192,21 @@ export function createDownloadManager(options: ManagerOptions) {
       enqueue({
         ...pack,
         source: offer.source,
+        surahsFirst: union(pack.surahsFirst, surahs === ALL_SURAHS ? [] : surahs),
         // The size of a part is known once the manifest is.
         bytesTotal: begun || surahs === ALL_SURAHS ? pack.bytesTotal : 0,
         surahsWanted: union(pack.surahsWanted, surahs),
-        surahsQueued: union(surahs, pack.surahsQueued),
+        surahsQueued: union(pack.surahsQueued, surahs),
       });
     },
 
-    /** Follows a change on the server: installs a newer text, or renews a set's surah indexes. */
+    /** Follows a change on the server: installs a newer text, or a set's new timings and audio. */
     refresh(offer: DownloadPack): void {
       const stored = find(offer.id);
       runs.get(offer.id)?.stop();
       if (offer.kind === 'translationText') enqueue(offer);
-      else if (stored?.kind === offer.kind) enqueue({ ...stored, source: offer.source });
+      else if (stored?.kind === offer.kind)
+        enqueue({ ...stored, source: offer.source, listing: offer.listing } as AudioPack);
     },
 
     pause(id: string): void {
@@ -151,32 +222,31 @@ export function createDownloadManager(options: ManagerOptions) {
       else enqueue({ ...pack, surahsQueued: union(pack.surahsQueued, pack.surahsWanted) });
     },
 
+    /** Reads from the device what an audio pack holds. */
+    recount: (id: string) =>
+      tend(id, async () => {
+        const stored = await readStoredSet(devices, find(id)!.source.id);
+        update(id, { ...stored.holdings(), uncounted: undefined });
+      }),
+
     async remove(id: string): Promise<void> {
       const pack = find(id);
-      if (!pack || removing.has(id)) return;
-      removing.add(id);
+      if (!pack) return;
       halt(pack, 'notStarted');
-      try {
-        await runs.get(id)?.ended;
-        if (pack.kind === 'translationText') {
-          await devices.editions.remove(pack.refId);
-        } else {
-          // Said first, so that no surah counts as downloaded after a kill in mid-delete.
-          update(id, { surahsDone: [] });
-          devices.transfer.discardPartial(pack.source.id);
-          await devices.files.remove(pack.source.id);
-        }
+      await deleting(id, async () => {
+        await removeFiles(pack);
         // The listener may have asked for it again meanwhile.
         if (find(id)?.state === 'notStarted') records.drop(id);
-      } catch (error) {
-        haltWithProblem(
-          pack,
-          new CodedError('deleteFailed', { cause: toFailure(error, 'detail') }),
-        );
-      } finally {
-        removing.delete(id);
-        reschedule();
-      }
+      });
     },
+
+    removeSurah: (id: string, surah: number) =>
+      deleting(id, async () => {
+        const work = workOn<AudioPack>(id);
+        await removeSurah(work, surah);
+        const { surahBytes, surahsWanted, state } = work.pack();
+        const wantsMore = state !== 'complete' && surahsWanted.length > 0;
+        if (Object.keys(surahBytes).length === 0 && !wantsMore) records.drop(id);
+      }),
   };
 }

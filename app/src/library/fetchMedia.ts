@@ -8,6 +8,8 @@ export interface MediaRequest {
   /** `endByte` is exclusive. */
   range?: { startByte: number; endByte: number };
   answerWithinMs?: number;
+  /** Keeps it out of the browser's cache, as an MP3 always is. */
+  uncached?: boolean;
   signal?: AbortSignal;
 }
 
@@ -46,7 +48,7 @@ export async function fetchMedia(url: string, request: MediaRequest = {}): Promi
     const response = await fetch(url, {
       signal: connection.signal,
       // The app keeps its own copies, and a retry must not be given a damaged one by the browser.
-      cache: url.includes('.mp3') ? 'no-store' : undefined,
+      cache: request.uncached || url.includes('.mp3') ? 'no-store' : undefined,
       headers: range && { Range: `bytes=${range.startByte}-${range.endByte - 1}` },
     });
     const fault = faultOf(response);

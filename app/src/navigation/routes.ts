@@ -20,7 +20,8 @@ export type StackParams = {
   Player: AyahRef | undefined;
   Reciters: AyahRef | undefined;
   Translations: { tab: 'Audio' } | undefined;
-  Downloads: undefined;
+  /** With a surah of the current reciter, to be listed first. */
+  Downloads: { surah: number } | undefined;
   SignIn: undefined;
   Profile: { uid: string };
   EditProfile: undefined;
@@ -75,7 +76,7 @@ export const linking: LinkingOptions<StackParams> = {
       Player: 'player',
       Reciters: 'reciters',
       Translations: 'translations',
-      Downloads: 'downloads',
+      Downloads: { path: 'downloads', parse: ayahParams },
       SignIn: 'community/sign-in',
       Profile: 'community/members/:uid',
       EditProfile: 'community/edit-profile',

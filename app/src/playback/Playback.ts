@@ -4,7 +4,7 @@ import { inRange, type AyahRef } from '@core/reference';
 import type { Caption, Player, PlayerEvent } from '@/device/player/Player';
 import { Alarm } from './Alarm';
 import type { ClipMaker } from './clips/ClipMaker';
-import { samePlan, type PlaybackConfig } from './config';
+import { samePlan, setOf, type PlaybackConfig } from './config';
 import { Deck } from './Deck';
 import type { Place } from './options';
 import { afterEnd, beforeAyah, enterAyah, restartAyah, skipFrom, type Step } from './plan';
@@ -86,6 +86,15 @@ export class Playback {
     if (this.run?.loaded) this.run.replan();
     else if (wantsSound(this.phase)) this.launch();
     else this.dismissProblem();
+  }
+
+  /** A surah's downloaded audio is gone, and other audio may come under the same names. */
+  letGoOf(setId: string, surah: number): void {
+    const { step } = this.playhead;
+    if (!step || !this.run?.loaded) return;
+    const isHeard = step.ref.surah === surah && setOf(this.config, step)?.id === setId;
+    if (isHeard) this.jump(step);
+    else this.run.replan();
   }
 
   /** Goes to a place, paused, without loading it. A place outside the loop gives the loop's start. */

@@ -13,6 +13,8 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/src/NotificationChannelManager.types'),
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   requestPermissionsAsync: jest.fn(),
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(({ trigger }) => mockPending.push(trigger.date)),
   cancelAllScheduledNotificationsAsync: jest.fn(() => mockPending.splice(0)),

@@ -7,6 +7,7 @@ import { communityScreen, studyScreen } from '@/screens/lazyScreens';
 import { CoverableScreen } from './CoverableScreen';
 import { FaultBoundary } from './FaultBoundary';
 import { TabBar } from './TabBar';
+import { useReminderTaps } from './useReminderTaps';
 
 const SearchScreen = studyScreen('SearchScreen');
 const MemorizeScreen = studyScreen('MemorizeScreen');
@@ -16,6 +17,7 @@ const SettingsScreen = studyScreen('SettingsScreen');
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
+  useReminderTaps();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

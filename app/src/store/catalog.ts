@@ -1,13 +1,15 @@
 // The server's catalogue. The last one seen is kept, so pickers and playback work offline.
-import { createSlice, original } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { array, assert, nullable, string, type } from 'superstruct';
 import { listedCatalog } from '@core/listedCatalog';
 import type { Catalog, Reciter } from '@core/media';
+import { keepDownloaded } from '@/downloads/keepDownloaded';
 import { fetchText } from '@/library/fetchText';
 import { serverApi } from './api';
+import { selectPacks, type WithDownloads } from './downloads';
 import type { WithListening } from './listening';
-import { single } from './storage/fields';
+import { same, single } from './storage/fields';
 import type { StoredSlice } from './storage/StoredSlice';
 
 const PREFERRED_RECITER = 'alafasy';
@@ -17,7 +19,7 @@ interface CatalogState {
   seen: Catalog | null;
 }
 
-export type WithCatalog = { catalog: CatalogState };
+export type WithCatalog = { catalog: CatalogState } & WithDownloads;
 
 const catalogSchema = type({
   reciters: array(type({ id: string(), baseUrl: string(), coverage: array() })),
@@ -59,9 +61,17 @@ export const storedCatalog: StoredSlice<CatalogState> = {
 
 const LISTED = listedCatalog();
 
-export const selectCatalog = (state: WithCatalog): Catalog => state.catalog.seen ?? LISTED;
+/** What can be fetched. */
+export const selectServed = (state: WithCatalog): Catalog => state.catalog.seen ?? LISTED;
 
-/** The listener's reciter if the server has him, else Alafasy, else the first that it has. */
+/** What can be played: what the server has, and what is downloaded. */
+export const selectCatalog = createSelector(selectServed, selectPacks, keepDownloaded, {
+  // A pack's progress changes every second, and must not redraw what reads this.
+  memoizeOptions: { resultEqualityCheck: same },
+  devModeChecks: { identityFunctionCheck: 'never' },
+});
+
+/** The listener's reciter if he can be played, else Alafasy, else the first that can. */
 export function selectReciter(state: WithCatalog & WithListening): Reciter | undefined {
   const { reciters } = selectCatalog(state);
   const held = (id: string | null) => reciters.find((one) => one.available && one.id === id);

@@ -1,7 +1,10 @@
 // Joins the download manager to the store and the devices. Load it with import().
+import { AppState } from 'react-native';
 import { downloadedFiles } from '@/device/files';
+import { md5Of } from '@/device/md5';
 import { network } from '@/device/network';
 import { onServer } from '@/device/serverUrl';
+import { stayAwake } from '@/device/stayAwake';
 import { transfer } from '@/device/transfer';
 import { createDownloadManager } from '@/downloads/manager';
 import type { Failure } from '@/failures/Failure';
@@ -14,13 +17,29 @@ import { editionInstalled, editionRemoved } from './translations';
 
 const selectWifiOnly = (state: RootState) => state.settings.wifiOnly;
 
+const selectFetching = (state: RootState) =>
+  Object.values(selectPacks(state)).some((pack) => pack.state === 'downloading');
+
+/** A phone suspends the app, and its downloads, when the screen times out. */
+function keepScreenOn(store: AppStore): void {
+  let release: (() => void) | undefined;
+  const follow = (fetching: boolean) => {
+    release?.();
+    release = fetching ? stayAwake() : undefined;
+  };
+  follow(selectFetching(store.getState()));
+  onChange(store, selectFetching, follow);
+}
+
 export function startDownloads(store: AppStore, onProblem: (problem: Failure) => void) {
   const manager = createDownloadManager({
     files: downloadedFiles,
     transfer,
     network,
     wifiOnly: () => selectWifiOnly(store.getState()),
+    inForeground: () => AppState.currentState !== 'background',
     resolveUrl: onServer,
+    md5Of,
     fetchText,
     onProblem,
     records: {
@@ -42,5 +61,7 @@ export function startDownloads(store: AppStore, onProblem: (problem: Failure) =>
     },
   });
   onChange(store, selectWifiOnly, manager.reschedule);
+  AppState.addEventListener('change', (state) => state === 'active' && manager.wake());
+  keepScreenOn(store);
   return manager;
 }

@@ -1,11 +1,22 @@
 // The download packs. Only the download manager changes them.
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { array, literal, string, type, union } from 'superstruct';
-import { ayahNumber } from '@core/reference';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  array,
+  integer,
+  is,
+  literal,
+  number,
+  record,
+  size,
+  string,
+  tuple,
+  type,
+  union,
+} from 'superstruct';
 import { SURAHS } from '@core/surahs';
-import { packId, type AudioPack, type DownloadPack } from '@/downloads/pack';
-import { selectReciter } from './catalog';
-import { between, recordOf } from './storage/fields';
+import { joinRuns, runOfSurah } from '@/downloads/coverage';
+import type { AudioPack, DownloadPack } from '@/downloads/pack';
+import { recordOf } from './storage/fields';
 import { withCodedFailure, type StoredSlice, type Values } from './storage/StoredSlice';
 
 interface Downloads {
@@ -27,43 +38,57 @@ const slice = createSlice({
 
 export const { packSaved, packDropped } = slice.actions;
 
-const surahs = array(between(1, SURAHS.length));
+const surahs = array(size(integer(), 1, SURAHS.length));
 const anyPack = { id: string(), state: string(), source: type({ id: string() }) };
 const textPack = type({ ...anyPack, kind: literal('translationText') });
 const audioPack = type({
   ...anyPack,
   surahsWanted: surahs,
   surahsQueued: surahs,
+  surahsFirst: surahs,
   surahsDone: surahs,
+  coverage: array(tuple([number(), number()])),
+  surahBytes: record(string(), number()),
+  listing: type({ name: string() }),
 });
 
-const codeProblems = (saved: Values): Values => ({
+const eachPack = (migrate: (pack: unknown) => unknown) => (saved: Values) => ({
   packs: Object.fromEntries(
-    Object.entries(Object(saved.packs)).map(([id, pack]) => [
-      id,
-      withCodedFailure(pack, 'problem'),
-    ]),
+    Object.entries(Object(saved.packs)).map(([id, pack]) => [id, migrate(pack)]),
   ),
 });
 
+/** Version 2 kept only a title: "Name (style)" or "Language: Name". */
+function listingFromTitle({ kind, name: title, refId }: AudioPack) {
+  if (kind === 'reciter') {
+    const [, name = title, style = ''] = /^(.*) \(([^(]*)\)$/.exec(title) ?? [];
+    return { name, style };
+  }
+  const [, languageEnglish = '', name = title] = /^(.*?): (.*)$/.exec(title) ?? [];
+  const language = String(refId).split('.')[0];
+  return { name, language, languageEnglish, languageNative: languageEnglish, direction: 'ltr' };
+}
+
+/** Version 2 knew surahs but not ayahs, so they count as whole until the device has been read. */
+function withHoldings(saved: unknown): unknown {
+  const { indexRevision, failedFiles, ...pack } = Object(saved);
+  if (!is(pack.surahsDone, surahs)) return saved;
+  return {
+    ...pack,
+    listing: listingFromTitle(pack),
+    surahsFirst: [],
+    coverage: joinRuns(pack.surahsDone.map(runOfSurah)),
+    surahBytes: {},
+    uncounted: true,
+  };
+}
+
 export const storedDownloads: StoredSlice<Downloads> = {
   slice,
-  migrations: [codeProblems],
+  migrations: [eachPack((pack) => withCodedFailure(pack, 'problem')), eachPack(withHoldings)],
   fields: { packs: recordOf(union([textPack, audioPack])) },
 };
 
-export const selectPacks = (state: { downloads: Downloads }) => state.downloads.packs;
+export type WithDownloads = { downloads: Downloads };
 
-export type SurahDownload = 'done' | 'queued' | 'offered' | 'lacking';
-
-/** How each surah stands for the current reciter. */
-export const selectSurahDownloads = createSelector(selectReciter, selectPacks, (reciter, packs) => {
-  const pack = reciter && (packs[packId('reciter', reciter.id)] as AudioPack | undefined);
-  return SURAHS.map(({ number: surah, ayahCount }): SurahDownload => {
-    if (pack?.surahsDone.includes(surah)) return 'done';
-    const start = ayahNumber({ surah, ayah: 1 });
-    const end = start + ayahCount - 1;
-    if (!reciter?.coverage.some(([first, last]) => first <= end && start <= last)) return 'lacking';
-    return pack?.surahsQueued.includes(surah) ? 'queued' : 'offered';
-  });
-});
+export const selectPacks = (state: WithDownloads) => state.downloads.packs;

@@ -7,7 +7,7 @@ import { isActive, type DownloadPack } from '@/downloads/pack';
 import { logged } from '@/failures/log';
 import { isBundled, openTranslationTables } from '@/quran/translations';
 import type { AppStore, RootState } from '.';
-import { catalogApi, selectCatalog } from './catalog';
+import { catalogApi, selectServed } from './catalog';
 import { selectPacks } from './downloads';
 import { addAppListener } from './listen';
 import { selectShownEditions } from './translations';
@@ -29,10 +29,13 @@ export function startLibraryUpkeep(store: AppStore, downloads: () => Promise<Dow
 
   async function catchUp(catalog: Catalog): Promise<void> {
     const outdated = () => offeredPacks(catalog).filter((one) => needsRefresh(getState(), one));
-    const unfinished = Object.values(selectPacks(getState())).some(isActive);
-    if (!unfinished && outdated().length === 0) return;
+    const packs = Object.values(selectPacks(getState()));
+    const uncounted = packs.filter((pack) => pack.kind !== 'translationText' && pack.uncounted);
+    if (!packs.some(isActive) && uncounted.length + outdated().length === 0) return;
     const manager = await downloads();
+    const counting = uncounted.map(({ id }) => manager.recount(id));
     outdated().forEach(manager.refresh);
+    await Promise.all(counting);
   }
 
   function openAheadOfReader(): void {
@@ -43,12 +46,12 @@ export function startLibraryUpkeep(store: AppStore, downloads: () => Promise<Dow
   setTimeout(openAheadOfReader, JUST_AFTER_PAINT_MS);
   setTimeout(() => {
     keepAppOffline();
-    catchUp(selectCatalog(getState())).catch(logged('resuming downloads'));
+    catchUp(selectServed(getState())).catch(logged('resuming downloads'));
     // Each answer, changed or not, is another chance if the code could not be fetched.
     store.dispatch(
       addAppListener({
         matcher: catalogApi.endpoints.catalog.matchFulfilled,
-        effect: () => catchUp(selectCatalog(getState())),
+        effect: () => catchUp(selectServed(getState())),
       }),
     );
   }, ONCE_SETTLED_MS);

@@ -1,6 +1,6 @@
 export interface Connection {
   online: boolean;
-  /** Mobile data, as far as the platform tells. */
+  /** Mobile data or a metered hotspot, as far as the platform tells. */
   metered: boolean;
 }
 

@@ -7,4 +7,6 @@ export interface Reminders {
   requestPermission(): Promise<ReminderPermission>;
   /** Replaces all reminders with one at each time, in epoch milliseconds. */
   schedule(times: number[]): Promise<void>;
+  /** Calls back for each tap on a reminder, the one that launched the app included. */
+  onTapped(listener: () => void): () => void;
 }

@@ -5,4 +5,5 @@ export const reminders: Reminders = {
   permission: async () => 'unsupported',
   requestPermission: async () => 'unsupported',
   schedule: async () => undefined,
+  onTapped: () => () => {},
 };

@@ -21,9 +21,17 @@ export interface Transfer {
    * more will be written; a phone then continues from the same byte when asked for it again.
    */
   download(order: FileOrder, options: TransferOptions): Promise<void>;
-  /** Drops what aborted downloads into a folder had fetched. */
-  discardPartial(folder: string): void;
+  /** Drops what aborted downloads had fetched for paths that begin so. */
+  discardPartial(pathStart: string): void;
   freeBytes(): Promise<number>;
+}
+
+/** A request that failed with this status, or with no answer at all. */
+export function requestFailure(status?: number): CodedError {
+  if (!status) return new CodedError('offline');
+  return status === 404
+    ? new CodedError('missing')
+    : new CodedError('httpStatus', { facts: { status } });
 }
 
 export class DamagedFileError extends CodedError {

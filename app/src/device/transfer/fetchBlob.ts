@@ -1,4 +1,5 @@
 import { CodedError } from '@/failures/Failure';
+import { requestFailure } from './Transfer';
 
 /** As long as the phones wait. */
 const STALL_MS = 60_000;
@@ -20,9 +21,7 @@ export async function fetchBlob(
     // The HTTP cache would hold a second copy, and would repeat a damaged one.
     const init = { signal: request.signal, cache: 'no-store', priority: 'low' } as const;
     const response = await fetch(url, init);
-    if (!response.ok || !response.body) {
-      throw new CodedError('httpStatus', { facts: { status: response.status } });
-    }
+    if (!response.ok || !response.body) throw requestFailure(response.status);
     const reader = response.body.getReader();
     const parts: Blob[] = [];
     for (let read = await reader.read(); !read.done; read = await reader.read()) {
@@ -34,7 +33,8 @@ export async function fetchBlob(
     return new Blob(parts);
   } catch (error) {
     request.abort();
-    throw error;
+    // A fetch reports every broken connection as a TypeError.
+    throw error instanceof TypeError ? requestFailure() : error;
   } finally {
     clearTimeout(stall);
     signal.removeEventListener('abort', abort);

@@ -2,7 +2,7 @@ import { DownloadTask, File, Paths, type DownloadPauseState } from 'expo-file-sy
 // The current API hashes on the JavaScript thread, which would hold up the highlight.
 import { getInfoAsync } from 'expo-file-system/legacy';
 import { downloadedFiles } from '../files';
-import { DamagedFileError, type Transfer } from './Transfer';
+import { DamagedFileError, requestFailure, type Transfer } from './Transfer';
 
 /** By path. */
 const paused = new Map<string, DownloadPauseState>();
@@ -11,9 +11,16 @@ function deleteIfPresent(file: File): void {
   if (file.exists) file.delete();
 }
 
+/** Both phones give the status only in their words: "HTTP 404" and "server returned HTTP 404". */
+function rethrow(error: Error): never {
+  throw requestFailure(Number(/HTTP (\d{3})/.exec(error.message)?.[1]));
+}
+
 export const transfer: Transfer = {
   async download({ url, path, bytes, md5 }, { signal, onProgress }) {
     if (signal.aborted) throw new Error('Paused');
+    // Audio that the server has replaced has another address.
+    if (paused.get(path)?.url !== url) transfer.discardPartial(path);
     const earlier = paused.get(path);
     paused.delete(path);
     const draft = earlier ? new File(earlier.fileUri) : downloadedFiles.draft();
@@ -31,7 +38,7 @@ export const transfer: Transfer = {
     );
 
     try {
-      const finished = await (earlier ? task.resumeAsync() : task.downloadAsync());
+      const finished = await (earlier ? task.resumeAsync() : task.downloadAsync()).catch(rethrow);
       if (!finished && signal.aborted) {
         const state = task.savable();
         if (state.resumeData) paused.set(path, state);
@@ -48,9 +55,9 @@ export const transfer: Transfer = {
     }
   },
 
-  discardPartial(folder) {
+  discardPartial(pathStart) {
     for (const [path, { fileUri }] of paused) {
-      if (!path.startsWith(`${folder}/`)) continue;
+      if (!path.startsWith(pathStart)) continue;
       paused.delete(path);
       deleteIfPresent(new File(fileUri));
     }

@@ -1,26 +1,26 @@
 // A download manager on fakes: a server, a disk and a connection that tests can steer.
-import { audioFileName, surahIndexName } from '@core/media';
-import { SURAHS } from '@core/surahs';
+import { vi } from 'vitest';
 import { createMemoryFiles } from '@/device/files/testing/memoryFiles';
+import { DamagedFileError, requestFailure } from '@/device/transfer/Transfer';
 import { describeFailure } from '@/messages/describeFailure';
 import { createDownloadManager } from '../manager';
 import { reciterPack } from '../pack';
+import { md5Hex, publishedSet, type SetOptions } from './publishedSet';
 import { sampleEdition, sampleEditionText, sampleReciter } from './samples';
 
-export const MP3_BYTES = 100;
-const INDEX_BYTES = 10;
 export const LATENCY_MS = 10;
 
-export function manifestFiles(layout, surahs: number[]) {
-  return surahs.flatMap((surah) => [
-    ...Array.from({ length: layout === 'per-ayah' ? SURAHS[surah - 1].ayahCount : 1 }, (_, at) => ({
-      name: audioFileName(layout, { surah, ayah: at + 1 }),
-      bytes: MP3_BYTES,
-      md5: '',
-    })),
-    { name: surahIndexName(surah), bytes: INDEX_BYTES, md5: '' },
-  ]);
+export const settle = () => vi.runAllTimersAsync();
+export const roundTrips = (count) => vi.advanceTimersByTimeAsync(count * LATENCY_MS);
+export const mp3s = (names) => names.filter((name) => name.endsWith('.mp3'));
+
+export async function downloaded(rig, surahs?) {
+  rig.manager.start(rig.offer, surahs);
+  await settle();
+  return rig;
 }
+
+const never = () => new Promise<never>(() => {});
 
 const afterLatency = (signal: AbortSignal) =>
   new Promise<void>((resolve, reject) => {
@@ -29,22 +29,29 @@ const afterLatency = (signal: AbortSignal) =>
     setTimeout(() => (signal.removeEventListener('abort', abort), resolve()), LATENCY_MS);
   });
 
-export function createRig({ layout = 'per-ayah', surahs = [1, 112, 113, 114], ...set } = {}) {
+export function createRig({ basmalaIncluded = false, ...options } = {}) {
   const listeners = new Set<() => void>();
   let launches = 0;
   const rig = {
-    offer: reciterPack(sampleReciter({ layout, ...set })),
-    manifest: { formatVersion: 1, revision: 'r1', files: manifestFiles(layout, surahs) },
+    offer: undefined,
+    set: undefined as ReturnType<typeof publishedSet>,
     text: sampleEditionText(sampleEdition()),
     files: createMemoryFiles(),
     packs: {},
+    /** Every record that was saved. */
+    history: [],
     installed: {},
     /** Each request's file name and time. */
-    requests: [] as { name: string; at: number }[],
+    requests: [] as { name: string; url: string; at: number }[],
     /** Requests for these names fail. */
     broken: new Set<string>(),
     problems: [] as string[],
-    saves: 0,
+    /** The status that they fail with. With none, no answer comes. */
+    brokenWith: 404 as number | undefined,
+    serverDown: false,
+    inForeground: true,
+    writesUntilKill: Infinity,
+    afterWrite() {},
     freeBytes: 1e9,
     wifiOnly: false,
     connection: { online: true, metered: false },
@@ -58,31 +65,64 @@ export function createRig({ layout = 'per-ayah', surahs = [1, 112, 113, 114], ..
       listeners.forEach((listener) => listener());
     },
 
+    publish(set: SetOptions) {
+      rig.set = publishedSet(set);
+      const { layout = 'per-ayah' } = set;
+      const { manifest, totalBytes } = rig.set;
+      const { revision } = manifest;
+      rig.offer = reciterPack(sampleReciter({ layout, revision, totalBytes, basmalaIncluded }));
+    },
+    /** The device has the server's files and no others. */
+    holdsPublished: () =>
+      rig.files.contents.size === rig.set.contents.size &&
+      rig.set.manifest.files.every(
+        ({ name, md5 }) => md5Hex(rig.files.contents.get(`tones/${name}`) ?? '') === md5,
+      ),
+    /** The stored MP3s that lie beside an index made for another take. */
+    mistimed: () =>
+      mp3s(rig.stored()).filter((name) => {
+        const index = rig.files.contents.get(`tones/${name.slice(0, 3)}.json`);
+        const take = index && JSON.parse(new TextDecoder().decode(index)).take;
+        return take && take !== rig.files.contents.get(`tones/${name}`)[0];
+      }),
+
     /** Starts the app. Whatever an earlier launch was doing never finishes. */
     launch() {
       const launch = ++launches;
+      const isKilled = () => launch !== launches;
       listeners.clear();
       async function request(url: string, signal: AbortSignal) {
-        const name = url.split('/').pop()!;
-        rig.requests.push({ name, at: Date.now() });
-        await afterLatency(signal);
-        if (launch !== launches) await new Promise(() => {});
-        if (rig.broken.has(name) || !rig.connection.online) throw new Error('HTTP 503');
+        const name = url.split('/').pop()!.split('?')[0];
+        if (isKilled()) await never();
+        rig.requests.push({ name, url, at: Date.now() });
+        await afterLatency(signal).finally(() => isKilled() && never());
+        if (rig.serverDown || !rig.connection.online) throw requestFailure();
+        if (rig.broken.has(name)) throw requestFailure(rig.brokenWith);
         return name;
       }
+      const killable = (change) => async (path, content?) => {
+        if (!isKilled() && rig.writesUntilKill-- === 0) rig.launch();
+        if (isKilled()) await never();
+        await change(path, content);
+        rig.afterWrite();
+      };
+      const { write, remove } = rig.files;
+      const files = { ...rig.files, write: killable(write), remove: killable(remove) };
       rig.manager = createDownloadManager({
-        files: rig.files,
+        files,
         resolveUrl: (url) => url,
-        fetchText: async (url, signal) =>
+        md5Of: async (bytes) => md5Hex(bytes),
+        fetchText: async (url, { signal }) =>
           JSON.stringify(
-            (await request(url, signal)) === 'manifest.json' ? rig.manifest : rig.text,
+            (await request(url, signal)) === 'manifest.json' ? rig.set.manifest : rig.text,
           ),
         transfer: {
-          async download({ url, path, bytes }, { signal, onProgress }) {
+          async download({ url, path, bytes, md5 }, { signal, onProgress }) {
             onProgress(bytes / 2);
-            await request(url, signal);
+            const content = rig.set.contents.get(await request(url, signal));
+            if (!content || md5Hex(content) !== md5) throw new DamagedFileError();
             if (rig.freeBytes < bytes) throw new Error('ENOSPC');
-            await rig.files.write(path, new Uint8Array(bytes));
+            await files.write(path, content);
           },
           discardPartial() {},
           freeBytes: async () => rig.freeBytes,
@@ -94,8 +134,8 @@ export function createRig({ layout = 'per-ayah', surahs = [1, 112, 113, 114], ..
         records: {
           all: () => rig.packs,
           save(pack) {
-            rig.saves++;
-            rig.packs[pack.id] = JSON.parse(JSON.stringify(pack));
+            if (!isKilled())
+              rig.history.push((rig.packs[pack.id] = JSON.parse(JSON.stringify(pack))));
           },
           drop: (id) => void delete rig.packs[id],
         },
@@ -103,11 +143,13 @@ export function createRig({ layout = 'per-ayah', surahs = [1, 112, 113, 114], ..
           current: () => rig.connection,
           subscribe: (listener) => (listeners.add(listener), () => {}),
         },
+        inForeground: () => rig.inForeground,
         wifiOnly: () => rig.wifiOnly,
         onProblem: (problem) => rig.problems.push(describeFailure(problem)),
       });
     },
   };
+  rig.publish(options);
   rig.launch();
   return rig;
 }

@@ -10,15 +10,19 @@ import { fetchText } from '@/library/fetchText';
 import { startApp } from '@/startApp';
 import { refreshCatalog } from '@/store/catalog';
 import { ServicesContext } from '@/store/services';
-import { manifestFiles } from './downloadRig';
+import { publishedSet } from './publishedSet';
 import { sampleEditionText } from './samples';
 
 jest.mock('@/device/database', () => require('@/device/database/testing'));
+jest.mock('@/device/md5', () => ({
+  md5Of: async (bytes) => require('./publishedSet').md5Hex(bytes),
+}));
 jest.mock('@/library/fetchText');
 jest.mock('@/device/network', () => ({
   network: require('@/device/network/testing/fakeNetwork').createFakeNetwork(),
 }));
 
+export const servedSet = publishedSet({ surahs: [1, 112] });
 let starting;
 
 /** The app of the latest render. One file's tests share it. */
@@ -30,13 +34,14 @@ export async function renderWithServer(screen, catalog?) {
     if (address === '/catalog') return catalog;
     const edition = catalog.editions.find(({ textUrl }) => textUrl === address);
     if (edition) return sampleEditionText(edition);
-    return { formatVersion: 1, revision: 'r1', files: manifestFiles('per-ayah', [1, 112]) };
+    return servedSet.manifest;
   };
   jest.mocked(fetchText).mockImplementation(async (url) => {
     if (!catalog) throw new TypeError('Network request failed');
     return JSON.stringify(answer(url));
   });
-  transfer.download = ({ path, bytes }) => downloadedFiles.write(path, new Uint8Array(bytes));
+  transfer.download = ({ path }) =>
+    downloadedFiles.write(path, servedSet.contents.get(path.split('/')[1]));
   const app = await (starting ??= startApp());
   ({ store } = app);
   await store.dispatch(refreshCatalog());

@@ -57,6 +57,7 @@ export const failures = {
   formatTooNew: 'It needs a newer version of this app.',
   httpStatus: 'The server answered with error {{status}}.',
   downloadFailed: "Couldn't download {{name}}. {{reason}}",
+  downloadsFailed: "Couldn't download {{name}} and others ({{total, number}} in all). {{reason}}",
   deleteFailed: "Couldn't delete it. {{reason}}",
 
   surahNotLoaded: 'This surah could not be loaded. Check your connection.',

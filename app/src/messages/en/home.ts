@@ -12,6 +12,8 @@ export const home = {
     offered: 'Download {{surah}}',
     queued: 'Downloading {{surah}}',
     done: 'Downloaded: {{surah}}',
+    part: 'Only part of {{surah}} is downloaded',
+    failed: 'Retry downloading {{surah}}',
     lacking: 'No recording of {{surah}}',
   },
 } as const;

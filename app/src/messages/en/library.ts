@@ -15,6 +15,7 @@ export const library = {
   creditAndTermsFor: 'Credit and terms for {{name}}',
 
   storageUsed: 'Storage used: {{size}}',
+  storageCached: 'This includes {{size}} of recently played audio, which makes room for itself.',
   noRecordings: 'This server has no recordings yet.',
   connectToSee: 'Connect to the server to see what you can download.',
   kinds: {
@@ -34,6 +35,11 @@ export const library = {
   sizeForAyahs_other: '{{size}} for {{count, number}} ayahs',
   surahs_one: '{{count, number}} surah',
   surahs_other: '{{count, number}} surahs',
+  surahsInPart_one: 'part of {{count, number}} surah',
+  surahsInPart_other: 'parts of {{count, number}} surahs',
+  ayahsOf_one: '{{held, number}} of {{count, number}} ayah',
+  ayahsOf_other: '{{held, number}} of {{count, number}} ayahs',
+  keptForBasmala: 'Kept for the basmala of other surahs',
   partOf: '{{done}} of {{size}}',
   /** These fill `{{name}}` in the actions and the question below. */
   packNames: {
@@ -48,7 +54,15 @@ export const library = {
     resume: 'Resume {{name}}',
     retry: 'Retry {{name}}',
     delete: 'Delete {{name}}',
+    listSurahs: 'Downloaded surahs of {{name}}',
   },
+  downloadAll: 'Download all',
+  downloadAllQuestion: 'Download all of {{name}}? This takes another {{size}}.',
+  download: 'Download',
+  /** In the Reader, for a ticked translation that is not on the device. */
+  textOnItsWay: '{{name}} is not shown yet. {{status}}',
+  textNotInstalled: '{{name}} is not shown, because it has not been downloaded.',
+  hideTranslation: 'Untick',
   deleteDownload: 'Delete download',
   deleteQuestion: 'Delete {{name}} from this device? This frees {{size}}.',
 } as const;

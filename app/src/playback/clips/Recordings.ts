@@ -161,7 +161,13 @@ export class Recordings {
     return this.unplayable.has(path) ? null : this.devices.downloads.open(path).catch(() => null);
   }
 
+  /** A download keeps its layout when the server's set has since been given the other. */
   private async findDownloaded(set: AudioSet, ref: AyahRef): Promise<Recording | null> {
+    const layout = set.layout === 'per-ayah' ? 'per-surah' : 'per-ayah';
+    return (await this.findStored(set, ref)) ?? this.findStored({ ...set, layout }, ref);
+  }
+
+  private async findStored(set: AudioSet, ref: AyahRef): Promise<Recording | null> {
     const stored = await this.openPath(`${set.id}/${audioFileName(set.layout, ref)}`);
     if (!stored) return null;
     stored.release();

@@ -5,18 +5,21 @@ import { AppText } from '@/components/AppText';
 import { Ribbon } from '@/components/Ribbon';
 import { SheetScreen } from '@/components/SheetScreen';
 import { offeredPacks } from '@/downloads/offers';
+import { packId } from '@/downloads/pack';
 import { t } from '@/messages';
-import { formatBytes } from '@/messages/format';
-import { catalogApi, selectCatalog } from '@/store/catalog';
+import type { ScreenProps } from '@/navigation/routes';
+import { catalogApi, selectReciter, selectServed } from '@/store/catalog';
 import { selectPacks } from '@/store/downloads';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 import { PackRow } from './PackRow';
+import { StorageUsed } from './StorageUsed';
 
 const KINDS = ['reciter', 'translationAudio', 'translationText'] as const;
 
-export function DownloadsScreen() {
-  const catalog = useAppSelector(selectCatalog);
+export function DownloadsScreen({ route }: ScreenProps<'Downloads'>) {
+  const currentId = useAppSelector((state) => packId('reciter', selectReciter(state)?.id ?? ''));
+  const catalog = useAppSelector(selectServed);
   const reached = useAppSelector((state) => state.catalog.seen !== null);
   const packs = useAppSelector(selectPacks);
   catalogApi.useCatalogQuery();
@@ -33,14 +36,11 @@ export function DownloadsScreen() {
     ...offers.map((offer) => packs[offer.id] ?? offer),
     ...stored.filter(({ id }) => !offerOf(id)),
   ];
-  const usedBytes = stored.reduce((sum, { bytesDone }) => sum + bytesDone, 0);
 
   return (
     <SheetScreen title={t('library.downloads')}>
       <ScrollView contentContainerStyle={styles.list}>
-        <AppText testID="storage-used" variant="label" style={styles.centered}>
-          {t('library.storageUsed', { size: formatBytes(usedBytes) })}
-        </AppText>
+        <StorageUsed />
         {offers.length === 0 && (
           <AppText style={styles.centered}>
             {reached ? t('library.noRecordings') : t('library.connectToSee')}
@@ -51,7 +51,14 @@ export function DownloadsScreen() {
           if (own.length === 0) return [];
           return [
             <Ribbon key={kind}>{t(`library.kinds.${kind}`)}</Ribbon>,
-            ...own.map((pack) => <PackRow key={pack.id} pack={pack} offer={offerOf(pack.id)} />),
+            ...own.map((pack) => (
+              <PackRow
+                key={pack.id}
+                pack={pack}
+                offer={offerOf(pack.id)}
+                surah={pack.id === currentId ? route.params?.surah : undefined}
+              />
+            )),
           ];
         })}
       </ScrollView>

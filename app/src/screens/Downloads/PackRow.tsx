@@ -12,18 +12,21 @@ import { useDownloadCommand } from '@/components/useDownloadCommand';
 import { useDownloadHold } from '@/components/useDownloadHold';
 import { describePack } from '@/downloads/describe';
 import type { DownloadManager } from '@/downloads/manager';
-import { isActive, type DownloadPack } from '@/downloads/pack';
+import { isActive, storedBytes, type DownloadPack } from '@/downloads/pack';
 import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
 import { formatBytes } from '@/messages/format';
 import { BUNDLED_EDITION } from '@/quran/translations';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
+import { PackSurahs } from './PackSurahs';
 
 interface Props {
   pack: DownloadPack;
   /** The whole set, if the server still has it. */
   offer?: DownloadPack;
+  /** Opens the list of its surahs, with this one first. */
+  surah?: number;
 }
 
 interface Action {
@@ -40,13 +43,15 @@ function mainAction({ pack, offer }: Props): Action | undefined {
   if (state === 'failed') return { icon: 'refresh', verb: 'retry', run: resume };
   const run = (manager: DownloadManager) => manager.start(offer ?? pack);
   if (state === 'notStarted') return { icon: 'cloud-download-outline', verb: 'download', run };
-  if (offer && pack.kind !== 'translationText' && pack.surahsWanted.length < SURAHS.length) {
+  const isPart = pack.kind !== 'translationText' && pack.surahsWanted.length < SURAHS.length;
+  if (offer && isPart && offer.bytesTotal > storedBytes(pack)) {
     return { icon: 'cloud-download-outline', verb: 'downloadAll', run };
   }
 }
 
-export const PackRow = memo(function PackRow({ pack, offer }: Props) {
-  const [confirming, setConfirming] = useState(false);
+export const PackRow = memo(function PackRow({ pack, offer, surah }: Props) {
+  const [asking, setAsking] = useState<'delete' | 'downloadAll'>();
+  const [listing, setListing] = useState(surah !== undefined);
   const hold = useDownloadHold();
   const commandDownloads = useDownloadCommand();
   const borderColor = usePalette().base;
@@ -57,43 +62,71 @@ export const PackRow = memo(function PackRow({ pack, offer }: Props) {
   const begun = pack.state !== 'notStarted';
   // An update to the bundled text would only be fetched again.
   const deletable = (begun || pack.bytesDone > 0) && !(isText && pack.refId === BUNDLED_EDITION.id);
+  const listable = !isText && Object.keys(pack.surahBytes).length > 0;
 
-  function remove(): void {
-    setConfirming(false);
-    commandDownloads((manager) => manager.remove(pack.id));
+  function confirmed(command: Action['run']): void {
+    setAsking(undefined);
+    commandDownloads(command);
   }
 
   return (
-    <View testID={`pack-${pack.id}`} style={[styles.row, { borderColor }]}>
-      <View style={styles.texts}>
-        <AppText variant="label">{pack.name}</AppText>
-        <AppText variant="caption">{describePack(begun ? pack : (offer ?? pack), hold)}</AppText>
-        {begun && pack.state !== 'complete' && (
-          <ProgressBar label={pack.name} share={pack.bytesDone / (pack.bytesTotal || 1)} />
+    <View style={[styles.pack, { borderColor }]}>
+      <View testID={`pack-${pack.id}`} style={styles.row}>
+        <View style={styles.texts}>
+          <AppText variant="label">{pack.name}</AppText>
+          <AppText variant="caption">{describePack(begun ? pack : (offer ?? pack), hold)}</AppText>
+          {begun && pack.state !== 'complete' && (
+            <ProgressBar label={pack.name} share={pack.bytesDone / (pack.bytesTotal || 1)} />
+          )}
+          <ErrorNote message={pack.problem && describeFailure(pack.problem)} />
+        </View>
+        {listable && (
+          <IconButton
+            icon={listing ? 'chevron-up' : 'chevron-down'}
+            label={t('library.actions.listSurahs', { name })}
+            aria-expanded={listing}
+            onPress={() => setListing(!listing)}
+          />
         )}
-        <ErrorNote message={pack.problem && describeFailure(pack.problem)} />
+        {deletable && (
+          <IconButton
+            icon="trash-outline"
+            label={t('library.actions.delete', { name })}
+            onPress={() => setAsking('delete')}
+          />
+        )}
+        {action && (
+          <IconButton
+            icon={action.icon}
+            label={t(`library.actions.${action.verb}`, { name })}
+            onPress={() =>
+              action.verb === 'downloadAll'
+                ? setAsking('downloadAll')
+                : commandDownloads(action.run)
+            }
+          />
+        )}
       </View>
-      {deletable && (
-        <IconButton
-          icon="trash-outline"
-          label={t('library.actions.delete', { name })}
-          onPress={() => setConfirming(true)}
-        />
-      )}
-      {action && (
-        <IconButton
-          icon={action.icon}
-          label={t(`library.actions.${action.verb}`, { name })}
-          onPress={() => commandDownloads(action.run)}
-        />
-      )}
-      {confirming && (
+      {listable && listing && <PackSurahs pack={pack} first={surah} />}
+      {asking === 'delete' && (
         <ConfirmDialog
           title={t('library.deleteDownload')}
-          message={t('library.deleteQuestion', { name, size: formatBytes(pack.bytesDone) })}
+          message={t('library.deleteQuestion', { name, size: formatBytes(storedBytes(pack)) })}
           confirmLabel={t('common.delete')}
-          onConfirm={remove}
-          onCancel={() => setConfirming(false)}
+          onConfirm={() => confirmed((manager) => manager.remove(pack.id))}
+          onCancel={() => setAsking(undefined)}
+        />
+      )}
+      {asking === 'downloadAll' && offer && (
+        <ConfirmDialog
+          title={t('library.downloadAll')}
+          message={t('library.downloadAllQuestion', {
+            name,
+            size: formatBytes(offer.bytesTotal - storedBytes(pack)),
+          })}
+          confirmLabel={t('library.download')}
+          onConfirm={() => confirmed((manager) => manager.start(offer))}
+          onCancel={() => setAsking(undefined)}
         />
       )}
     </View>
@@ -101,13 +134,7 @@ export const PackRow = memo(function PackRow({ pack, offer }: Props) {
 });
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 71,
-    marginHorizontal: space.m,
-    paddingVertical: space.s,
-    borderBottomWidth: 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  texts: { flex: 1, gap: space.xs, paddingRight: space.xs },
+  pack: { marginHorizontal: space.m, borderBottomWidth: 2 },
+  row: { minHeight: 69, paddingVertical: space.s, flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, gap: space.xs, paddingEnd: space.xs },
 });

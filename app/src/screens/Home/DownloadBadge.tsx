@@ -8,14 +8,15 @@ import { network } from '@/device/network';
 import { holdReason, reciterPack } from '@/downloads/pack';
 import { t } from '@/messages';
 import { surahName } from '@/messages/places';
-import { selectReciter } from '@/store/catalog';
-import type { SurahDownload } from '@/store/downloads';
 import { useAppStore } from '@/store/hooks';
+import { selectServedReciter, type SurahDownload } from '@/store/surahDownloads';
 
 const ICONS = {
   offered: 'cloud-download-outline',
   queued: 'hourglass-outline',
   done: 'checkmark-circle',
+  part: 'contrast-outline',
+  failed: 'alert-circle-outline',
   lacking: 'cloud-offline-outline',
 } as const;
 
@@ -26,7 +27,7 @@ export function DownloadBadge({ surah, status }: { surah: Surah; status: SurahDo
 
   function download(): void {
     const state = store.getState();
-    const offer = reciterPack(selectReciter(state)!);
+    const offer = reciterPack(selectServedReciter(state)!);
     commandDownloads((manager) => manager.start(offer, [surah.number]));
     const hold = holdReason(network.current(), state.settings.wifiOnly);
     if (hold) showToast(t(`library.holds.${hold}`));
@@ -38,7 +39,11 @@ export function DownloadBadge({ surah, status }: { surah: Surah; status: SurahDo
       icon={ICONS[status]}
       label={t(`home.download.${status}`, { surah: surahName(surah.number) })}
       disabled={status === 'lacking'}
-      onPress={status === 'offered' ? download : () => navigation.navigate('Downloads')}
+      onPress={
+        status === 'offered' || status === 'failed'
+          ? download
+          : () => navigation.navigate('Downloads', { surah: surah.number })
+      }
     />
   );
 }

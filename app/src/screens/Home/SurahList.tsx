@@ -8,8 +8,8 @@ import { StarNumber } from '@/components/StarNumber';
 import { t } from '@/messages';
 import { isRightToLeft } from '@/messages/language';
 import { surahName } from '@/messages/places';
-import { selectSurahDownloads, type SurahDownload } from '@/store/downloads';
 import { useAppSelector } from '@/store/hooks';
+import { selectSurahDownloads, type SurahDownload } from '@/store/surahDownloads';
 import { DownloadBadge } from './DownloadBadge';
 
 interface RowProps {

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatRef, isValidRef, type AyahRef } from '@core/reference';
+import { AbsentTranslations } from '@/components/AbsentTranslations';
 import { ErrorNote } from '@/components/ErrorNote';
 import { IconButton } from '@/components/IconButton';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
@@ -57,6 +58,7 @@ function Reader({ route, navigation }: ScreenProps<'Reader'>) {
       {hidesStatusBar && <StatusBar hidden />}
       {!fullScreen && <ReaderHeader surah={surah} onFullScreen={setFullScreen} />}
       <ErrorNote message={content?.problem} />
+      <AbsentTranslations />
       <View style={styles.playerFirst}>
         <MiniPlayer
           cue={cue}

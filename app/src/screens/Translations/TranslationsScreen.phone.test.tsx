@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderWithServer, store } from '@/downloads/testing/phoneLibrary';
+import { AbsentTranslations } from '@/components/AbsentTranslations';
+import { transfer } from '@/device/transfer';
 import { sampleEdition, sampleReciter } from '@/downloads/testing/samples';
 import { loadTranslations } from '@/quran/translations';
-import { selectShownEditions } from '@/store/translations';
+import { editionHidden, selectShownEditions } from '@/store/translations';
 import { TranslationsScreen } from './TranslationsScreen';
 
 const edition = (id, fields?) => sampleEdition({ id, textUrl: `/${id}.json`, ...fields });
@@ -15,7 +17,15 @@ const editions = [
 ];
 const row = (id) => screen.getByTestId(`edition-${id}`);
 
-beforeEach(() => renderWithServer(<TranslationsScreen />, { reciters: [], editions }));
+beforeEach(() =>
+  renderWithServer(
+    <>
+      <TranslationsScreen />
+      <AbsentTranslations />
+    </>,
+    { reciters: [], editions },
+  ),
+);
 
 test('choosing an edition installs it, and a fourth is refused', async () => {
   expect(row('absent')).toBeDisabled();
@@ -39,4 +49,14 @@ test('only editions with audio can be chosen for it', () => {
   expect(editions).toHaveLength(1);
   fireEvent.press(editions[0]);
   expect(store.getState().translations.audioEditionId).toBe('a');
+});
+
+test('the Reader says why a ticked edition is absent, and installs it on a retry', async () => {
+  act(() => ['a', 'b'].forEach((id) => store.dispatch(editionHidden(id))));
+  jest.spyOn(transfer, 'freeBytes').mockResolvedValueOnce(5);
+  fireEvent.press(row('c'));
+  await screen.findByText("A translation can't be shown. Not enough storage");
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await waitFor(() => expect(row('c')).toHaveTextContent(/On this device/), { timeout: 30_000 });
+  expect(screen.queryByText(/can't be shown|is not shown/)).toBeNull();
 });

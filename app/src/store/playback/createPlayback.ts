@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { inRange, sameRef, type AyahRef } from '@core/reference';
 import type { Player } from '@/device/player/Player';
 import type { ClipDevices } from '@/playback/clips/Clip';
+import type { AudioPack } from '@/downloads/pack';
 import { ClipMaker } from '@/playback/clips/ClipMaker';
 import type { Passage } from '@/playback/options';
 import { Playback, type PlaybackOwner } from '@/playback/Playback';
@@ -62,8 +63,16 @@ export function createPlayback(store: Store<RootState>, devices: PlaybackDevices
   store.subscribe(() => {
     const latest = selectPlaybackConfig(getState());
     if (latest !== config) playback.configure((config = latest));
-    if (packs !== getState().downloads.packs) clips.downloadsChanged();
+    const before = packs;
     ({ packs } = getState().downloads);
+    if (packs === before) return;
+    clips.downloadsChanged();
+    for (const pack of Object.values(packs)) {
+      const earlier = before[pack.id] as AudioPack | undefined;
+      const removal = pack.kind !== 'translationText' && pack.lastRemoval;
+      if (removal && removal.count !== earlier?.lastRemoval?.count)
+        playback.letGoOf(pack.source.id, removal.surah);
+    }
   });
   playback.restore(selectContinue(getState()));
   AppState.addEventListener('change', (state) => state !== 'active' && playback.savePlace());

@@ -1,25 +1,36 @@
-// The native half of DownloadTask, as Android behaves: it writes as bytes arrive, resolves with
-// null when paused, and its resume data is the length of the file so far.
+// The native half of DownloadTask. On both phones it resolves with null when paused.
+// Android writes the file as bytes arrive, and resumes from its length. iOS writes it only when it
+// is whole, and answers a pause later, with resume data that holds the part that has come.
 import { get } from 'node:http';
 
-export function createNativeDownloadTask(SharedObject) {
+export function createNativeDownloadTask(SharedObject, platform) {
+  const isIos = platform === 'ios';
   return class extends SharedObject {
     start(url, to) {
-      to.write(new Uint8Array());
-      return this.resume(url, to, '0');
+      return this.fetch(url, to, Buffer.alloc(0));
     }
 
     resume(url, to, resumeData) {
-      this.to = to;
+      const part = isIos
+        ? Buffer.from(resumeData, 'base64')
+        : Buffer.from(to.bytesSync()).subarray(0, Number(resumeData));
+      return this.fetch(url, to, part);
+    }
+
+    fetch(url, to, part) {
+      this.received = part;
+      const write = () => to.write(new Uint8Array(this.received));
       return new Promise((resolve, reject) => {
-        const headers = resumeData === '0' ? {} : { Range: `bytes=${resumeData}-` };
+        const headers = part.length > 0 ? { Range: `bytes=${part.length}-` } : {};
         const fail = (error) => (this.pausing ? resolve(null) : reject(error));
         this.request = get(url, { headers }, (response) => {
-          if (response.statusCode >= 300) return fail(new Error(`HTTP ${response.statusCode}`));
-          response.on('error', fail).on('end', () => resolve(to.uri));
+          const status = `${isIos ? 'server returned ' : ''}HTTP ${response.statusCode}`;
+          if (response.statusCode >= 300) return fail(new Error(`Unable to download: ${status}`));
+          response.on('error', fail).on('end', () => (write(), resolve(to.uri)));
           response.on('data', (chunk) => {
-            to.write(new Uint8Array(chunk), { append: true });
-            this.emit('progress', { bytesWritten: to.size, totalBytes: -1 });
+            this.received = Buffer.concat([this.received, chunk]);
+            if (!isIos) write();
+            this.emit('progress', { bytesWritten: this.received.length, totalBytes: -1 });
           });
         }).on('error', fail);
       });
@@ -28,7 +39,9 @@ export function createNativeDownloadTask(SharedObject) {
     pause() {
       this.pausing = true;
       this.request.destroy();
-      return { resumeData: String(this.to.size) };
+      if (!isIos) return { resumeData: String(this.received.length) };
+      const resumeData = this.received.toString('base64') || null;
+      return new Promise((resolve) => setTimeout(resolve, 10, { resumeData }));
     }
 
     release() {}

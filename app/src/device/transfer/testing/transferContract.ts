@@ -25,20 +25,22 @@ const BAD_ANSWERS: [string, RequestListener, RegExp][] = [
   [
     'a dropped connection',
     (_, response) => response.write(AUDIO.subarray(0, HALF), () => response.destroy()),
-    /./,
+    /offline/,
   ],
-  ['a missing file', (_, response) => response.writeHead(404).end(), /HTTP 404/],
+  ['a missing file', (_, response) => response.writeHead(404).end(), /missing/],
+  ['a failing server', (_, response) => response.writeHead(503).end(), /httpStatus/],
 ];
 
 export function transferContract({ test, expect, beforeEach, afterAll }, transfer, files) {
   const rig = {
     answer: ANSWERS.whole,
+    query: '',
     /** The Range header of each request. */
     ranges: [] as (string | undefined)[],
     download: (signal = new AbortController().signal, onProgress = (_: number) => void _) =>
       transfer.download(
         {
-          url: `http://127.0.0.1:${server.address().port}/001001.mp3`,
+          url: `http://127.0.0.1:${server.address().port}/001001.mp3${rig.query}`,
           path: PATH,
           bytes: AUDIO.length,
           md5: createHash('md5').update(AUDIO).digest('hex'),
