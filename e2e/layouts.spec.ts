@@ -56,8 +56,9 @@ test('the layout button keeps the place and the playback, and is remembered', as
 
   await page.goto(`${server.url}/read/2/142`);
   await expect(page.getByText('Juz 2 · Page 22')).toBeInViewport();
+  await page.waitForTimeout(700);
   await page.getByTestId('ayah-2-144').evaluate((ayah) => ayah.scrollIntoView());
-  await page.waitForTimeout(300);
+  await expect(page.getByRole('region', { name: 'Translation of 2:144' })).toBeVisible();
   for (const turn of [1, 2]) {
     await page.getByTestId('reader-layout').click();
     await expect(page.getByTestId('translation-strip')).toHaveCount(turn - 1);

@@ -6,6 +6,9 @@ import { INVISIBLE, type WordProps } from './WordProps';
 export function Word({ text, color, cover, ...rest }: WordProps) {
   return (
     <Text
+      // As a link, which is the default for pressable text, a hidden word would be read out.
+      role="none"
+      suppressHighlighting
       {...rest}
       style={cover ? { color: INVISIBLE, backgroundColor: cover } : color && { color }}
     >

@@ -101,7 +101,9 @@ export function SurahView({ marksPlace, away, ...list }: Props) {
         )}
         {away && <BackToPlaying onPress={follow} />}
       </View>
-      {hasStrip && <TranslationStrip content={content} chosen={chosen} start={start} />}
+      {hasStrip && (
+        <TranslationStrip content={content} chosen={chosen} follower={follower} start={start} />
+      )}
       <StudyMarks surah={content.opened.surah} />
       {menuAyah && (
         <PracticeMenu ayah={menuAyah} onPhrase={choosePhrase} onClose={() => openMenu(null)} />

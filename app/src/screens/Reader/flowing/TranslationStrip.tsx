@@ -1,4 +1,5 @@
 // The translation of one ayah, above the player. Its height is fixed, so the text never jumps.
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { useTranslationType } from '@/components/TranslationText';
@@ -12,6 +13,7 @@ import { settingsChanged } from '@/store/settings';
 import { column, radius, space, TOUCH } from '@/theme/metrics';
 import { useLowScreen } from '@/theme/useLowScreen';
 import { usePalette } from '@/theme/usePalette';
+import type { Follower } from '../following/Follower';
 import { useReader } from '../ReaderContext';
 import { TranslationBox } from '../TranslationBox';
 import type { ReaderContent } from '../useReaderContent';
@@ -20,26 +22,45 @@ interface Props {
   content: ReaderContent;
   /** Shown in place of the playing ayah. */
   chosen: number | null;
-  /** Shown while nothing is playing in this surah. */
+  follower: Follower;
   start: number;
 }
 
 const MOST_OF_SCREEN = 0.22;
+const SCROLL_OVER_MS = 200;
 
-export function TranslationStrip({ content, chosen, start }: Props) {
+/** The ayah at the top, once the listener's scrolling has stopped. */
+function useTopAyah(follower: Follower, start: number): number {
+  const [top, setTop] = useState(start);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stopListening = follower.on('scrolled', () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setTop(follower.topAyah()?.ayah ?? start), SCROLL_OVER_MS);
+    });
+    return () => {
+      stopListening();
+      clearTimeout(timer);
+    };
+  }, [follower, start]);
+  return top;
+}
+
+export function TranslationStrip({ content, chosen, follower, start }: Props) {
   const { opened, ayahs, translations } = content;
   const dispatch = useAppDispatch();
   const { marksPlace, actions } = useReader();
   const playing = useAppSelector(({ nowPlaying: { step } }) =>
     marksPlace && step?.ref.surah === opened.surah ? step.ref.ayah : null,
   );
+  const top = useTopAyah(follower, start);
   const { lineHeight } = useTranslationType();
   const low = useLowScreen();
   const most = useWindowDimensions().height * MOST_OF_SCREEN;
   const lines = low ? 2 : translations.length * 1.5 + 2;
   const height = Math.max(Math.min(most, lines * lineHeight + space.s), (low ? 1 : 2) * TOUCH);
   const backgroundColor = usePalette().note;
-  const ayah = ayahs[(chosen ?? playing ?? start) - 1]!;
+  const ayah = ayahs[(chosen ?? playing ?? top) - 1]!;
   const name = showRef(ayah);
   return (
     <View style={styles.margins}>
