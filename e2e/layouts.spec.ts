@@ -124,6 +124,34 @@ for (const layout of ['cards', 'flowing']) {
       expect(await places()).toEqual(before);
     });
 
+    test('scrolling up into a far taller row moves the text only as far as asked', async ({
+      page,
+    }) => {
+      const settings = { readerLayout: layout, fontSize: 44 };
+      await openApp(page, `${server.url}/read/2/286`, { settings });
+      await expectNearTop(page, 'ayah-2-286');
+      await page.waitForTimeout(500);
+      const moves = await page.getByTestId('ayah-list').evaluate(async (list) => {
+        const moves = [];
+        while (moves.length < 30) {
+          const { top } = list.getBoundingClientRect();
+          const row =
+            [...list.querySelectorAll('[data-testid^=ayah-]')].find((ayah) => {
+              const box = ayah.getBoundingClientRect();
+              return box.top <= top + 50 && box.bottom > top + 50;
+            }) ?? list.querySelector('[data-testid^=ayah-]');
+          const [id, before] = [row.dataset.testid, row.getBoundingClientRect().top];
+          list.scrollTop -= 300;
+          await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 30));
+          moves.push(
+            list.querySelector(`[data-testid=${id}]`)?.getBoundingClientRect().top - before,
+          );
+        }
+        return moves;
+      });
+      expect(moves.filter((move) => !(Math.abs(move - 300) <= 2))).toEqual([]);
+    });
+
     test('full screen leaves the text and one line of player', async ({ page }) => {
       await open(page, '2/255', layout);
       const { listHeight } = await placeInList(page, 'ayah-2-255');

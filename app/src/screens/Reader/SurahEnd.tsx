@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** The header, the player and the shortest row. */
-const ALWAYS_FILLED = 290;
+const ALWAYS_FILLED = 250;
 
 export function SurahEnd({ surah, tall, onOpen }: Props) {
   const { height } = useWindowDimensions();

@@ -35,6 +35,7 @@ export class Follower {
   /** The listener put the list here, so it stays for as long as the voice can be seen. */
   private resting = false;
   private jumping = false;
+  private crossing = false;
   private away = false;
 
   constructor(private readonly host: FollowerHost) {}
@@ -99,13 +100,15 @@ export class Follower {
     this.resting = false;
     this.setAway(false);
     const step = this.host.voice()?.step;
-    if (step && step.ref.surah !== this.host.openSurah()) this.host.open(step.ref);
+    if (step && step.ref.surah !== this.host.openSurah()) this.cross(step.ref);
     else this.update();
   }
 
   /** The Reader has been opened at another place. */
   reopen(away: boolean): void {
-    this.setAway(away);
+    // Playback may have moved on since it was followed into this surah.
+    this.setAway(away && !this.crossing);
+    this.crossing = false;
   }
 
   update(animated = true): void {
@@ -115,7 +118,7 @@ export class Follower {
     if (this.holds.size > 0 || Date.now() < this.handsOffUntil) return;
     const { step } = voice;
     if (step.ref.surah !== this.host.openSurah()) {
-      return this.host.isUnderWay() ? this.host.open(step.ref) : this.setAway(true);
+      return this.host.isUnderWay() ? this.cross(step.ref) : this.setAway(true);
     }
 
     const focus = this.focusOf(voice);
@@ -134,6 +137,11 @@ export class Follower {
     const gap = Math.max(row.top - view.top, view.top - row.top - row.height);
     if (gap > FARTHEST_GLIDE * view.height) void this.jumpTo(step);
     else this.viewport!.scrollTo(top, animated);
+  }
+
+  private cross(ref: AyahRef): void {
+    this.crossing = true;
+    this.host.open(ref);
   }
 
   private async jumpTo(step: Step): Promise<void> {
