@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { startServer } from './support/server';
-import { openTab, press } from './support/steps';
-import { plantStudyDatabase } from './support/study';
+import { field, openTab, press } from './support/steps';
+import { exportData, importData, plantStudyDatabase } from './support/study';
 
 let server;
 test.beforeAll(async () => (server = await startServer()));
@@ -79,6 +79,120 @@ test('a bookmark is made from the menu, moved to a folder and removed', async ({
   await expect(page.getByTestId('saved-list').getByRole('heading')).toHaveText('Evening');
   await press(page, 'Remove 112:2');
   await expect(page.getByText('Long-press an ayah to save it')).toBeVisible();
+});
+
+test('a double tap removes one bookmark, and Undo returns it to its folder', async ({ page }) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.asked = true)));
+  await openSaved(page);
+  await expect(page.getByText('Long-press an ayah to save it')).toBeVisible();
+  expect(await page.evaluate('window.asked')).toBeUndefined();
+  await page.goto(`${server.url}/read/112/1`);
+  for (const ref of ['112:1', '112:2']) await bookmarkButton(page, ref).click();
+  await expect.poll(() => page.evaluate('window.asked')).toBe(true);
+
+  await press(page, 'More for 112:3');
+  await press(page, 'Choose a folder');
+  await field(page, 'New folder').fill('Evening');
+  await press(page, 'Add to a new folder');
+  await expect(page.getByRole('checkbox', { name: 'Evening' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'My bookmarks' })).not.toBeChecked();
+  await press(page, 'Back');
+  await bookmarkButton(page, '112:3').click();
+  await expect(bookmarkButton(page, '112:3')).not.toBeChecked();
+  await press(page, 'Undo');
+  await expect(bookmarkButton(page, '112:3')).toBeChecked();
+
+  await openSaved(page);
+  await expect(page.getByTestId('saved-list').getByRole('heading')).toHaveText([
+    'My bookmarks',
+    'Evening',
+  ]);
+  // With the clock held, the second tap is a quick one however slow the machine.
+  await page.evaluate(
+    () =>
+      (performance.now = (
+        (time) => () =>
+          time
+      )(performance.now())),
+  );
+  await press(page, 'Remove 112:1');
+  await expect(page.getByTestId('bookmark-112-1')).toHaveCount(0);
+  await press(page, 'Remove 112:2');
+  await press(page, 'Undo');
+  await expect(page.getByTestId(/^bookmark-/)).toHaveCount(3);
+});
+
+test('a half-written note outlives a reload, until it is saved or discarded', async ({ page }) => {
+  page.on('dialog', (dialog) => dialog.accept());
+  const drafts = () => page.evaluate(() => localStorage['persist:noteDrafts']);
+  await page.goto(`${server.url}/note/2/255`);
+  await noteField(page).fill('Half a thou');
+  await expect.poll(drafts).toContain('Half a thou');
+  await page.reload();
+  await expect(noteField(page)).toHaveValue('Half a thou');
+
+  await openSaved(page);
+  await press(page, 'Unsaved note on Al-Baqarah 2:255');
+  await press(page, 'Save');
+  await page.getByTestId('note-2-255').click();
+  await noteField(page).fill('A slip');
+  await expect.poll(drafts).toContain('A slip');
+  await press(page, 'Back');
+  await press(page, 'Discard');
+  await expect(page.getByTestId('note-2-255')).toContainText('Half a thou');
+  await expect(page.getByText('Unsaved note')).toHaveCount(0);
+});
+
+test('a form left open keeps a newer edit, and the mark reaches both notes', async ({ page }) => {
+  async function write(text) {
+    await noteField(page).fill(text);
+    await press(page, 'Save');
+  }
+  await page.goto(`${server.url}/read/1/1`);
+  await press(page, 'More for 1:1');
+  await press(page, 'Add note');
+  await write('First');
+  await press(page, 'Note on 1:1');
+  await press(page, 'Open in the Reader');
+  await press(page, 'Note on 1:1');
+  await write('Newer');
+  await expect(noteField(page)).toHaveCount(0);
+  await press(page, 'Back');
+  await write('From the old form');
+  await expect(page.getByText('saved as another note')).toBeVisible();
+
+  await press(page, 'Note on 1:1');
+  const opened = await noteField(page).inputValue();
+  await page.getByTestId('note-1-1').click();
+  await expect(noteField(page)).not.toHaveValue(opened);
+  expect([opened, await noteField(page).inputValue()].sort()).toEqual([
+    'From the old form',
+    'Newer',
+  ]);
+});
+
+test('what 0.1.0 saved is exported, and another browser imports it once', async ({
+  page,
+  browser,
+}) => {
+  await plantStudyDatabase(page, server.url, 'fixtures/0.1.0/app/study.db');
+  await page.goto(`${server.url}/settings`);
+  await page.getByRole('radio', { name: 'Indigo' }).click();
+  const file = await exportData(page);
+  await expect(page.getByText('4 bookmarks, 2 notes, 1 plan, settings')).toBeVisible();
+
+  const other = await browser.newPage();
+  await other.goto(`${server.url}/settings`);
+  await importData(other, file.replace('"ayah":255', '"ayah":287'));
+  await expect(other.getByRole('alert')).toContainText('This file is damaged at bookmarks');
+  await importData(other, `\ufeff${file}`);
+  await expect(other.getByText('Added: 4 bookmarks, 2 notes, 1 plan, settings')).toBeVisible();
+  await expect(other.getByRole('radio', { name: 'Indigo' })).toBeChecked();
+  await importData(other, file);
+  await expect(other.getByText('already has everything')).toBeVisible();
+  await other.reload();
+  expect(JSON.parse(await exportData(other))).toEqual(JSON.parse(file));
+  await other.close();
 });
 
 test('the note editor refuses bad text, keeps it, and asks before losing any', async ({ page }) => {

@@ -33,3 +33,18 @@ export async function plantStudyDatabase(page: Page, url: string, path: string):
     readFileSync(path, 'base64'),
   );
 }
+
+/** From Settings. Answers the downloaded file's text. */
+export async function exportData(page: Page): Promise<string> {
+  const download = page.waitForEvent('download');
+  await page.getByTestId('export-data').click();
+  return readFileSync(await (await download).path(), 'utf8');
+}
+
+export async function importData(page: Page, text: string): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByTestId('import-data').click();
+  await (
+    await chooser
+  ).setFiles({ name: 'data', mimeType: 'text/plain', buffer: Buffer.from(text) });
+}

@@ -5,14 +5,15 @@ import { createDiskFiles } from '../files/diskFiles';
 import type { Documents } from './Documents';
 import { requireSize } from './requireSize';
 
+const FOLDER = 'latest';
 const outgoing = createDiskFiles('outgoing');
 
 export const documents: Documents = {
   async handOver(name, text) {
     // The receiving app may read the file after the sheet has closed, so it stays until the next.
-    await outgoing.remove('');
-    await outgoing.write(name, new TextEncoder().encode(text));
-    const { url } = (await outgoing.open(name))!;
+    await outgoing.remove(FOLDER);
+    await outgoing.write(`${FOLDER}/${name}`, new TextEncoder().encode(text));
+    const { url } = (await outgoing.open(`${FOLDER}/${name}`))!;
     await shareAsync(url, { mimeType: 'application/json' });
   },
 

@@ -60,3 +60,15 @@ export function RatingButtons({ item, onRated }: Props) {
     </>
   );
 }
+
+export function UnratedButtons({ onNext, onRateEarly }: { onNext(): void; onRateEarly?(): void }) {
+  const disabled = !useSettled();
+  return (
+    <ButtonRow>
+      {onRateEarly && (
+        <Button label={t('study.rateEarly')} disabled={disabled} onPress={onRateEarly} />
+      )}
+      <Button kind="primary" label={t('study.next')} disabled={disabled} onPress={onNext} />
+    </ButtonRow>
+  );
+}

@@ -1,5 +1,5 @@
 // One ayah of a session. A new one is heard first; a review asks first, then reveals and plays.
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { wordSpans } from '@core/words';
 import { AppText } from '@/components/AppText';
@@ -16,7 +16,7 @@ import { closingWords, hintLength } from '@/study/openingWords';
 import type { Plan } from '@/study/plans';
 import { isDue, type Schedule } from '@/study/schedule';
 import { space } from '@/theme/metrics';
-import { EarlyRatingNote, RatingButtons } from './RatingButtons';
+import { EarlyRatingNote, RatingButtons, UnratedButtons } from './RatingButtons';
 import { ReciteText } from './ReciteText';
 import { useAyahAudio } from './useAyahAudio';
 
@@ -54,6 +54,7 @@ function Card({
   const { play, stop, playing, engaged } = useAyahAudio(item, plan.repeats);
   useEffect(() => void (isNew && play()), [isNew, play]);
 
+  const scroller = useRef<ScrollView>(null);
   const wordCount = wordSpans(text).length;
   const revealed = shown >= wordCount;
   function show(count: number): void {
@@ -62,11 +63,17 @@ function Card({
     setAsking(false);
     play();
   }
+  const mayRateEarly = purpose === 'practise' && !isNew && !isDue(item, Date.now());
   const prompt = purpose === 'review' ? (isNew ? 'newAyah' : 'review') : purpose;
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scroller}
+        contentContainerStyle={styles.content}
+        // In a long ayah the next word would appear below the screen.
+        onContentSizeChange={() => shown > hint && !revealed && scroller.current?.scrollToEnd()}
+      >
         <AppText role="heading" variant="title" style={styles.centred}>
           {nameRef(item)}
         </AppText>
@@ -110,12 +117,10 @@ function Card({
         ) : purpose === 'review' ? (
           <RatingButtons item={item} onRated={onRated} />
         ) : (
-          <ButtonRow>
-            {purpose === 'practise' && !isNew && !isDue(item, Date.now()) && (
-              <Button label={t('study.rateEarly')} onPress={() => setPurpose('review')} />
-            )}
-            <Button kind="primary" label={t('study.next')} onPress={onNext} />
-          </ButtonRow>
+          <UnratedButtons
+            onNext={onNext}
+            onRateEarly={mayRateEarly ? () => setPurpose('review') : undefined}
+          />
         )}
       </View>
     </>
