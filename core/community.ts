@@ -24,8 +24,6 @@ export const LIMITS = {
   avatarMegapixels: 64,
 } as const;
 
-export const PICTURE_TOO_LARGE = `Choose a picture of at most ${LIMITS.avatarBytes / 2 ** 20} MB`;
-
 export const ROLES = ['member', 'moderator'] as const;
 export const FEED_TABS = ['following', 'discover'] as const;
 export const REPORT_REASONS = ['spam', 'offensive', 'misquote', 'other'] as const;
@@ -126,7 +124,7 @@ export interface UndoneReports {
 }
 
 /** What an author is told of a post of theirs that is hidden. */
-export interface HiddenPost {
+interface HiddenPost {
   post: Post;
   /** False while it is hidden by members' reports alone, and true once a moderator has hidden it. */
   reviewed: boolean;

@@ -1,6 +1,5 @@
 // The status and the English wording of every error code.
 import type { ErrorCode, ErrorFacts, PassingLimit } from '@core/apiErrors';
-import { PICTURE_TOO_LARGE } from '@core/community';
 
 /** A refused input is worded by its schema. */
 type Facts = ErrorFacts & { invalid_input: { message: string } };
@@ -18,7 +17,7 @@ const COUNTED: Record<PassingLimit, string> = {
   wrong_passwords_for_account: 'wrong passwords for this account',
 };
 
-export const ERRORS: { [Code in ErrorCode]: [status: number, wording: Wording<Code>] } = {
+const ERRORS: { [Code in ErrorCode]: [status: number, wording: Wording<Code>] } = {
   bad_request: [400, 'The server could not read this request.'],
   invalid_input: [400, ({ message }) => message],
   no_such_reciter: [400, 'This server does not list that reciter'],
@@ -53,7 +52,7 @@ export const ERRORS: { [Code in ErrorCode]: [status: number, wording: Wording<Co
   already_reported: [409, ({ subject }) => `You have already reported this ${subject}`],
   precondition_failed: [412, 'The file has changed. Fetch it again.'],
   payload_too_large: [413, 'The request is too large.'],
-  picture_too_large: [413, () => PICTURE_TOO_LARGE],
+  picture_too_large: [413, ({ maxMegabytes }) => `Choose a picture of at most ${maxMegabytes} MB`],
   unsupported_media_type: [415, 'Send the body as application/json.'],
   range_not_satisfiable: [416, 'The range lies outside the file.'],
   too_many_requests: [

@@ -7,7 +7,7 @@ import { selectMembers, toMember } from './memberLists';
 import { toSearchName } from './searchName';
 import { isShownTo } from './visibility';
 
-export const noSuchMember = () => new ApiError('no_such_member');
+const noSuchMember = () => new ApiError('no_such_member');
 
 function selectProfile(db: Database, uid: string, viewerUid: string) {
   const countFollows = (own: 'followerUid' | 'followeeUid', other: typeof own) =>
