@@ -20,6 +20,11 @@ const steps: Record<string, BuildStep> = {
     outputs: ['dist/main.js'],
     run: async () => (await import('./buildServer')).buildServer(),
   },
+  icons: {
+    inputs: ['app/src', 'tools/buildIcons.ts'],
+    outputs: ['app/assets/generated/icons.ttf'],
+    run: async () => (await import('./buildIcons')).buildIcons(),
+  },
   web: {
     inputs: ['core', 'app', 'patches', 'tools/web'],
     outputs: ['dist/web/index.html'],

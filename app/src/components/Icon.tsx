@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ComponentProps } from 'react';
 import { isRightToLeft } from '@/messages/language';
 import { usePalette } from '@/theme/usePalette';
 import type { Tone } from './AppText';
+import { Ionicons } from './Ionicons';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
