@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { reciterPackRow, startDownload, storedFiles } from './support/downloads';
@@ -107,6 +109,50 @@ test('an ayah that is only partly downloaded gives the offline message, or strea
   await context.setOffline(false);
   await page.getByTestId('play-pause').click();
   await marker(page, 'ayah-1-2').waitFor();
+});
+
+test('a file that the server lacks holds up no other, and is named', async ({ page }) => {
+  await page.clock.install();
+  await page.route('**/112003.mp3', (route) => route.fulfill({ status: 404 }));
+  await page.goto(`${server.url}/downloads`);
+  await startDownload(page, 'tones');
+  await expect(async () => {
+    await page.clock.fastForward(3_000);
+    expect(await reciterPackRow(page, 'tones').innerText()).toContain('Failed');
+  }).toPass({ intervals: [100] });
+  await expect(reciterPackRow(page, 'tones')).toContainText(
+    "Couldn't download Al-Ikhlas 112:3. The server does not have the file.",
+  );
+  const { files } = JSON.parse(await served('manifest.json'));
+  expect(await storedFiles(page)).toHaveLength(files.length - 1);
+});
+
+test('a downloaded reciter plays after the server drops him, until his surah is deleted', async ({
+  page,
+}) => {
+  const own = await startServer({ library: {} });
+  await page.goto(`${own.url}/downloads`);
+  await startDownload(page, 'tones');
+  await expect(reciterPackRow(page, 'tones')).toContainText('Downloaded');
+  await rm(join(own.dataDir, 'media'), { recursive: true });
+  await own.restart();
+  await page.reload();
+  await expect(page.getByText('This server has no recordings yet.')).toBeVisible();
+
+  await page.goto(`${own.url}/read/112/1`);
+  await page.getByTestId('play-pause').click();
+  for (const row of ['basmala-112', 'ayah-112-2']) await marker(page, row).waitFor();
+
+  await page.goto(own.url);
+  await scrollToLastSurahs(page);
+  await page.getByTestId('download-112').click();
+  await page.getByRole('button', { name: 'Delete Al-Ikhlas' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByTestId('pack-surah-112')).toHaveCount(0);
+  expect((await storedFiles(page)).filter((name) => /^11[23]001/.test(name))).toEqual([
+    '113001.mp3',
+  ]);
+  await own.stop();
 });
 
 test('the pickers and Downloads break no accessibility rule', async ({ page }) => {

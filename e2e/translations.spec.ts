@@ -1,4 +1,5 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, readFileSync, utimesSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { writeSampleEditions } from './support/sampleEditions';
 import { startServer } from './support/server';
@@ -71,6 +72,45 @@ test('the bundled English opens no database, until a newer version replaces it',
   await importEditions({ id: 'en.sahih', language: 'en', words: 'A newer sample' });
   await page.reload();
   await expect(page.getByTestId('ayah-112-1')).toContainText('A newer sample 112:1.');
+});
+
+test('a damaged text is not kept, though the server vouches for the cached copy', async ({
+  page,
+}) => {
+  const path = join(server.dataDir, 'media/text', `${URDU.id}.json`);
+  const whole = readFileSync(path);
+  // The same size and time give the same ETag.
+  const serve = (content) => (writeFileSync(path, content), utimesSync(path, 1e9, 1e9));
+  serve(Buffer.from(whole).fill(0, whole.length / 2));
+  await page.goto(`${server.url}/translations`);
+  const damaged = page.waitForEvent('requestfinished', (one) => one.url().includes(URDU.id));
+  await page.getByTestId(`edition-${URDU.id}`).click();
+  await damaged;
+  serve(whole);
+  await server.restart();
+  await expect(page.getByTestId(`edition-${URDU.id}`)).toContainText('On this device', {
+    timeout: 60_000,
+  });
+});
+
+test('the Reader says that a ticked translation failed, and retries it', async ({ page }) => {
+  await page.clock.install();
+  await page.route('**/media/text/*', (route) => route.fulfill({ status: 503 }));
+  await page.goto(`${server.url}/read/112/1`);
+  await page.getByRole('button', { name: 'Translations' }).click();
+  await page.getByTestId(`edition-${URDU.id}`).click();
+  await page.getByRole('button', { name: 'Back' }).last().click();
+  await expect(page.getByText(/is not shown yet/)).toBeVisible();
+  const failure = page.getByText(/A translation can't be shown.*The server is having trouble/);
+  await expect(async () => {
+    await page.clock.fastForward(10_000);
+    expect(await failure.count()).toBe(1);
+  }).toPass({ intervals: [100] });
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByTestId('ayah-112-1').locator('[lang=ur]')).toBeVisible();
+  await expect(failure).toHaveCount(0);
 });
 
 test('a second tab still reads, and says why a translation is missing', async ({

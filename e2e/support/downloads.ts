@@ -26,7 +26,7 @@ export const reciterPackRow = (page: Page, id: string) => page.getByTestId(`pack
 /** From the Downloads screen. */
 export const startDownload = (page: Page, id: string) =>
   reciterPackRow(page, id)
-    .getByRole('button', { name: /^Download/ })
+    .getByRole('button', { name: /^Download / })
     .click();
 
 /** Resolves once the service worker holds the whole app. */

@@ -4,6 +4,7 @@ import { describePack } from '@/downloads/describe';
 import { isActive, packId, textPack } from '@/downloads/pack';
 import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
+import { localName } from '@/messages/language';
 import { selectServed } from '@/store/catalog';
 import { selectPacks } from '@/store/downloads';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -24,7 +25,7 @@ function AbsentTranslation({ id }: { id: string }) {
     selectServed(state).editions.find((one) => one.id === id),
   );
   const offer = edition?.available ? textPack(edition) : pack;
-  const name = pack?.name ?? (edition ? textPack(edition).name : id);
+  const name = localName(pack?.name ?? (edition ? textPack(edition).name : id));
 
   if (pack && isActive(pack)) {
     return (

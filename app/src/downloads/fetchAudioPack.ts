@@ -1,8 +1,7 @@
 // Fetches the queued surahs of an audio pack, or only those that are to go first.
 import { MANIFEST_NAME, mediaFileUrl, type MediaFile } from '@core/media';
-import { formatRef } from '@core/reference';
-import { getSurah } from '@core/surahs';
 import { CodedError } from '@/failures/Failure';
+import { nameRef, surahName } from '@/messages/places';
 import { readManifest } from './documents';
 import { fetchEach, type FailedFile } from './fetchEach';
 import { sumBytes, takeInventory } from './inventory';
@@ -17,8 +16,7 @@ const NAMED_AT_MOST = 3;
 /** "Al-Fil 105:3" for an ayah's file, and "Al-Fil" for a surah's. */
 function placeOf({ name }: FailedFile): string {
   const [surah, ayah] = [surahOf(name), Number(name.slice(3, 6))];
-  const title = getSurah(surah).nameTranslit;
-  return ayah ? `${title} ${formatRef({ surah, ayah })}` : title;
+  return ayah ? nameRef({ surah, ayah }) : surahName(surah);
 }
 
 function missingFiles(failed: FailedFile[]): CodedError {

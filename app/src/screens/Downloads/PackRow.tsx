@@ -16,6 +16,7 @@ import { isActive, storedBytes, type DownloadPack } from '@/downloads/pack';
 import { t } from '@/messages';
 import { describeFailure } from '@/messages/describeFailure';
 import { formatBytes } from '@/messages/format';
+import { localName } from '@/messages/language';
 import { BUNDLED_EDITION } from '@/quran/translations';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -57,8 +58,9 @@ export const PackRow = memo(function PackRow({ pack, offer, surah }: Props) {
   const borderColor = usePalette().base;
   const action = mainAction({ pack, offer });
   const isText = pack.kind === 'translationText';
+  const title = localName(pack.name);
   // An edition's text and its audio share a name.
-  const name = t(`library.packNames.${pack.kind}`, { name: pack.name });
+  const name = t(`library.packNames.${pack.kind}`, { name: title });
   const begun = pack.state !== 'notStarted';
   // An update to the bundled text would only be fetched again.
   const deletable = (begun || pack.bytesDone > 0) && !(isText && pack.refId === BUNDLED_EDITION.id);
@@ -73,10 +75,10 @@ export const PackRow = memo(function PackRow({ pack, offer, surah }: Props) {
     <View style={[styles.pack, { borderColor }]}>
       <View testID={`pack-${pack.id}`} style={styles.row}>
         <View style={styles.texts}>
-          <AppText variant="label">{pack.name}</AppText>
+          <AppText variant="label">{title}</AppText>
           <AppText variant="caption">{describePack(begun ? pack : (offer ?? pack), hold)}</AppText>
           {begun && pack.state !== 'complete' && (
-            <ProgressBar label={pack.name} share={pack.bytesDone / (pack.bytesTotal || 1)} />
+            <ProgressBar label={title} share={pack.bytesDone / (pack.bytesTotal || 1)} />
           )}
           <ErrorNote message={pack.problem && describeFailure(pack.problem)} />
         </View>
