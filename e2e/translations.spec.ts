@@ -81,7 +81,7 @@ test('a damaged text is not kept, though the server vouches for the cached copy'
   const whole = readFileSync(path);
   // The same size and time give the same ETag.
   const serve = (content) => (writeFileSync(path, content), utimesSync(path, 1e9, 1e9));
-  serve(Buffer.from(whole).fill(0, whole.length / 2));
+  serve(Buffer.from(whole).fill(0, 1_000));
   await page.goto(`${server.url}/translations`);
   const damaged = page.waitForEvent('requestfinished', (one) => one.url().includes(URDU.id));
   await page.getByTestId(`edition-${URDU.id}`).click();
