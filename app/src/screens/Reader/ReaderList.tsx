@@ -77,7 +77,7 @@ export function ReaderList<Row>(props: Props<Row>) {
         drawDistance={laidOut ? DRAW_DISTANCE : 0}
         initialScrollIndex={start > 1 ? startIndex : undefined}
         ListFooterComponent={footer}
-        onLoad={() => setLaidOut(true)}
+        onLoad={() => setTimeout(() => setLaidOut(true))}
         {...scrollProps}
       />
     </View>

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { AyahRef } from '@core/reference';
 import { CodedError } from '@/failures/Failure';
 import { logProblem } from '@/failures/log';
@@ -59,5 +60,7 @@ const { useReaderContentQuery } = deviceApi.injectEndpoints({
 export function useReaderContent(surah: number, ayah: number) {
   const editions = useAppSelector(selectShownEditions);
   const font = useAppSelector(({ settings }) => settings.arabicFont);
+  // The query starts only once the screen has been drawn. It reports any failure.
+  useMemo(() => void Promise.allSettled([loadSurah(surah)]), [surah]);
   return useReaderContentQuery({ opened: { surah, ayah }, editions, font });
 }
