@@ -15,10 +15,11 @@ import type { ParagraphProps, Placed } from './ParagraphProps';
 
 const TINT: CSSProperties = {
   borderRadius: radius.chip,
-  paddingBlock: '0.08em',
   boxDecorationBreak: 'clone',
   WebkitBoxDecorationBreak: 'clone',
 };
+/** A shadow widens the tint and takes no room. */
+const tinted = (color: string) => ({ background: color, boxShadow: `0 0 0 0.15em ${color}` });
 /** Otherwise the tint of one line is painted over the low marks of the line above. */
 const OVER_TINT: CSSProperties = { position: 'relative' };
 
@@ -33,7 +34,7 @@ const Run = memo(function Run({ ayah, chosen }: { ayah: Ayah; chosen: boolean })
     openMenu(ayah);
   }
   return (
-    <span style={{ ...TINT, background: playing ? lifted : chosen ? note : undefined }}>
+    <span style={{ ...TINT, ...((playing || chosen) && tinted(playing ? lifted : note)) }}>
       <span
         data-testid={`ayah-${ayah.surah}-${ayah.ayah}`}
         aria-current={playing}
