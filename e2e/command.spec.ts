@@ -61,6 +61,11 @@ test('a busy port, a bad setting or a bad argument gives one line', async () => 
     [['imprt'], {}, /^No such command/],
     [['import', library, '--surahs', '0-3'], {}, /^--surahs takes/],
     [['import', library, '--only', 'nobody'], {}, /no nobody\. Its ids: tones/],
+    [['import', test.info().outputPath()], {}, /^Say whose recitation .* --name/],
+    [['import', library, '--name', 'Imam'], {}, /^--name, --id and --style go with a folder/],
+    [['remove', 'nobody'], {}, /^The server holds no nobody/],
+    [['align', library, '--out', 'out.txt'], {}, /^--out must name a file that ends in/],
+    [['align', library, '--surah', '115', '--out', 'out.srt'], {}, /^--surah takes a number/],
     [['import', library, '--fast'], {}, /^Unknown option '--fast'/],
   ];
   for (const [args, env, line] of cases) {

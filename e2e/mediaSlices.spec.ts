@@ -37,6 +37,7 @@ async function locateSlices({ base, sampleRate }) {
     const differs = (sample, at) => Math.abs(sample - whole[at + best.shift]) > 0.002;
     found.push({
       name: `${index.surah}:${span.ayah ?? 'basmala'}`,
+      startByteErrorMs: span.startByteMs - toMs(best.shift),
       leadMs: span.startMs - toMs(best.shift),
       lostMs: toMs(best.shift + slice.findLastIndex(differs)) - span.startMs,
       overrunMs: toMs(best.shift + slice.length) - span.endMs,
@@ -75,7 +76,8 @@ for (const { title, library, files, sampleRate, real } of cases) {
     await server.stop();
 
     expect(slices.length).toBeGreaterThan(4);
-    for (const { name, leadMs, lostMs, overrunMs, durationErrorMs } of slices) {
+    for (const { name, startByteErrorMs, leadMs, lostMs, overrunMs, durationErrorMs } of slices) {
+      if (real) expect(Math.abs(startByteErrorMs), `${name}: first byte`).toBeLessThan(1);
       expect(leadMs, `${name}: lead-in`).toBeLessThan(4 * FRAME_MS);
       expect(lostMs, `${name}: opening lost`).toBeLessThan(1.5 * FRAME_MS);
       expect(Math.abs(overrunMs), `${name}: end`).toBeLessThan(FRAME_MS);

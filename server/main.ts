@@ -1,19 +1,18 @@
 // The `quran-audio` command. Bare, it serves.
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import type { Command } from './cli/Command';
-import { communityCommands } from './cli/communityCommands';
 import { mediaCommands } from './cli/mediaCommands';
-import { serveCommand } from './cli/serve';
 import { isSystemError, OperatorError } from './OperatorError';
 import { readSettings } from './settings';
 
-const commands: Record<string, Command> = {
-  serve: serveCommand,
-  ...mediaCommands,
-  ...communityCommands,
-};
+/** The server's own libraries take half a second to load, which a media command does not wait for. */
+async function allCommands(): Promise<Record<string, Command>> {
+  const { serveCommand } = await import('./cli/serve');
+  const { communityCommands } = await import('./cli/communityCommands');
+  return { serve: serveCommand, ...mediaCommands, ...communityCommands };
+}
 
-function help(): string {
+function help(commands: Record<string, Command>): string {
   const lines = Object.entries(commands).map(
     ([name, { usage, summary }]) => `  ${`quran-audio ${name} ${usage}`.trim()}\n      ${summary}`,
   );
@@ -38,8 +37,9 @@ function prepareDataDir(dataDir: string): void {
 
 async function main([name = 'serve', ...args]: string[]): Promise<void> {
   if (name === 'help' || [name, ...args].some((arg) => arg === '--help' || arg === '-h')) {
-    return console.log(help());
+    return console.log(help(await allCommands()));
   }
+  const commands = Object.hasOwn(mediaCommands, name) ? mediaCommands : await allCommands();
   const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
   if (!command) {
     throw new OperatorError(

@@ -4,6 +4,8 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSy
 import { join } from 'node:path';
 
 interface BuildStep {
+  /** Earlier steps that are built whenever this one is asked for. */
+  needs?: string[];
   inputs: string[];
   outputs: string[];
   run(): Promise<void>;
@@ -15,7 +17,13 @@ const steps: Record<string, BuildStep> = {
     outputs: ['app/assets/generated', 'dist/data'],
     run: async () => (await import('./text/buildText')).buildText(),
   },
+  alignment: {
+    inputs: ['core', 'server/alignment', 'server/media/mp3', 'tools/alignment/buildAlignment.ts'],
+    outputs: ['dist/alignment', 'dist/listen.js'],
+    run: async () => (await import('./alignment/buildAlignment')).buildAlignment(),
+  },
   server: {
+    needs: ['alignment'],
     inputs: ['core', 'server', 'tools/buildServer.ts'],
     outputs: ['dist/main.js'],
     run: async () => (await import('./buildServer')).buildServer(),
@@ -50,7 +58,7 @@ function fingerprint(inputs: string[]): string {
   return hash.digest('hex');
 }
 
-const asked = process.argv.slice(2);
+const asked = process.argv.slice(2).flatMap((name) => [name, ...(steps[name]?.needs ?? [])]);
 mkdirSync(STAMPS, { recursive: true });
 for (const [name, step] of Object.entries(steps)) {
   if (asked.length > 0 && !asked.includes(name)) continue;

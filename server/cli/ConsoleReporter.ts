@@ -27,7 +27,7 @@ export class ConsoleReporter implements Reporter {
   progress(done: number, total: number): void {
     if (Date.now() - this.progressAt < PROGRESS_EVERY_MS) return;
     this.progressAt = Date.now();
-    const line = `  ${done} of ${total} files (${Math.floor((100 * done) / total)}%)`;
+    const line = `  ${Math.floor(done)} of ${total} files (${Math.floor((100 * done) / total)}%)`;
     stdout.write(stdout.isTTY ? `\r${line}` : `${line}\n`);
   }
 

@@ -15,7 +15,7 @@ async function startAnswering(answer, isTTY = true, withTranslations = false) {
   const archive = await startArchive(server.folder);
   const catalogue = shippedCatalogue();
   const audio = `${archive.url}/tones/{SSS}{AAA}.mp3`;
-  const recordings = [{ ...catalogue.recordings[0], audio, words: undefined }];
+  const recordings = [{ ...catalogue.recordings[0], audio, words: undefined, verify: false }];
   writeFileSync(join(server.folder, 'tanzil.net'), asNumbered(sampleAyahs('Whole')));
   writeFileSync(join(server.folder, 'quranenc.com'), asQuranEnc(sampleAyahs('Whole')));
   const translations = (withTranslations ? catalogue.translations : []).map((entry) => ({

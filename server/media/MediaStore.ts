@@ -3,7 +3,13 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { MEDIA_FORMAT_VERSION, type AudioSet, type Edition, type Reciter } from '@core/media';
+import {
+  MEDIA_FORMAT_VERSION,
+  type AudioSet,
+  type Edition,
+  type MediaFile,
+  type Reciter,
+} from '@core/media';
 import { isSystemError, OperatorError } from '../OperatorError';
 
 export interface Credits {
@@ -27,6 +33,16 @@ export interface Holdings {
 
 export type HoldingsChange = (held: Holdings) => Partial<Holdings>;
 
+/** Files that are written already, and wait to be renamed into place. */
+type Staged = [path: string, aside: string][];
+
+/** What apps may still have cached of an id, after it was taken off the server. */
+export interface Removed {
+  formatVersion: number;
+  files: MediaFile[];
+  textVersion?: number;
+}
+
 export const unlessMissing = <T>(pending: Promise<T>): Promise<T | undefined> =>
   pending.catch((error: unknown) => {
     if (isSystemError(error) && error.code === 'ENOENT') return undefined;
@@ -49,30 +65,39 @@ export class MediaStore {
 
   textPath = (editionId: string) => join(this.root, 'text', `${editionId}.json`);
 
+  removedPath = (id: string) => join(this.root, 'removed', `${id.toLowerCase()}.json`);
+
   scratchPath = () => join(this.scratch, randomUUID());
 
+  /** Writes a file aside, and resolves to where. */
+  async stage(content: Uint8Array | string): Promise<string> {
+    const aside = this.scratchPath();
+    await writeFile(aside, content, { flush: true });
+    return aside;
+  }
+
   /** Writes them all before renaming any, so that a full disk changes none. */
-  async write(files: [path: string, content: Uint8Array | string][]): Promise<void> {
-    const staged = files.map(([path, content]) => ({ path, content, aside: this.scratchPath() }));
-    for (const { path, content, aside } of staged) {
+  async write(files: [path: string, content: Uint8Array | string][], staged: Staged = []) {
+    const moves = [...staged];
+    for (const [path, content] of files) {
       await mkdir(dirname(path), { recursive: true });
-      await writeFile(aside, content, { flush: true });
+      moves.push([path, await this.stage(content)]);
     }
-    for (const { path, aside } of staged) await rename(aside, path);
+    for (const [path, aside] of moves) await rename(aside, path);
   }
 
   /**
    * Writes JSON files, then the holdings that announce them. An unchanged file is left alone, so
    * that its ETag still holds. Only for the holder of the import lock.
    */
-  async publish(files: [path: string, json: string][], change: HoldingsChange): Promise<void> {
+  async publish(files: [path: string, json: string][], change: HoldingsChange, staged?: Staged) {
     const held = await this.readHoldings();
     const holdings = JSON.stringify({ ...held, ...change(held) });
     const changed: typeof files = [];
     for (const [path, json] of [...files, [this.holdingsPath, holdings] as const]) {
       if (json !== (await unlessMissing(readFile(path, 'utf8')))) changed.push([path, json]);
     }
-    await this.write(changed);
+    await this.write(changed, staged);
   }
 
   async readJson<T extends { formatVersion: number }>(path: string): Promise<T | undefined> {
@@ -90,6 +115,11 @@ export class MediaStore {
       );
     }
     return value;
+  }
+
+  async readRemoved(id: string): Promise<Removed> {
+    const removed = await this.readJson<Removed>(this.removedPath(id));
+    return removed ?? { formatVersion: MEDIA_FORMAT_VERSION, files: [] };
   }
 
   async readHoldings(): Promise<Holdings> {

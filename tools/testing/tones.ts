@@ -130,7 +130,7 @@ async function writeSet(folder: string, set: ToneSet, raisedHz = 0) {
     timings = [];
   }
 
-  const entry = { id, name: set.name ?? `Tones (${id})`, style: 'tones', audio: id };
+  const entry = { id, name: set.name ?? `Tones (${id})`, style: 'tones', audio: id, verify: false };
   if (layout === 'per-surah') return { ...entry, timings: id };
   if (set.words) write('words.json', JSON.stringify(aligned));
   return {

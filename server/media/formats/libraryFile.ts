@@ -35,6 +35,7 @@ export const recordingEntry = z.object({
   style: line,
   audio: line,
   basmalaIncluded: optional(z.boolean()),
+  verify: optional(z.boolean()),
   timings: optional(line),
   words: optional(line),
   /** The publisher's figures, shown until the set is imported. */
@@ -53,6 +54,7 @@ export const translationEntry = z.object({
   /** May be left out when the server has the text already. */
   text: optional(line),
   audio: optional(line),
+  verify: optional(z.boolean()),
   audioCredit: optional(line),
   audioTerms: optional(line),
   ...credits,

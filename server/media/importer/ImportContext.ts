@@ -2,6 +2,7 @@ import { isDiskFull, isSystemError, OperatorError } from '../../OperatorError';
 import type { MediaStore } from '../MediaStore';
 import { ArchiveFailure } from '../sources/download';
 import type { Sources } from '../sources/Sources';
+import type { Ears } from './Ears';
 import type { AyahWords } from './wordMarks';
 
 export interface Reporter {
@@ -17,7 +18,10 @@ export interface ImportContext {
   report: Reporter;
   /** The surahs whose audio is wanted. */
   surahs: number[];
+  /** Whether other audio may take the place of what is published. */
+  replace: boolean;
   wordMap: AyahWords[];
+  ears: Ears;
 }
 
 /** Reports a fault of one entry. A full disk, or a fault of ours, stops everything instead. */

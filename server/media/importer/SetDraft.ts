@@ -13,18 +13,17 @@ import {
   type MediaFile,
   type SurahIndex,
 } from '@core/media';
+import { nearestBitrate } from '@core/mp3/frameHeader';
 import { ayahNumber } from '@core/reference';
 import { SURAHS } from '@core/surahs';
-import { OperatorError } from '../../OperatorError';
 import { unlessMissing, type HoldingsChange, type MediaStore } from '../MediaStore';
-import { nearestBitrate } from '../mp3/frameHeader';
-import { readMp3, type Mp3 } from '../mp3/readMp3';
 
 export type SetFacts = Pick<AudioSet, 'id' | 'layout' | 'basmalaIncluded'>;
 
-const md5 = (content: Uint8Array | string) => createHash('md5').update(content).digest('hex');
+export const md5 = (content: Uint8Array | string) =>
+  createHash('md5').update(content).digest('hex');
 
-const describe = (name: string, content: Uint8Array | string): MediaFile => ({
+const describe = (name: string, content: string): MediaFile => ({
   name,
   bytes: Buffer.byteLength(content),
   md5: md5(content),
@@ -43,6 +42,11 @@ function coverageOf(ayahNumbers: number[]): Coverage {
 export class SetDraft {
   readonly indexes = new Map<number, SurahIndex>();
   private readonly files = new Map<string, MediaFile>();
+  /** The last audio that listeners could get under each name, since removed or not. */
+  private readonly everPublished = new Map<string, MediaFile>();
+  /** Where each replacement waits for the next publication. */
+  private readonly waiting = new Map<string, string>();
+  private readonly added = new Set<string>();
   /** Includes whole files that an interrupted import never got to publish. */
   private onDisk = new Set<string>();
 
@@ -56,6 +60,10 @@ export class SetDraft {
     draft.onDisk = new Set(await unlessMissing(readdir(draft.path())));
     const manifest = await store.readJson<Manifest>(draft.path(MANIFEST_NAME));
     for (const file of manifest?.files ?? []) draft.files.set(file.name, file);
+    const removed = await store.readRemoved(facts.id);
+    for (const file of [...removed.files, ...draft.files.values()]) {
+      draft.everPublished.set(file.name, file);
+    }
     for (const { number } of SURAHS) {
       if (!draft.files.has(surahIndexName(number))) continue;
       const index = await store.readJson<SurahIndex>(draft.path(surahIndexName(number)));
@@ -68,23 +76,31 @@ export class SetDraft {
 
   has = (name: string) => this.onDisk.has(name);
 
-  isPublished = (name: string) => this.has(name) && this.files.has(name);
+  private isWhole = (name: string) => this.has(name) && this.files.has(name);
 
-  readStored = async (name: string) => readMp3(await readFile(this.path(name)));
+  /** The file that the set holds under this name, even if it was lost from the disk. */
+  fileNamed = (name: string) => this.files.get(name);
 
-  /** Stores a new file. One that is held already must be the same, since apps cache it by name. */
-  async keep(name: string, { bytes }: Mp3): Promise<void> {
-    const file = describe(name, bytes);
-    const held =
-      this.files.get(name)?.md5 ?? (this.has(name) && md5(await readFile(this.path(name))));
-    if (held && held !== file.md5) {
-      throw new OperatorError(
-        'it differs from the published file, which stays; use a new id for it',
-      );
-    }
-    if (!this.has(name)) await this.store.write([[this.path(name), bytes]]);
+  fileWith = (hash: string) =>
+    [...this.files.values()].find(({ name, md5 }) => md5 === hash && this.has(name));
+
+  isNew = (name: string) => this.added.has(name);
+
+  read = (name: string) => readFile(this.waiting.get(name) ?? this.path(name));
+
+  /**
+   * Stores a file under a name. Apps cache a name for ever, so other audio than they may have seen
+   * gets a new address, and takes the published file's place only along with its timings.
+   */
+  async keep(name: string, bytes: Uint8Array, hash = md5(bytes)): Promise<void> {
+    if (this.files.get(name)?.md5 === hash && this.has(name)) return;
+    const seen = this.everPublished.get(name);
+    const replaced = seen && (seen.replaced || seen.md5 !== hash) ? true : undefined;
+    if (seen && this.has(name)) this.waiting.set(name, await this.store.stage(bytes));
+    else await this.store.write([[this.path(name), bytes]]);
     this.onDisk.add(name);
-    this.files.set(name, file);
+    this.added.add(name);
+    this.files.set(name, { name, bytes: bytes.length, md5: hash, replaced });
   }
 
   /** Resolves to undefined, and publishes nothing, while the set is empty. */
@@ -98,12 +114,12 @@ export class SetDraft {
     for (const { number: surah } of SURAHS) {
       const index = this.indexes.get(surah);
       const nameOf = ({ ayah }: { ayah: number }) => audioFileName(layout, { surah, ayah });
-      const ayahs = index?.ayahs.filter((ayah) => this.isPublished(nameOf(ayah))) ?? [];
+      const ayahs = index?.ayahs.filter((ayah) => this.isWhole(nameOf(ayah))) ?? [];
       if (ayahs.length === 0) continue;
-      const json = JSON.stringify({ ...index, ayahs });
+      const audio = [...new Set(ayahs.map(nameOf))].map((name) => this.files.get(name)!);
+      const json = JSON.stringify({ ...index, ayahs, files: audio });
       written.push([this.path(surahIndexName(surah)), json]);
-      files.push(describe(surahIndexName(surah), json));
-      for (const name of new Set(ayahs.map(nameOf))) files.push(this.files.get(name)!);
+      files.push(describe(surahIndexName(surah), json), ...audio);
       for (const { ayah, startMs, endMs, startByte, endByte } of ayahs) {
         ayahNumbers.push(ayahNumber({ surah, ayah }));
         audioBytes += endByte - startByte;
@@ -123,7 +139,13 @@ export class SetDraft {
       revision,
     };
     written.push([this.path(MANIFEST_NAME), JSON.stringify(manifest)]);
-    await this.store.publish(written, announce(set));
+    const staged = [...this.waiting].map(([name, aside]): [string, string] => [
+      this.path(name),
+      aside,
+    ]);
+    await this.store.publish(written, announce(set), staged);
+    this.waiting.clear();
+    for (const file of files) this.everPublished.set(file.name, file);
     return set;
   }
 }

@@ -246,7 +246,13 @@ describe('surah files', () => {
     expect(await t.expectWhole(await t.reciter('a'))).toHaveLength(8);
     expect(await t.index('001')).not.toHaveProperty('basmala');
     const { basmala, ayahs } = await t.index('112');
-    expect(basmala).toEqual({ startMs: 0, endMs: 1920, startByte: 0, endByte: 7680 });
+    expect(basmala).toEqual({
+      startMs: 0,
+      endMs: 1920,
+      startByte: 0,
+      endByte: 7680,
+      startByteMs: 0,
+    });
     expect(ayahs[3]).toMatchObject({
       startMs: 5520,
       endMs: 6720,

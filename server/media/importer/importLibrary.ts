@@ -1,29 +1,20 @@
 // Imports the entries of a library file. A refused entry or file does not stop the rest.
 import type { z } from 'zod';
-import { SURAHS } from '@core/surahs';
-import { isDiskFull, OperatorError } from '../../OperatorError';
+import { OperatorError } from '../../OperatorError';
 import { recordingEntry, translationEntry, type Library } from '../formats/libraryFile';
 import { checked } from '../formats/text';
-import { MediaStore } from '../MediaStore';
-import type { Patience } from '../sources/download';
-import { Sources } from '../sources/Sources';
-import { reportTo, type ImportContext, type Reporter } from './ImportContext';
-import { withImportLock } from './importLock';
+import { reportTo, type ImportContext } from './ImportContext';
 import { importRecording } from './importRecording';
 import { importTranslation } from './importTranslation';
-import { readWordMap } from './wordMarks';
+import { runImport, type ImportOptions } from './runImport';
 
-export interface ImportOptions {
-  dataDir: string;
+interface LibraryOptions extends ImportOptions {
   /** The ids to import; all by default. */
   only?: string[];
-  surahs?: number[];
-  patience?: Patience;
-  report: Reporter & { begin(subject: string): void };
 }
 
-export async function importLibrary(library: Library, options: ImportOptions): Promise<void> {
-  const { only, report, surahs = SURAHS.map(({ number }) => number) } = options;
+export async function importLibrary(library: Library, options: LibraryOptions): Promise<void> {
+  const { only, report } = options;
   const ids = [...library.recordings, ...library.translations].map(({ id }) => id);
   const unknown = only?.filter((id) => !ids.includes(id)) ?? [];
   if (unknown.length > 0) {
@@ -32,11 +23,8 @@ export async function importLibrary(library: Library, options: ImportOptions): P
     );
   }
 
-  const store = new MediaStore(options.dataDir);
-  const sources = new Sources(library.folder, store.scratchPath, options.patience);
-  const context: ImportContext = { store, sources, report, surahs, wordMap: await readWordMap() };
-
   async function importEach<Schema extends z.ZodObject>(
+    context: ImportContext,
     list: 'recordings' | 'translations',
     schema: Schema,
     importEntry: (context: ImportContext, entry: z.infer<Schema>) => Promise<void>,
@@ -51,14 +39,8 @@ export async function importLibrary(library: Library, options: ImportOptions): P
     }
   }
 
-  const onWait = () => report.say('Waiting for another import to finish…');
-  await withImportLock(store, onWait, async () => {
-    await importEach('recordings', recordingEntry, importRecording);
-    await importEach('translations', translationEntry, importTranslation);
-  }).catch((error: unknown) => {
-    if (!isDiskFull(error)) throw error;
-    throw new OperatorError(
-      `The disk that holds ${store.root} is full. Make room, then import again.`,
-    );
+  await runImport(options, library.folder, async (context) => {
+    await importEach(context, 'recordings', recordingEntry, importRecording);
+    await importEach(context, 'translations', translationEntry, importTranslation);
   });
 }

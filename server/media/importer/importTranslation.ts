@@ -41,7 +41,8 @@ async function importText(context: ImportContext, entry: TranslationEntry, locat
   );
 
   const stored = await store.readJson<EditionText>(store.textPath(id));
-  const newest = Math.max(stored?.version ?? 0, held?.version ?? 0);
+  const { textVersion: removed = 0 } = await store.readRemoved(id);
+  const newest = Math.max(stored?.version ?? 0, held?.version ?? 0, removed);
   const unchanged = isDeepStrictEqual(stored?.ayahs, ayahs);
   const version = unchanged ? newest : Math.max(FIRST_IMPORTED_VERSION, newest + 1);
   const text: EditionText = { formatVersion: MEDIA_FORMAT_VERSION, id, version, ayahs };
@@ -84,9 +85,14 @@ export async function importTranslation(context: ImportContext, entry: Translati
   const held = translationAudio.find(({ id }) => id === editionId);
   const credits = creditsFor(report, { credit: entry.audioCredit, terms: entry.audioTerms }, held);
   const id = TRANSLATION_SET_PREFIX + editionId;
-  await importAudio(context, { id, audio }, held?.audio, (set) => (holdings) => ({
-    translationAudio: overlay(holdings.translationAudio, [
-      { id: editionId, audio: set, ...credits },
-    ]),
-  }));
+  await importAudio(
+    context,
+    { id, audio, verify: entry.verify, spoken: true },
+    held?.audio,
+    (set) => (holdings) => ({
+      translationAudio: overlay(holdings.translationAudio, [
+        { id: editionId, audio: set, ...credits },
+      ]),
+    }),
+  );
 }

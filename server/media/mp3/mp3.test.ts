@@ -1,9 +1,12 @@
+import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { hasSharedData, sharedPath } from '../../../tools/testing/sharedData';
 import { toneMp3 } from '../../../tools/testing/tones';
+import { blocksOf } from '../../alignment/blocks';
 import { OperatorError } from '../../OperatorError';
+import { decodeFrames } from './decode';
 import { readMp3 } from './readMp3';
 import { findSpeechStart } from './speechStart';
 
@@ -13,7 +16,8 @@ const joined = (...parts) => Buffer.concat(parts.map((part) => Buffer.from(part)
 /** Its 16 KB of "cover art" look like audio. */
 const id3v2 = joined('ID3', [3, 0, 0, 0, 1, 0, 0], Buffer.alloc(2 ** 14, tone));
 const id3v1 = joined('TAG', Buffer.alloc(125, 32));
-const speechStart = (file) => findSpeechStart(readMp3(file), 0, readMp3(file).durationMs);
+const speechStart = async (file) =>
+  (await findSpeechStart(readMp3(file), 0, readMp3(file).durationMs)) ?? 0;
 
 function summaryFrame(kind, frames) {
   const frame = Buffer.alloc(FRAME_BYTES);
@@ -96,4 +100,36 @@ describe.skipIf(!hasSharedData)('real recordings', () => {
     // In the rest, a breath lies right at the threshold.
     expect(close / measurements.length).toBeGreaterThan(0.97);
   });
+});
+
+test
+  .skipIf(!hasSharedData || spawnSync('ffmpeg').error)
+  .each([
+    'audio/per-surah/Yasser_Ad-Dussary/104.mp3',
+    'audio/Alafasy_128kbps/002255.mp3',
+    'alignment/miscut/078040.mp3',
+  ])("the aligner's blocks of %s keep ffmpeg's time, to the sample", async (path) => {
+  const mp3 = readMp3(readFileSync(sharedPath(`data/${path}`)));
+  const args = [
+    '-v',
+    'error',
+    '-f',
+    'mp3',
+    '-i',
+    '-',
+    '-af',
+    'pan=mono|c0<c0+c1',
+    '-f',
+    'f32le',
+    '-',
+  ];
+  const { stdout } = spawnSync('ffmpeg', args, { input: mp3.bytes, maxBuffer: Infinity });
+  const whole = new Float32Array(new Uint8Array(stdout).buffer);
+  let startSample = 0;
+  for (const { bytes, origin, frames } of blocksOf(mp3).map((block) => block())) {
+    const second = (samples, at) => samples.subarray(at + mp3.sampleRate, at + 2 * mp3.sampleRate);
+    const [ours, theirs] = [second(await decodeFrames(bytes), origin), second(whole, startSample)];
+    expect(Math.max(...ours.map((value, at) => Math.abs(value - theirs[at])))).toBeLessThan(0.001);
+    startSample += (frames * mp3.sampleRate) / 50;
+  }
 });

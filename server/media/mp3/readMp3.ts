@@ -1,6 +1,7 @@
 // Walks an MP3 frame by frame: the only way to learn its true length, and that it is whole.
+import { readFrameHeader, type FrameHeader } from '@core/mp3/frameHeader';
+import { readSummary } from '@core/mp3/summary';
 import { OperatorError } from '../../OperatorError';
-import { readFrameHeader, type FrameHeader } from './frameHeader';
 
 export interface Mp3 {
   /** The frames alone, untouched, without tags or cover art. */
@@ -15,9 +16,14 @@ export interface Mp3 {
   variableBitrate: boolean;
 }
 
+export class CutShort extends OperatorError {
+  constructor(readonly remains: Mp3) {
+    super('it is cut short');
+  }
+}
+
 /** Editors leave a few bytes that are neither tag nor audio. More than this is damage. */
 const MAX_STRAY_BYTES = 4096;
-const DECODER_DELAY_SAMPLES = 529;
 const ID3V1_BYTES = 128;
 const CLOSING_TAG = /^(TAG|APETAGEX|LYRICSBEGIN)/;
 
@@ -38,6 +44,7 @@ function walkFrames(file: Buffer) {
   const bitrates: number[] = [];
   let first: FrameHeader | undefined;
   let strayBytes = 0;
+  let cutShort = false;
 
   for (let at = 0; at < end && strayBytes <= MAX_STRAY_BYTES;) {
     const header = readFrameHeader(file, at);
@@ -49,8 +56,8 @@ function walkFrames(file: Buffer) {
       if (header.sampleRate !== first.sampleRate)
         throw new OperatorError('its sample rate changes');
       if (at + header.bytes > end) {
-        if (tagged) break;
-        throw new OperatorError('it is cut short');
+        cutShort = !tagged;
+        break;
       }
       if (inStep) run.end += header.bytes;
       else runs.push({ start: at, end: at + header.bytes });
@@ -60,7 +67,7 @@ function walkFrames(file: Buffer) {
     } else if (inStep && CLOSING_TAG.test(textAt(file, at, 11)) && isLastTag(file, at)) {
       break;
     } else {
-      if (inStep && end - at < 4 && file[at] === 0xff) throw new OperatorError('it is cut short');
+      cutShort ||= inStep && end - at < 4 && file[at] === 0xff;
       const tagLength = id3v2Length(file, at);
       if (!tagLength && (first || file[at] !== 0)) strayBytes++;
       at += tagLength || 1;
@@ -70,30 +77,13 @@ function walkFrames(file: Buffer) {
   if (strayBytes > MAX_STRAY_BYTES)
     throw new OperatorError('part of it is damaged, or is not MP3 audio');
   const parts = runs.map(({ start, end }) => file.subarray(start, end));
-  return { bytes: parts.length > 1 ? Buffer.concat(parts) : parts[0]!, offsets, bitrates, first };
+  const bytes = parts.length > 1 ? Buffer.concat(parts) : parts[0]!;
+  return { bytes, offsets, bitrates, first, cutShort };
 }
 
 /** Files joined end to end keep their tags in the middle, and more audio follows. */
 const isLastTag = (file: Buffer, at: number) =>
   !readFrameHeader(file, at + ID3V1_BYTES) && !id3v2Length(file, at + ID3V1_BYTES);
-
-/** The Xing or Info frame, which holds no audio but describes the frames after it. */
-function readSummary(frame: Buffer, { mainDataAt, sideInfoAt }: FrameHeader) {
-  // Encoders place it as if the frame had no checksum.
-  const start = mainDataAt - sideInfoAt + 4;
-  const kind = textAt(frame, start, 4);
-  if ((kind !== 'Xing' && kind !== 'Info') || frame.length < start + 12) return undefined;
-  const flags = frame.readUInt32BE(start + 4);
-  const encoderAt = [4, 4, 100, 4].reduce(
-    (at, length, bit) => at + (flags & (1 << bit) ? length : 0),
-    start + 8,
-  );
-  const gapless =
-    /^(LAME|Lav[cf])/.test(textAt(frame, encoderAt, 4)) && frame.length >= encoderAt + 24
-      ? frame.readUIntBE(encoderAt + 21, 3)
-      : undefined;
-  return { kind, frames: flags & 1 ? frame.readUInt32BE(start + 8) : undefined, gapless };
-}
 
 /** Refuses a file that is not whole MP3 audio, giving the cause as a clause. */
 export function readMp3(file: Buffer): Mp3 {
@@ -105,17 +95,14 @@ export function readMp3(file: Buffer): Mp3 {
 
   // Some encoders count the summary as a frame.
   const surplus = bitrates.length - (summary?.frames ?? 0);
-  if (surplus < -1) throw new OperatorError('it is cut short');
   // Players trust a summary for the length, and seek by its coarse table when it says "Xing".
   const keep = summary && surplus <= 1 && (variableBitrate || summary.kind === 'Info');
   const dropped = summary && !keep ? walked.first.bytes : 0;
 
-  const gapless = keep ? summary.gapless : undefined;
-  const skippedSamples = gapless === undefined ? 0 : (gapless >> 12) + DECODER_DELAY_SAMPLES;
-  const padding = Math.max(0, ((gapless ?? 0) & 0xfff) - DECODER_DELAY_SAMPLES);
-  const samples = bitrates.length * frameSamples - skippedSamples - padding;
+  const { skippedSamples = 0, paddingSamples = 0 } = keep ? summary : {};
+  const samples = bitrates.length * frameSamples - skippedSamples - paddingSamples;
   if (samples <= 0) throw new OperatorError('it holds no sound');
-  return {
+  const mp3 = {
     bytes: walked.bytes.subarray(dropped),
     offsets: walked.offsets.slice(summary ? 1 : 0).map((offset) => offset - dropped),
     sampleRate,
@@ -124,4 +111,6 @@ export function readMp3(file: Buffer): Mp3 {
     durationMs: Math.round((samples * 1000) / sampleRate),
     variableBitrate,
   };
+  if (walked.cutShort || surplus < -1) throw new CutShort(mp3);
+  return mp3;
 }

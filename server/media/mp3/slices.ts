@@ -1,7 +1,10 @@
 // Finds the frames that play on their own as one stretch of a longer file.
 import type { AudioSpan } from '@core/media';
-import { borrowedBytes, readFrameHeader } from './frameHeader';
+import { borrowedBytes, readFrameHeader } from '@core/mp3/frameHeader';
+import { muteFrame } from '@core/mp3/silence';
 import type { Mp3 } from './readMp3';
+
+const LARGEST_RESERVOIR = 511;
 
 /** A time as a fractional frame number. */
 const frameAt = (mp3: Mp3, ms: number) =>
@@ -34,8 +37,21 @@ export function framesOf(mp3: Mp3, startMs: number, endMs: number) {
   };
 }
 
+/** A copy in which the frames that borrow from before the first are muted, as a player would. */
+export function standalone(frames: Uint8Array): Buffer {
+  const copy = Buffer.from(frames);
+  for (let at = 0, lent = 0; at < copy.length && lent < LARGEST_RESERVOIR;) {
+    const { bytes, mainDataAt } = readFrameHeader(copy, at)!;
+    if (borrowedBytes(copy, at) > lent) muteFrame(copy, at, lent);
+    lent += bytes - mainDataAt;
+    at += bytes;
+  }
+  return copy;
+}
+
 /** Never holds the file's summary frame, which would claim the whole file's length. */
 export function sliceOf(mp3: Mp3, startMs: number, endMs: number): AudioSpan {
   const { first, end } = framesOf(mp3, startMs, endMs);
-  return { startMs, endMs, startByte: mp3.offsets[first]!, endByte: mp3.offsets[end]! };
+  const [startByte, endByte] = [mp3.offsets[first]!, mp3.offsets[end]!];
+  return { startMs, endMs, startByte, endByte, startByteMs: Math.round(frameStartMs(mp3, first)) };
 }

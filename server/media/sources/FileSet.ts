@@ -1,33 +1,41 @@
 import { OperatorError } from '../../OperatorError';
 
-/** Files asked for by lower-case name, such as "002255.mp3": a folder, a zip or a URL pattern. */
+export interface ListedFile {
+  /** Inside its folder or zip. It is only ever shown, and never written to. */
+  path: string;
+  bytes: number;
+  /** Where it lies on this disk, unless it is in a zip. */
+  localPath?: string;
+  read(limit: number): Promise<Buffer>;
+}
+
+/** A folder, a zip or a URL pattern. */
 export interface FileSet {
   /** Absent for a URL pattern, which cannot be listed. */
-  names?: string[];
-  /** Resolves to undefined when there is no such file. */
+  files?: ListedFile[];
+  /** By lower-case name, such as "002255.mp3". Resolves to undefined when there is no such file. */
   read(name: string, limit: number): Promise<Buffer | undefined>;
   close(): Promise<void>;
 }
 
-/** Finds listed files by their last name alone, so that no listed path is ever written to. */
-export function listedFiles<Item>(
-  items: [path: string, item: Item][],
-  read: (item: Item, limit: number) => Promise<Buffer>,
-  close = async () => {},
-): FileSet {
-  const byName = new Map<string, typeof items>();
-  for (const item of items) {
-    const name = item[0].toLowerCase().split(/[\\/]/).at(-1)!.replace(/\.gz$/, '');
+export const lastNameOf = (path: string) => path.toLowerCase().split(/[\\/]/).at(-1)!;
+
+export function listedFiles(files: ListedFile[], close = async () => {}): FileSet {
+  const byName = new Map<string, ListedFile[]>();
+  for (const file of files) {
+    const name = lastNameOf(file.path).replace(/\.gz$/, '');
     const alike = byName.get(name);
-    if (alike) alike.push(item);
-    else byName.set(name, [item]);
+    if (alike) alike.push(file);
+    else byName.set(name, [file]);
   }
   return {
-    names: [...byName.keys()],
+    files,
     async read(name, limit) {
       const [found, other] = byName.get(name) ?? [];
-      if (found && other) throw new OperatorError(`it could be either ${found[0]} or ${other[0]}`);
-      return found && read(found[1], limit);
+      if (found && other) {
+        throw new OperatorError(`it could be either ${found.path} or ${other.path}`);
+      }
+      return found?.read(limit);
     },
     close,
   };

@@ -1,13 +1,14 @@
 // Opens the places that a library file names.
-import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { rm, stat, writeFile } from 'node:fs/promises';
+import { basename, resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { ayahNumber } from '@core/reference';
 import { about, OperatorError } from '../../OperatorError';
-import { MAX_TEXT_BYTES, MAX_ZIP_DOWNLOAD_BYTES, tooLarge } from '../limits';
+import { MAX_TEXT_BYTES, MAX_ZIP_DOWNLOAD_BYTES } from '../limits';
 import { unlessMissing } from '../MediaStore';
 import { download, isUrl, USUAL_PATIENCE } from './download';
 import { listedFiles, type FileSet } from './FileSet';
+import { filesIn, localFile, notThere, readLocalFile } from './localFiles';
 import { openZip } from './zip';
 
 const ZIP_MEMBER = /^(.+\.zip)#(.+)$/i;
@@ -29,17 +30,6 @@ function checkPattern(pattern: string): void {
   if (!/\{(SSS|S|N)\}/.test(pattern)) throw new OperatorError('it needs {SSS}, {S} or {N}');
 }
 
-const notThere = (): never => {
-  throw new OperatorError('it does not exist');
-};
-
-export async function readLocalFile(path: string, limit = MAX_TEXT_BYTES): Promise<Buffer> {
-  const file = (await unlessMissing(stat(path))) ?? notThere();
-  if (!file.isFile()) throw new OperatorError('it is not a file');
-  if (file.size > limit) throw tooLarge(limit);
-  return readFile(path);
-}
-
 export class Sources {
   /** Zips whose members are named one by one, which several entries may share. */
   private readonly sharedZips = new Map<string, Promise<string>>();
@@ -50,8 +40,11 @@ export class Sources {
     private readonly patience = USUAL_PATIENCE,
   ) {}
 
-  /** A folder, a zip, the address of a zip, or a URL pattern. */
-  openFiles(location: string): Promise<FileSet> {
+  /**
+   * A folder, a zip, the address of a zip, or a URL pattern. `loose` also takes a folder's
+   * subfolders, or one file by itself.
+   */
+  openFiles(location: string, loose = false): Promise<FileSet> {
     return about(location, async () => {
       if (isPattern(location)) {
         checkPattern(location);
@@ -66,12 +59,9 @@ export class Sources {
       }
       const path = resolve(this.libraryFolder, location);
       const found = (await unlessMissing(stat(path))) ?? notThere();
-      if (found.isFile()) return openZip(path);
-      const names = await readdir(path);
-      return listedFiles(
-        names.map((name) => [name, join(path, name)]),
-        readLocalFile,
-      );
+      if (found.isDirectory()) return listedFiles(await filesIn(path, loose));
+      if (!loose || /\.zip$/i.test(path)) return openZip(path);
+      return listedFiles([localFile(path, basename(path), found.size)]);
     });
   }
 
