@@ -1,16 +1,13 @@
 import { md5 } from '@noble/hashes/legacy';
 import { bytesToHex } from '@noble/hashes/utils';
+import { askToKeepStorage } from '../askToKeepStorage';
 import { downloadedFiles } from '../files/index.web';
 import { fetchBlob } from './fetchBlob';
 import { DamagedFileError, NotEnoughStorageError, type Transfer } from './Transfer';
 
-let askedToPersist = false;
-
 export const transfer: Transfer = {
   async download(order, { signal, onProgress }) {
-    // Otherwise the browser may evict the downloads when its disk runs low.
-    if (!askedToPersist) void navigator.storage?.persist();
-    askedToPersist = true;
+    askToKeepStorage();
     const hash = md5.create();
     let received = 0;
     const content = await fetchBlob(order.url, signal, (chunk) => {
