@@ -114,6 +114,18 @@ test('a surah that is deleted in mid-download stays deleted, and the rest go on'
   expect(rig.stored().filter((name) => name.startsWith('112'))).toEqual([]);
 });
 
+test('replaced audio that was never stored waits for the index that times it', async () => {
+  const rig = createRig({ layout: 'per-surah' });
+  rig.broken.add('113.mp3');
+  await downloaded(rig);
+  rig.broken = new Set(['113.json']);
+  rig.publish({ layout: 'per-surah', takes: { 113: 2 } });
+  await downloaded(rig);
+  expect([rig.pack().state, rig.mistimed()]).toEqual(['failed', []]);
+  rig.broken.clear();
+  expect((await downloaded(rig)).holdsPublished()).toBe(true);
+});
+
 test('ayahs that the server drops keep the index that times them', async () => {
   const rig = await downloaded(createRig());
   const { coverage } = rig.pack();
