@@ -12,12 +12,7 @@ import {
   type,
   type Struct,
 } from 'superstruct';
-import {
-  MEDIA_FORMAT_VERSION,
-  type EditionText,
-  type Manifest,
-  type SurahIndex,
-} from '@core/media';
+import { MEDIA_FORMAT_VERSION, type EditionText, type Manifest } from '@core/media';
 import { TOTAL_AYAHS } from '@core/surahs';
 import { DamagedFileError } from '@/device/transfer/Transfer';
 import { CodedError } from '@/failures/Failure';
@@ -49,17 +44,6 @@ function readDocument<Checked>(json: string, schema: Struct<Checked>) {
 }
 
 export const readManifest = (json: string): Manifest => readDocument(json, manifest);
-
-/** Null for anything else, which is then fetched again. */
-export function readSurahIndex(bytes: Uint8Array): SurahIndex | null {
-  try {
-    const index = JSON.parse(new TextDecoder().decode(bytes)) as SurahIndex;
-    return Array.isArray(index.ayahs) ? index : null;
-  } catch {
-    // Not JSON.
-    return null;
-  }
-}
 
 /** An older version than the catalogue names is a stale copy from some cache. */
 export const readEditionDocument = (

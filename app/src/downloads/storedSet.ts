@@ -3,8 +3,8 @@ import { audioFileName, surahIndexName, type Coverage, type SurahIndex } from '@
 import { ayahNumber } from '@core/reference';
 import { SURAHS } from '@core/surahs';
 import type { StoredFile } from '@/device/files/Files';
+import { readSurahIndex } from '@/library/readSurahIndex';
 import { joinRuns } from './coverage';
-import { readSurahIndex } from './documents';
 import type { DownloadDevices } from './job';
 import type { AudioPack } from './pack';
 
@@ -26,21 +26,39 @@ export const BASMALA_FILES = [
   audioFileName('per-surah', { surah: 1, ayah: 1 }),
 ];
 
+function summarize(surah: number, { audio, index }: StoredSurah) {
+  const inOneFile = audio.has(audioFileName('per-surah', { surah, ayah: 1 }));
+  const numbers = (index?.ayahs ?? [])
+    .filter((ayah) => inOneFile || audio.has(audioFileName('per-ayah', { surah, ayah })))
+    .map((ayah) => ayahNumber({ surah, ayah }));
+  return {
+    runs: joinRuns(numbers.map((number) => [number, number])),
+    bytes: [...audio.values()].reduce((sum, size) => sum + size, index?.bytes ?? 0),
+  };
+}
+
 export type StoredSet = Awaited<ReturnType<typeof readStoredSet>>;
 
 export async function readStoredSet({ files, md5Of }: DownloadDevices, setId: string) {
   const surahs = new Map<number, StoredSurah>(
     SURAHS.map(({ number }) => [number, { audio: new Map() }]),
   );
+  /** Holdings are asked for every second, so only the surahs that changed are summed again. */
+  const summaries = new Map<number, ReturnType<typeof summarize>>();
 
-  async function add({ name, bytes }: StoredFile): Promise<void> {
-    const surah = surahs.get(surahOf(name));
-    if (!surah || !isIndex({ name })) return void surah?.audio.set(name, bytes);
+  async function readIndex({ name, bytes }: StoredFile): Promise<StoredSurah['index']> {
     const content = await files.read(`${setId}/${name}`);
-    const index = content && readSurahIndex(content);
-    if (!content || !index) return;
+    const index = readSurahIndex(content);
+    if (!content || !index) return undefined;
     const ayahs = index.ayahs.map(({ ayah }) => ayah);
-    surah.index = { name, bytes, md5: await md5Of(content), ayahs, files: index.files };
+    return { name, bytes, md5: await md5Of(content), ayahs, files: index.files };
+  }
+
+  async function add(file: StoredFile): Promise<void> {
+    const surah = surahs.get(surahOf(file.name));
+    if (surah && isIndex(file)) surah.index = await readIndex(file);
+    else surah?.audio.set(file.name, file.bytes);
+    summaries.delete(surahOf(file.name));
   }
 
   for (const file of await files.list(setId)) await add(file);
@@ -54,20 +72,17 @@ export async function readStoredSet({ files, md5Of }: DownloadDevices, setId: st
       const surah = surahs.get(surahOf(name))!;
       if (isIndex({ name })) delete surah.index;
       else surah.audio.delete(name);
+      summaries.delete(surahOf(name));
     },
 
     holdings(): Pick<AudioPack, 'coverage' | 'surahBytes'> {
       const runs: Coverage = [];
       const surahBytes: AudioPack['surahBytes'] = {};
-      for (const [surah, { audio, index }] of surahs) {
-        const bytes = [...audio.values()].reduce((sum, size) => sum + size, index?.bytes ?? 0);
-        if (bytes > 0) surahBytes[surah] = bytes;
-        const inOneFile = audio.has(audioFileName('per-surah', { surah, ayah: 1 }));
-        for (const ayah of index?.ayahs ?? []) {
-          const number = ayahNumber({ surah, ayah });
-          if (inOneFile || audio.has(audioFileName('per-ayah', { surah, ayah })))
-            runs.push([number, number]);
-        }
+      for (const [surah, files] of surahs) {
+        const summary = summaries.get(surah) ?? summarize(surah, files);
+        summaries.set(surah, summary);
+        runs.push(...summary.runs);
+        if (summary.bytes > 0) surahBytes[surah] = summary.bytes;
       }
       return { coverage: joinRuns(runs), surahBytes };
     },

@@ -2,21 +2,12 @@
 // anything else by the index of the set's present revision.
 import { surahIndexName, type AudioSet, type SurahIndex } from '@core/media';
 import { logged } from '@/failures/log';
+import { readSurahIndex } from '@/library/readSurahIndex';
 import type { ClipDevices, Need } from './Clip';
 import { fetchFor } from './fetchFor';
 import type { FileCache } from './FileCache';
 
 const KEPT_IN_MEMORY = 6;
-
-function parse(bytes: Uint8Array | null): SurahIndex | null {
-  try {
-    const index = JSON.parse(new TextDecoder().decode(bytes ?? undefined)) as SurahIndex;
-    return Array.isArray(index.ayahs) ? index : null;
-  } catch {
-    // Not an index, which the caller treats as none.
-    return null;
-  }
-}
 
 export class SurahIndexes {
   private readonly recent = new Map<string, SurahIndex>();
@@ -32,7 +23,7 @@ export class SurahIndexes {
     const known = this.recent.get(path);
     if (known && fits(known)) return this.remember(path, known);
     // Storage that cannot be read holds nothing.
-    const index = parse(await this.devices.downloads.read(path).catch(() => null));
+    const index = readSurahIndex(await this.devices.downloads.read(path).catch(() => null));
     return index && fits(index) ? this.remember(path, index) : null;
   }
 
@@ -46,9 +37,9 @@ export class SurahIndexes {
     const url = `${set.baseUrl}/${surahIndexName(surah)}`;
     const index =
       this.recent.get(name) ??
-      parse(await this.cache.read(name)) ??
+      readSurahIndex(await this.cache.read(name)) ??
       (await fetchFor(this.devices, need, { url }, async (bytes) => {
-        const fetched = parse(bytes);
+        const fetched = readSurahIndex(bytes);
         // With no room to keep it, it is fetched again next time.
         if (fetched) this.cache.write(name, bytes).catch(logged('caching a surah index'));
         return fetched;
