@@ -17,7 +17,7 @@ import { t } from '@/messages';
 import { showRange } from '@/messages/places';
 import type { ScreenProps } from '@/navigation/routes';
 import { postUnqueued } from '@/store/account';
-import { selectCatalog } from '@/store/catalog';
+import { selectServed } from '@/store/catalog';
 import { selectPrefill } from '@/store/community/prefill';
 import { useAppStore, useServices } from '@/store/hooks';
 import { PassageFields } from './PassageFields';
@@ -34,7 +34,7 @@ export const ComposeScreen = withOwnDraft(function ComposeScreen({
     defaultValues: { ...toDraft(prefill), id },
     schema: worded(draftSchema),
     async onSubmit(content) {
-      const able = recitersOf(selectCatalog(getState()).reciters, content);
+      const able = recitersOf(selectServed(getState()).reciters, content);
       if (content.reciterId && !able.some(({ id }) => id === content.reciterId)) {
         throw new CodedError('reciterLacksAyahs', { field: 'reciterId' });
       }

@@ -14,7 +14,7 @@ import { MenuItem } from '@/components/MenuItem';
 import { t } from '@/messages';
 import { localName } from '@/messages/language';
 import { surahName } from '@/messages/places';
-import { selectCatalog } from '@/store/catalog';
+import { selectServed } from '@/store/catalog';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
 
@@ -22,7 +22,7 @@ const NUMBERS = ['surah', 'ayahFrom', 'ayahTo'] as const;
 
 export function PassageFields({ control }: { control: Control<Draft, unknown, PostContent> }) {
   const [choosing, setChoosing] = useState(false);
-  const { reciters } = useAppSelector(selectCatalog);
+  const { reciters } = useAppSelector(selectServed);
   const { errors } = useFormState({ control });
   const { field: reciter } = useController({ control, name: 'reciterId' });
   const ayahs = readAyahs(useWatch({ control }) as Draft);

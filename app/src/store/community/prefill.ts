@@ -3,7 +3,7 @@ import { isValidRef, type AyahRange } from '@core/reference';
 import { rangeToShare, recitersOf, type ComposeSource } from '@/community/draft';
 import type { RootState } from '..';
 import { selectOwnPending } from '../account';
-import { selectCatalog } from '../catalog';
+import { selectServed } from '../catalog';
 import { selectPlaybackConfig } from '../playback/selectors';
 
 export function selectPrefill(
@@ -16,6 +16,6 @@ export function selectPrefill(
   const playing = state.nowPlaying.step?.ref ?? range?.from;
   const shared = isValidRef({ surah, ayah }) ? { surah, ayah } : playing;
   const ayahs = shared && rangeToShare(shared, range);
-  const able = recitersOf(selectCatalog(state).reciters, ayahs ?? {});
+  const able = recitersOf(selectServed(state).reciters, ayahs ?? {});
   return { ...ayahs, reciterId: (able.find(({ id }) => id === reciter?.id) ?? able[0])?.id };
 }
