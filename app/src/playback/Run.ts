@@ -32,6 +32,8 @@ export class Run {
   private readonly stall = new Alarm(() => this.end({ is: 'broke', streamed: true }));
   private ending: Outcome = { is: 'cancelled' };
   private readonly position = new TrustedPosition();
+  /** The clip that the playhead is in. It runs ahead of the player into a join that is foreseen. */
+  private shown?: Queued;
   private readPending = false;
   private boundaryTimer?: ReturnType<typeof setTimeout>;
 
@@ -169,9 +171,8 @@ export class Run {
     const before = this.queue.active;
     const clip = this.queue.advanceTo(status.trackId);
     // A phone's player takes a stream that was cut short for one that has ended.
-    if (before && clip && clip !== before && this.isCutOff(before, this.heardToMs(before))) {
-      return (this.giveUp(before), false);
-    }
+    const left = clip && clip !== before && before === this.shown ? before : undefined;
+    if (left && this.isCutOff(left, this.heardToMs(left))) return (this.giveUp(left), false);
     if (clip) this.report(clip, status, clip !== before);
     if (this.ended) return false;
     this.stall.ringIfLasting(Boolean(clip?.streamed) && status.state === 'loading', STALL_MS);
@@ -192,7 +193,7 @@ export class Run {
     if (sounding && this.position.ms === 0 && !(isNew && this.host.deck.player.seamless)) return;
 
     const next = sounding && this.untilJoinMs(status) <= 0 && this.queue.upcoming;
-    const shown = next || clip;
+    const shown = (this.shown = next || clip);
     const { index, word } = next ? locate(next.segments, 0, 0) : this.moment(clip);
     const speed = sounding && this.host.wantsSound() ? this.host.config().speed : 0;
     this.host.playhead.follow(shown.segments[index]!, next ? 0 : this.position.ms, word, speed);

@@ -313,3 +313,11 @@ test.each([
   const world = await new World({ reciter: fakeSet('reciter', set) }).playFrom('112:1', 5000);
   expect(world.heard).toEqual(['112:1', '112:2']);
 });
+
+test('a loop of a whole streamed surah goes round with no break', async () => {
+  const reciter = fakeSet('surahs', { layout: 'per-surah', ownBasmala: true });
+  const world = new World({ reciter, range: range('108:1', '108:3'), speed: 0.5 });
+  await world.playFrom('108:1', 60_000);
+  const round = ['own basmala', '108:1', '108:2', '108:3'];
+  expect(world.heardInFull.slice(0, 8).map(({ label }) => label)).toEqual([...round, ...round]);
+});

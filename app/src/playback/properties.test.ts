@@ -122,6 +122,8 @@ test('under random commands, late events and failures, the highlight is what sou
         // Left alone, it must sound again and then follow the plan exactly.
         world.setOnline(true);
         world.server.faultAt = () => false;
+        // Resuming just before an ayah's end, a slow server would rightly leave a gap.
+        world.server.latencyMs = () => 20;
         // A stall, or a queue of files that have vanished, takes this long to be found out.
         (await world.wait(20_000)).playback.play();
         for (let waited = 0; !isSettled(world); waited += SAMPLE_MS) {

@@ -73,6 +73,9 @@ export function withSpeech(player: Player, speech: Pick<Speech, 'say'>): Player 
 
   return {
     ...player,
+    get seamless() {
+      return player.seamless;
+    },
     status,
     load(track, startMs) {
       keepUpWith(null);

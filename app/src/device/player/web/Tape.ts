@@ -25,12 +25,14 @@ export class Tape {
 
   private readonly source = new MediaSource();
   private readonly inTurn = pLimit(1);
-  private readonly buffer: Promise<SourceBuffer>;
+  private readonly buffer: Promise<SourceBuffer | null>;
 
   constructor(private readonly element: HTMLAudioElement) {
     const url = (element.src = URL.createObjectURL(this.source));
     this.buffer = nextEvent(this.source, 'sourceopen').then(() => {
       URL.revokeObjectURL(url);
+      // The element may have been given another tape since the event was queued.
+      if (this.source.readyState === 'closed') return null;
       // Lets the element seek to audio that is still on its way.
       this.source.setLiveSeekableRange(0, A_YEAR_S);
       return this.source.addSourceBuffer(TYPE);
@@ -77,7 +79,7 @@ export class Tape {
   private change(apply: (buffer: SourceBuffer) => unknown): Promise<void> {
     return this.inTurn(async () => {
       const buffer = await this.buffer;
-      if (this.source.readyState === 'closed') return;
+      if (!buffer || this.source.readyState === 'closed') return;
       apply(buffer);
       if (buffer.updating) await nextEvent(buffer, 'updateend');
     });
