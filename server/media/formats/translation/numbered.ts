@@ -48,13 +48,20 @@ function chooseRefReader(numbers: number[][][], columns: number[]): RefReader | 
 }
 
 /** The cells that hold a row's text. It has several where a delimiter inside it was not quoted. */
-function chooseTextCells(rows: TableRow[], numeric: number[], headings: string[] = []) {
+function chooseTextCells(
+  rows: TableRow[],
+  numeric: number[],
+  delimiter: string,
+  headings: string[] = [],
+) {
   const width = Math.min(MAX_COLUMNS, Math.max(...rows.map(({ cells }) => cells.length)));
   const filled = (at: number) => rows.filter(({ cells }) => cells[at]?.trim()).length / rows.length;
   const worded = [...Array(width).keys()].filter((at) => !numeric.includes(at) && filled(at) > 0);
   const headed = TEXT_HEADINGS.map((name) => worded.filter((at) => name.test(headings[at] ?? '')));
   const full = worded.filter((at) => filled(at) > 0.95);
-  const [column, ...others] = headed.find((found) => found.length > 0) ?? full;
+  // A translation of part of the Quran fills no column. A bar may stand inside its text.
+  const partial = delimiter === '|' ? worded.slice(0, 1) : worded;
+  const [column, ...others] = [...headed, full].find((found) => found.length > 0) ?? partial;
   if (column === undefined || others.length > 0) {
     throw new OperatorError('it is not clear which column is the text; head it "translation"');
   }
@@ -77,7 +84,7 @@ export function readNumbered({ rows, delimiter, isQuoted }: Table): Row[] {
   const isFooterApart = rows[rows.indexOf(filled[last]!) + 1]?.cells.length === 0;
   const body = filled.slice(first, isFooterApart ? last + 1 : undefined);
   const header = filled[first - 1]?.cells.map((cell) => cell.trim());
-  const textCells = chooseTextCells(body, numeric, header);
+  const textCells = chooseTextCells(body, numeric, delimiter, header);
   return body.map(({ line, cells }, at) => {
     const ref = refs[first + at];
     if (!ref) throw new OperatorError(`line ${line} is not sura, aya and text`);

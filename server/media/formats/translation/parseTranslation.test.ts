@@ -43,6 +43,14 @@ describe.each(Object.entries(formats))('%s', (name, write) => {
     expect(read(write(ayahs.with(6206, '')))).toEqual(ayahs.with(6206, ''));
   });
 
+  test.skipIf(name === 'lines').each([12, 3000])(
+    'only the first %i ayahs are translated',
+    (count) => {
+      const part = ayahs.map((text, at) => (at < count ? text : ''));
+      expect(read(write(part))).toEqual(part);
+    },
+  );
+
   test('a missing row is refused', () => {
     const short = clean.replace(/.* 2:255.*\n/, '');
     expect(() => read(short)).toThrow('it has 6235 ayahs, not 6236');
