@@ -16,12 +16,15 @@ const SURE_MARGIN = 6;
 const WORST_COST = 3;
 const SPREAD = { least: 0.15, ofRealText: 0.3 };
 const MIN_CORRELATION = 0.5;
+/** Fewer translated ayahs than this show nothing by their lengths. */
+const MIN_TRANSLATED = 100;
 
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
-function standardised(lengths: number[]) {
+/** The scale is set by the ayahs that have a text, since an edition may cover only some. */
+function standardised(lengths: number[], texts: string[]) {
   const logs = lengths.map((length) => (length > 0 ? Math.log(length + 1) : NaN));
-  const known = logs.filter((log) => !Number.isNaN(log));
+  const known = logs.filter((log, at) => texts[at] !== '' && !Number.isNaN(log));
   const centre = mean(known);
   const spread = Math.sqrt(mean(known.map((log) => (log - centre) ** 2)));
   return { spread, scores: logs.map((log) => (log - centre) / spread) };
@@ -30,9 +33,13 @@ function standardised(lengths: number[]) {
 /** `arabic` has the length of each of the 6,236 ayahs. */
 export function lengthFit(texts: string[], arabic: number[]) {
   const isRepeat = (text: string, at: number) => text === texts[at - 1] || text === texts[at + 1];
-  const own = standardised(texts.map((text, at) => (isRepeat(text, at) ? 0 : text.length)));
-  const expected = standardised(arabic).scores;
-  const isTelling = own.spread > SPREAD.ofRealText;
+  const own = standardised(
+    texts.map((text, at) => (isRepeat(text, at) ? 0 : text.length)),
+    texts,
+  );
+  const expected = standardised(arabic, texts).scores;
+  const isTelling =
+    own.spread > SPREAD.ofRealText && texts.filter(Boolean).length >= MIN_TRANSLATED;
   const gap = (at: number, by: number) => own.scores[at]! - (expected[at - by] ?? Infinity);
 
   // Each block's nearest fit gives the scatter, wherever the shifts may be.
@@ -43,7 +50,9 @@ export function lengthFit(texts: string[], arabic: number[]) {
         return mean(gaps.filter(Number.isFinite)) || 1;
       }),
     );
-  const blocks = Array.from({ length: Math.ceil(texts.length / 50) }, (_, at) => at * 50);
+  const blocks = Array.from({ length: Math.ceil(texts.length / 50) }, (_, at) => at * 50).filter(
+    (from) => texts.slice(from, from + 50).some(Boolean),
+  );
   const variance = Math.max(SPREAD.least ** 2, mean(blocks.map(blockScatter)));
   const cost = (at: number, by: number) =>
     isTelling ? Math.min(WORST_COST, gap(at, by) ** 2 / (2 * variance)) || 0 : 0;

@@ -43,13 +43,17 @@ describe.each(Object.entries(formats))('%s', (name, write) => {
     expect(read(write(ayahs.with(6206, '')))).toEqual(ayahs.with(6206, ''));
   });
 
-  test.skipIf(name === 'lines').each([12, 3000])(
-    'only the first %i ayahs are translated',
-    (count) => {
-      const part = ayahs.map((text, at) => (at < count ? text : ''));
-      expect(read(write(part))).toEqual(part);
-    },
-  );
+  test.skipIf(name === 'lines').each([
+    [0, 7],
+    [0, 3000],
+    [5672, 6236],
+    [6221, 6236],
+  ])('only the ayahs from %i to %i are translated', (start, end) => {
+    const part = real
+      .map((text, at) => (start <= at && at < end ? text : ''))
+      .with(start, `${real[start]}|b`);
+    expect(read(write(part))).toEqual(part);
+  });
 
   test('a missing row is refused', () => {
     const short = clean.replace(/.* 2:255.*\n/, '');
