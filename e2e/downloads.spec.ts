@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
+import { writeToneLibrary } from '../tools/testing/tones';
 import { reciterPackRow, startDownload, storedFiles } from './support/downloads';
 import { startServer } from './support/server';
 
@@ -153,6 +154,38 @@ test('a downloaded reciter plays after the server drops him, until his surah is 
     '113001.mp3',
   ]);
   await own.stop();
+});
+
+test('new word marks cost no audio, and replaced audio is fetched again', async ({ page }) => {
+  const own = await startServer({ library: {} });
+  const requested = [];
+  page.on('request', (request) => requested.push(request.url().split('/audio/tones/')[1]));
+  async function importAndReload(set, ...options) {
+    const folder = test.info().outputPath(`take-${options.length}`);
+    const library = await writeToneLibrary(folder, {
+      sets: [{ id: 'tones', words: true, ...set }],
+    });
+    expect((await own.cli('import', library, ...options)).code).toBe(0);
+    requested.length = 0;
+    await page.reload();
+    await page.waitForRequest('**/112.json');
+    await expect(reciterPackRow(page, 'tones')).toContainText('Downloaded');
+    return requested.filter((name) => name?.includes('.mp3')).sort();
+  }
+  await page.goto(`${own.url}/downloads`);
+  await startDownload(page, 'tones');
+  await expect(reciterPackRow(page, 'tones')).toContainText('Downloaded');
+
+  expect(await importAndReload({})).toEqual([]);
+  // The same size, so that only the hash tells the takes apart.
+  expect(await importAndReload({ ayahs: '112', silenceMs: 120 }, '--replace')).toEqual(
+    [1, 2, 3, 4].map((ayah) => expect.stringMatching(`^11200${ayah}.mp3\\?v=`)),
+  );
+  await page.goto(`${own.url}/read/112/2`);
+  await page.getByTestId('ayah-112-2').waitFor();
+  await own.stop();
+  await page.getByTestId('play-pause').click();
+  await page.getByTestId('recited-word').waitFor();
 });
 
 test('the pickers and Downloads break no accessibility rule', async ({ page }) => {

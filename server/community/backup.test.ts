@@ -2,23 +2,15 @@
 import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Libsql from 'libsql';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { launch, serve } from '../../e2e/support/server';
+import { fixturesNamed } from '../../tools/testing/releases';
 import { restoreCommand } from '../database/backup/commands';
 import { readSettings } from '../settings';
 import { clientOf, signUpMany } from './testing/client';
 import { emptyCommunity, runCommunity, temporaryFolder } from './testing/runCommunity';
 
-const FIXTURE = 'fixtures/0.1.0/server/community.db';
 const newPath = () => join(temporaryFolder(), 'backup.db');
-
-// Opening the fixture itself would leave files beside it.
-const FIXTURE_COPY = newPath();
-copyFileSync(FIXTURE, FIXTURE_COPY);
-
-const upgraded = await emptyCommunity();
-await restoreCommand.run([FIXTURE], readSettings(upgraded));
-const fromRelease = await runCommunity(upgraded);
 
 function rowsOf(path, table) {
   const file = new Libsql(path);
@@ -71,40 +63,52 @@ test('a backup taken under load restores whole, but not beside a running server'
   await restored.ended;
 });
 
-test("0.1.0's database restores, and moves on to SQLite whole; a damaged or foreign file is refused", async () => {
-  const path = newPath();
-  await launch(['backup', path], upgraded).ended;
-  for (const table of ['avatars', 'likes', 'comments', 'reports']) {
-    expect(rowsOf(path, table), table).toEqual(rowsOf(FIXTURE_COPY, table));
-  }
-  const DATA_DIR = temporaryFolder();
-  await restoreCommand.run([path], readSettings({ DATA_DIR }));
-  const moved = await serve({ DATA_DIR });
-  for (const address of ['/me', '/feed']) {
-    const [before, after] = await Promise.all(
-      [fromRelease, moved].map(({ url }) => clientOf(url, 'test-token').get(address)),
-    );
-    expect([before.status, after.body]).toEqual([200, before.body]);
-  }
-  moved.child.kill();
-  await moved.ended;
+describe.each(fixturesNamed('server/community.db', 'server/backup.db'))('%s', async (fixture) => {
+  // Opening the fixture itself would leave files beside it.
+  const copy = newPath();
+  copyFileSync(fixture, copy);
+  const upgraded = await emptyCommunity();
+  await restoreCommand.run([fixture], readSettings(upgraded));
+  const fromRelease = await runCommunity(upgraded);
 
-  const bytes = readFileSync(path);
-  const altered = Buffer.from(bytes.toString('latin1').replace('A passage', 'A massage'), 'latin1');
-  const foreign = newPath();
-  new Libsql(foreign).exec('create table notes (body text)');
-  const settings = readSettings({ DATA_DIR });
-  const stored = readFileSync(join(DATA_DIR, 'community.db'));
-  for (const [content, cause] of [
-    [altered, 'it is damaged'],
-    [bytes.subarray(0, bytes.length / 2), 'it is damaged'],
-    [readFileSync(FIXTURE).subarray(0, 20_000), 'it is damaged'],
-    [readFileSync(foreign), 'it is not a backup'],
-    ['', 'it is not a backup'],
-  ]) {
-    writeFileSync(path, content);
-    await expect(restoreCommand.run([path], settings)).rejects.toThrow(cause);
-  }
-  expect(readdirSync(DATA_DIR)).toEqual(['community.db']);
-  expect(readFileSync(join(DATA_DIR, 'community.db')).equals(stored)).toBe(true);
+  test('restores, and moves on to SQLite whole; a damaged or foreign file is refused', async () => {
+    const path = newPath();
+    await launch(['backup', path], upgraded).ended;
+    for (const table of ['avatars', 'likes', 'comments', 'reports']) {
+      expect(rowsOf(path, table), table).toEqual(rowsOf(copy, table));
+    }
+    const DATA_DIR = temporaryFolder();
+    await restoreCommand.run([path], readSettings({ DATA_DIR }));
+    const moved = await serve({ DATA_DIR });
+    for (const address of ['/me', '/feed']) {
+      const [before, after] = await Promise.all(
+        [fromRelease, moved].map(({ url }) => clientOf(url, 'test-token').get(address)),
+      );
+      expect([before.status, after.body]).toEqual([200, before.body]);
+    }
+    moved.child.kill();
+    await moved.ended;
+
+    const bytes = readFileSync(path);
+    const altered = Buffer.from(
+      bytes.toString('latin1').replace('A passage', 'A massage'),
+      'latin1',
+    );
+    const foreign = newPath();
+    new Libsql(foreign).exec('create table notes (body text)');
+    const settings = readSettings({ DATA_DIR });
+    const stored = readFileSync(join(DATA_DIR, 'community.db'));
+    for (const [content, cause] of [
+      [altered, 'it is damaged'],
+      [bytes.subarray(0, bytes.length / 2), 'it is damaged'],
+      [readFileSync(fixture).subarray(0, 20_000), 'it is damaged'],
+      [readFileSync(foreign), 'it is not a backup'],
+      ['', 'it is not a backup'],
+    ]) {
+      writeFileSync(path, content);
+      await expect(restoreCommand.run([path], settings)).rejects.toThrow(cause);
+    }
+    expect(readdirSync(DATA_DIR)).toEqual(['community.db']);
+    expect(readFileSync(join(DATA_DIR, 'community.db')).equals(stored)).toBe(true);
+  });
 });

@@ -1,8 +1,9 @@
 // Whole libraries: the shipped catalogue, the real samples, and what earlier releases wrote.
-import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { cpSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import catalogue from '@core/catalogue.json';
 import { listedCatalog } from '@core/listedCatalog';
+import { fixturePath, RELEASES } from '../../tools/testing/releases';
 import { hasSharedData, sharedPath } from '../../tools/testing/sharedData';
 import { recordingEntry, translationEntry } from './formats/libraryFile';
 import { mediaServer } from './testing/mediaServer';
@@ -22,9 +23,9 @@ test('the catalogue is a valid library of 21 reciters and at least 42 languages'
   expect(all.filter((entry) => entry.available || !entry.credit || !entry.terms)).toEqual([]);
 });
 
-test.each(readdirSync('fixtures'))('the media of release %s is served whole', async (release) => {
+test.each(RELEASES)('the media of release %s is served whole', async (release) => {
   const folder = scratchFolder();
-  cpSync(`fixtures/${release}/server/media`, `${folder}/data/media`, { recursive: true });
+  cpSync(fixturePath(release, 'server/media'), `${folder}/data/media`, { recursive: true });
   const server = await mediaServer(folder);
   const sets = available((await server.catalog()).reciters);
   const edition = await server.edition('en.sahih');

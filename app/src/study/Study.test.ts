@@ -1,4 +1,4 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import fc from 'fast-check';
@@ -6,6 +6,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { formatRange, formatRef, parseRef } from '@core/reference';
 import { tidyLines } from '@core/typedText';
 import { describeFailure } from '@/messages/describeFailure';
+import { fixturesNamed } from '../../../tools/testing/releases';
 import { testStudy } from './testing/testStudy';
 
 const DEFAULT = 'My bookmarks';
@@ -188,11 +189,21 @@ describe('plans', () => {
   });
 });
 
-test('the database of release 0.1.0 opens whole', async () => {
+async function fromDatabase(path) {
   const folder = mkdtempSync(join(tmpdir(), 'study-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
-  copyFileSync('fixtures/0.1.0/app/study.db', join(folder, 'study.db'));
-  const study = await testStudy(join(folder, 'study.db'));
+  copyFileSync(path, join(folder, 'study.db'));
+  return testStudy(join(folder, 'study.db'));
+}
+
+async function fromExport(path) {
+  const study = await testStudy();
+  await study.archive.merge(study.archive.read(readFileSync(path, 'utf8')));
+  return study;
+}
+
+test.each(fixturesNamed('app/study.db', 'app/export.json'))('%s opens whole', async (path) => {
+  const study = await (path.endsWith('.db') ? fromDatabase : fromExport)(path);
   const minute = (number) => Date.UTC(2027, 0, 6, 12, number);
 
   expect(await filed(study)).toEqual([

@@ -9,6 +9,7 @@ import { parseRef } from '@core/reference';
 import { openDatabase } from '@/device/database';
 import { nativeSqlite } from '@/device/database/testing/nativeSqlite';
 import { documents } from '@/device/documents';
+import { fixturePath, RELEASES } from '../../../tools/testing/releases';
 import { MIGRATIONS } from './migrations';
 import { createStudy } from './Study';
 
@@ -60,23 +61,29 @@ async function openStudyAt(name) {
 afterAll(() => rmSync(folder, { recursive: true }));
 afterEach(() => jest.restoreAllMocks());
 
-test('the database of 0.1.0 is upgraded, shared, picked and imported whole', async () => {
-  copyFileSync(join(__dirname, '../../../fixtures/0.1.0/app/study.db'), join(folder, 'old.db'));
-  const [old, fresh] = [await openStudyAt('old.db'), await openStudyAt('fresh.db')];
-  const { text } = await old.archive.write({});
-  await documents.handOver('yesterday.json', '{}');
-  const earlier = shared;
-  await documents.handOver('today.json', text);
-  expect([earlier.exists, shared.name]).toEqual([false, 'today.json']);
-  expect(shared.uri.startsWith(Paths.cache.uri)).toBe(true);
+test.each(RELEASES)(
+  'the database of %s is opened, shared, picked and imported whole',
+  async (release) => {
+    copyFileSync(fixturePath(release, 'app/study.db'), join(folder, `${release}.db`));
+    const [old, fresh] = [
+      await openStudyAt(`${release}.db`),
+      await openStudyAt(`from-${release}.db`),
+    ];
+    const { text } = await old.archive.write({});
+    await documents.handOver('yesterday.json', '{}');
+    const earlier = shared;
+    await documents.handOver('today.json', text);
+    expect([earlier.exists, shared.name]).toEqual([false, 'today.json']);
+    expect(shared.uri.startsWith(Paths.cache.uri)).toBe(true);
 
-  offered = Uint8Array.from([0xef, 0xbb, 0xbf, ...(await shared.bytes())]);
-  const added = await fresh.archive.merge(fresh.archive.read(await documents.pick(MAX_BYTES)));
-  expect(added).toMatchObject({ bookmarks: 4, notes: 2, plans: 1 });
-  expect((await fresh.archive.write({})).text).toBe(text);
-  expect(await fresh.plans.list()).toEqual(await old.plans.list());
-  expect(text).toContain('يسٓ 🌙');
-});
+    offered = Uint8Array.from([0xef, 0xbb, 0xbf, ...(await shared.bytes())]);
+    const added = await fresh.archive.merge(fresh.archive.read(await documents.pick(MAX_BYTES)));
+    expect(added).toMatchObject({ bookmarks: 4, notes: 2, plans: 1 });
+    expect((await fresh.archive.write({})).text).toBe(text);
+    expect(await fresh.plans.list()).toEqual(await old.plans.list());
+    expect(text).toContain('يسٓ 🌙');
+  },
+);
 
 test('a plan is paced, rated and deleted with its ayahs, however numbers are bound', async () => {
   const { plans, items } = await openStudyAt('plans.db');
