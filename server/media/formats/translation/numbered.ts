@@ -51,7 +51,7 @@ function chooseRefReader(numbers: number[][][], columns: number[]): RefReader | 
 function chooseTextCells(
   rows: TableRow[],
   numeric: number[],
-  delimiter: string,
+  delimiter?: string,
   headings: string[] = [],
 ) {
   const width = Math.min(MAX_COLUMNS, Math.max(...rows.map(({ cells }) => cells.length)));
