@@ -17,10 +17,10 @@ export interface Place {
 const MAX_TYPED_LENGTH = 100;
 
 // These read folded text, in which ة is ه and ک is ك.
-const PAGE = /^(page|pg|p|safha|sayfa|halaman|(ال)?صفحه)$/;
-const JUZ = /^(ju[zs]z?u?|joz|cuz|(si)?parah?|part|(ال)?جزء?|(سي)?پاره)$/;
+const PAGE = /^(page|pagina|pg|p|safha|sayfa|halaman|(ال)?صفحه)$/;
+const JUZ = /^(ju[zs]z?u?|yuz|joz|cuz|(si)?parah?|part|(ال)?جزء?|(سي)?پاره)$/;
 const SURAH = /^(|q|qs|quran|s(u|oo|ou)r(ah?|e|ate?)|chapter|سوره)$/;
-const AYAH_WORD = /(^| )(a{1,2}y(ah?|at|et)s?|verses?|v|(ال)?اي[هت]) (?=\d)/;
+const AYAH_WORD = /(^| )(a{1,2}y(ah?|at|et)s?|verset?s?|aleyas?|v|(ال)?اي[هت]) (?=\d)/;
 const NUMBERS = /\d+(?:[\s:.,/\u060c\u066b]+\d+)*(?: ?- ?\d+)?/;
 
 // prettier-ignore

@@ -18,6 +18,15 @@ export const readCatalogues = () =>
       catalogue: JSON.parse(readFileSync(join(CATALOGUES, file), 'utf8')) as Catalogue,
     }));
 
+/** Each message under its full key, such as `home.lists.Juz`. */
+export const flatten = (messages: object, prefix = ''): Record<string, string> =>
+  Object.assign(
+    {},
+    ...Object.entries(messages).map(([key, value]) =>
+      typeof value === 'string' ? { [prefix + key]: value } : flatten(value, `${prefix}${key}.`),
+    ),
+  );
+
 /** Keeps a right-to-left message in order, whatever script fills its placeholders. */
 export const isolated = (message: string) =>
   message.replace(/^(?=\{\{)/, '\u200f').replace(/\{\{\w+\}\}/g, '\u2068$&\u2069');

@@ -19,10 +19,13 @@ export const i18n = createInstance({
 });
 void i18n.init();
 
-// i18next would write numbers for the bare language, and "ar" has other digits than "ar-EG".
-i18n.services.formatter!.addCached('number', (language) => {
-  const locale = i18n.t('common.formatLocale', { lng: language });
-  return new Intl.NumberFormat(locale).format;
+// i18next's own would write numbers for the bare language, though "ar" has other digits than
+// "ar-EG", and would keep a new formatter for every value that it meets.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+i18n.services.formatter!.add('number', (value, lng = 'en') => {
+  if (!numberFormats.has(lng))
+    numberFormats.set(lng, new Intl.NumberFormat(i18n.t('common.formatLocale', { lng })));
+  return numberFormats.get(lng)!.format(value);
 });
 
 export const { t } = i18n;

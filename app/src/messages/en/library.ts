@@ -7,6 +7,8 @@ export const library = {
     Text: 'Show up to three under each ayah.',
     Audio: 'Heard when the play mode includes the translation.',
   },
+  findLanguage: 'Find a language or translator',
+  noSuchLanguage: 'No translation has that language or name.',
   tooManyShown: 'Three are shown already. Untick one first.',
   onDevice: 'On this device',
   notOnServer: 'Not on this server',

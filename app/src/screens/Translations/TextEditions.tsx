@@ -1,6 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Edition } from '@core/media';
+import { AppText } from '@/components/AppText';
 import { ChoiceRow } from '@/components/ChoiceRow';
+import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toasts';
 import { useDownloadCommand } from '@/components/useDownloadCommand';
 import { useDownloadHold } from '@/components/useDownloadHold';
@@ -12,7 +15,8 @@ import { joinDetails } from '@/messages/format';
 import { selectPacks } from '@/store/downloads';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { editionHidden, editionShown, MAX_SHOWN } from '@/store/translations';
-import { languageTitle, ordered, type EditionListProps } from './editionList';
+import { space } from '@/theme/metrics';
+import { languageTitle, matches, ordered, type EditionListProps } from './editionList';
 
 export function TextEditions({ editions, lacking }: EditionListProps) {
   const dispatch = useAppDispatch();
@@ -22,6 +26,7 @@ export function TextEditions({ editions, lacking }: EditionListProps) {
   const commandDownloads = useDownloadCommand();
   // Those shown on opening lead the list, and no row moves when it is tapped.
   const [leadingIds] = useState(shownIds);
+  const [typed, setTyped] = useState('');
 
   const isInstalled = ({ id }: Edition) => installed.some((one) => one.id === id);
   const isUsable = (edition: Edition) => edition.available || isInstalled(edition);
@@ -43,11 +48,30 @@ export function TextEditions({ editions, lacking }: EditionListProps) {
   }
 
   // An edition that the server has dropped can still be read and unticked.
-  const unlisted = installed.filter(({ id }) => !editions.some((edition) => edition.id === id));
+  const unlisted = installed.filter(
+    (one) => !editions.some(({ id }) => id === one.id) && matches(typed, one),
+  );
+  const found = editions.filter((edition) => matches(typed, edition));
 
   return (
     <>
-      {ordered(editions, rank).map((edition) => (
+      <TextField
+        hideLabel
+        label={t('library.findLanguage')}
+        placeholder={t('library.findLanguage')}
+        returnKeyType="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+        style={styles.field}
+      />
+      {found.length + unlisted.length === 0 && (
+        <AppText aria-live="polite" style={styles.none}>
+          {t('library.noSuchLanguage')}
+        </AppText>
+      )}
+      {ordered(found, rank).map((edition) => (
         <ChoiceRow
           key={edition.id}
           testID={`edition-${edition.id}`}
@@ -74,3 +98,8 @@ export function TextEditions({ editions, lacking }: EditionListProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: space.m, marginBottom: space.s },
+  none: { padding: space.l, textAlign: 'center' },
+});

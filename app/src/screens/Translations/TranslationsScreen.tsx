@@ -33,7 +33,7 @@ export function TranslationsScreen({ route }: Partial<ScreenProps<'Translations'
         />
       }
     >
-      <ScrollView key={tab} contentContainerStyle={styles.list}>
+      <ScrollView key={tab} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         <AppText variant="caption" style={styles.hint}>
           {t(`library.hints.${tab}`)}
         </AppText>
