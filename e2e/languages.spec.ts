@@ -20,14 +20,17 @@ const AR = messagesOf('ar');
 
 /** Matches the message whatever fills its placeholders. */
 const pattern = (message) =>
-  new RegExp(`^[\u200e\u200f]*${message.replace(/[.*+?()[\]]/g, '\\$&').replace(/\{\{.*?\}\}/g, '.*')}$`);
+  new RegExp(
+    `^[\u200e\u200f]*${message.replace(/[.*+?()[\]]/g, '\\$&').replace(/\{\{.*?\}\}/g, '.*')}$`,
+  );
 
 const wordedPatterns = (messages) =>
   Object.values(messages)
     .filter((message) => /[a-z]{3}/.test(message.replace(/\{\{.*?\}\}/g, '')))
     .map(pattern);
 
-/** What the screen says, to the eye or to a screen reader, and what does not fit. */
+/** What the screen says, to the eye or to a screen reader, and what does not fit. Text with a
+ * language of its own is the Quran or a translation, which a post shortens on purpose. */
 const READ_SCREEN = `(() => {
   const shown = [...document.querySelectorAll('body *')].filter(
     (one) => one.checkVisibility({ visibilityProperty: true }) && !one.closest('[aria-hidden=true]'));
@@ -41,7 +44,7 @@ const READ_SCREEN = `(() => {
   };
   return {
     said: shown.flatMap((one) => [own(one), one.ariaLabel, one.placeholder]).filter(Boolean),
-    cut: shown.filter((one) => own(one) && isCut(one)).map(own),
+    cut: shown.filter((one) => own(one) && !one.lang && isCut(one)).map(own),
   };
 })()`;
 
@@ -139,7 +142,7 @@ for (const language of (process.env.LANGUAGES ?? 'ar,fr').split(',')) {
     const { reciters } = (await member.get('/catalog')).body;
     const reciterId = reciters.find(({ available }) => available).id;
     const post = await author.publish({ surah: 1, reciterId, caption: 'الحمد لله' });
-    await author.post(`/posts/${post.id}/comments`, { text: 'آمين' });
+    await author.post(`/posts/${post.id}/comments`, { body: 'آمين' });
     await member.post(`/posts/${post.id}/report`, { reason: 'spam' });
     await visit('community', 'community.signInPrompt');
     await tap('community.signIn');
@@ -153,6 +156,7 @@ for (const language of (process.env.LANGUAGES ?? 'ar,fr').split(',')) {
     await check('feed', 'community.feeds.Discover');
     await visit('community/share?surah=1&ayah=1', 'community.post');
     await visit(`community/posts/${post.id}`, 'community.comments');
+    await expect(page.getByText('آمين')).toBeVisible();
     await visit('community/members', 'community.typeAName');
     await visit(`community/members/${author.uid}`, 'community.follow');
     await page.goto(`${server.url}/community/members/${author.uid}/followers`);

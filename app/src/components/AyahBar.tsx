@@ -2,6 +2,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { isRightToLeft } from '@/messages/language';
 import { radius, space, TOUCH } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -16,7 +17,11 @@ interface Props {
 export function AyahBar({ number, aside, children }: Props) {
   const { card, soft, onColor, deep } = usePalette();
   return (
-    <LinearGradient colors={[card, soft]} locations={[0.45, 1]} style={styles.bar}>
+    <LinearGradient
+      colors={[card, soft]}
+      locations={[0.45, 1]}
+      style={[styles.bar, Boolean(number) && isRightToLeft() && styles.numberOnLeft]}
+    >
       {number && (
         <View style={[styles.disc, { backgroundColor: onColor }]}>
           <Text maxFontSizeMultiplier={1.4} style={[styles.number, { color: deep }]}>
@@ -33,11 +38,13 @@ export function AyahBar({ number, aside, children }: Props) {
 const styles = StyleSheet.create({
   bar: {
     minHeight: TOUCH,
-    paddingStart: space.s,
+    paddingLeft: space.s,
     borderRadius: radius.chip,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  // As in the model app, where the number closes the ayah.
+  numberOnLeft: { flexDirection: 'row-reverse' },
   disc: {
     minWidth: 28,
     minHeight: 28,

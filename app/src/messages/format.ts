@@ -26,6 +26,6 @@ export const formatDateAndTime = (time: number | string) => formatTime(time, { .
 /** Facts side by side. The marks keep their order when one of them runs the other way. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   const mark = isRightToLeft() ? '\u200f' : '\u200e';
-  const details = parts.filter(Boolean).join(`${mark} · `);
+  const details = parts.filter(Boolean).join(mark + t('common.detailSeparator'));
   return details && mark + details;
 }

@@ -4,6 +4,8 @@ export const common = {
   /** The locale that numbers and dates are written in. */
   formatLocale: 'en-GB',
   listSeparator: ', ',
+  /** Between facts. Not a dot in Arabic, where a dot is the digit zero. */
+  detailSeparator: ' · ',
   sizes: {
     B: '{{value, number}}\u00a0B',
     kB: '{{value, number}}\u00a0kB',

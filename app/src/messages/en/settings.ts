@@ -53,6 +53,8 @@ export const settings = {
   },
   credits: 'Credits',
   credited: { text: 'Text', fonts: 'Fonts', recordings: 'Recordings', interface: 'Interface' },
+  starterCredit:
+    'The bundled English (Saheeh International) and the starter translations come from quran-json by Risan Bagja Pradana. License: CC BY-SA 4.0.',
   modelTranslated:
     'The interface is written in English. Its other languages are model-translated, and no native speaker has checked them. The Quran and its translations are never model-translated. Licence notices are shown as they were published.',
   problemLog: 'Problem log',

@@ -75,7 +75,7 @@ export function PassageFields({ control }: { control: Control<Draft, unknown, Po
               role="radio"
               aria-checked={id === reciter.value}
               icon={id === reciter.value ? 'radio-button-on' : 'radio-button-off'}
-              label={`${localName(name)} · ${localName(style)}`}
+              label={[name, style].map(localName).join(t('common.detailSeparator'))}
               onPress={() => {
                 reciter.onChange(id);
                 setChoosing(false);

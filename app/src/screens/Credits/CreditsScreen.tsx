@@ -9,7 +9,7 @@ import { localName } from '@/messages/language';
 import { selectCatalog } from '@/store/catalog';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme/metrics';
-import { FONT_CREDITS, TEXT_CREDITS, type Credit } from './bundledCredits';
+import { fontCredits, textCredits, type Credit } from './bundledCredits';
 import { CreditCard } from './CreditCard';
 
 const creditsOf = (entries: (Reciter | Edition)[]): Credit[] =>
@@ -23,8 +23,8 @@ const creditsOf = (entries: (Reciter | Edition)[]): Credit[] =>
 export function CreditsScreen() {
   const { reciters, editions } = useAppSelector(selectCatalog);
   const sections = [
-    { title: t('settings.credited.text'), data: TEXT_CREDITS },
-    { title: t('settings.credited.fonts'), data: FONT_CREDITS },
+    { title: t('settings.credited.text'), data: textCredits() },
+    { title: t('settings.credited.fonts'), data: fontCredits() },
     {
       title: t('settings.credited.interface'),
       data: [

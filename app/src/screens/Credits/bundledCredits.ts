@@ -1,4 +1,6 @@
 // What ships inside the app, and the notices that its licences ask for.
+import { t } from '@/messages';
+
 export interface Credit {
   name: string;
   notice: string;
@@ -7,7 +9,7 @@ export interface Credit {
 
 const OFL = 'SIL Open Font License 1.1.';
 
-export const TEXT_CREDITS: Credit[] = [
+export const textCredits = (): Credit[] => [
   {
     name: 'Tanzil Quran Text (Uthmani, Version 1.1)',
     notice:
@@ -16,8 +18,7 @@ export const TEXT_CREDITS: Credit[] = [
   },
   {
     name: 'quran-json',
-    notice:
-      'The bundled English (Saheeh International) and the starter translations come from quran-json by Risan Bagja Pradana. License: CC BY-SA 4.0.',
+    notice: t('settings.starterCredit'),
     links: [
       'https://github.com/risan/quran-json',
       'https://creativecommons.org/licenses/by-sa/4.0',
@@ -25,9 +26,12 @@ export const TEXT_CREDITS: Credit[] = [
   },
 ];
 
-export const FONT_CREDITS: Credit[] = [
-  { name: 'Amiri Quran', notice: `© The Amiri Quran Project Authors. ${OFL}` },
-  { name: 'Naskh', notice: `Derived from Scheherazade New, © SIL Global. ${OFL}` },
+export const fontCredits = (): Credit[] => [
+  { name: t('settings.fonts.AmiriQuran'), notice: `© The Amiri Quran Project Authors. ${OFL}` },
+  {
+    name: t('settings.fonts.ScheherazadeNew'),
+    notice: `Derived from Scheherazade New, © SIL Global. ${OFL}`,
+  },
   {
     name: 'Aref Ruqaa',
     notice: `© The Aref Ruqaa Project Authors. ${OFL}`,

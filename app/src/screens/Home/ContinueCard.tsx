@@ -30,7 +30,7 @@ export function ContinueCard() {
         <AppText variant="caption" tone="accent" numberOfLines={1}>
           {[t(surah ? 'home.continue' : 'home.begin'), reciter && localName(reciter)]
             .filter(Boolean)
-            .join(' · ')}
+            .join(t('common.detailSeparator'))}
         </AppText>
         <AppText variant="label" tone="ink">
           {nameRef(ref)}

@@ -12,7 +12,7 @@ import { LabelCard } from '@/components/LabelCard';
 import { SheetScreen } from '@/components/SheetScreen';
 import { showToast } from '@/components/Toasts';
 import { t } from '@/messages';
-import { nameRef, surahName } from '@/messages/places';
+import { nameRef, showRef, surahName } from '@/messages/places';
 import type { ScreenProps } from '@/navigation/routes';
 import { studyApi } from '@/store/study';
 import { planRange, type TypedRange } from '@/study/planRange';
@@ -82,7 +82,9 @@ export function NewPlanScreen({ route }: ScreenProps<'NewPlan'>) {
         <FormField name="from" label={t('study.fromAyah')} {...ayahField} />
         <FormField name="to" label={t('study.toAyah')} {...ayahField} />
       </View>
-      <AppText variant="caption">{t('study.laterSurah', { example: '114:6' })}</AppText>
+      <AppText variant="caption">
+        {t('study.laterSurah', { example: showRef({ surah: 114, ayah: 6 }) })}
+      </AppText>
       <OptionFields control={control} />
       {range && (
         <AppText

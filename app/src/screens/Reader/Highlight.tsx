@@ -26,7 +26,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: space.l,
     bottom: space.l,
-    end: 0,
+    // Where the Quran's lines start, in every interface.
+    right: 0,
     width: 4,
     borderRadius: 2,
   },

@@ -1,9 +1,9 @@
 // Each language is offered under its own name, so that anyone can find the way back.
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ChoiceRow } from '@/components/ChoiceRow';
 import { Dialog } from '@/components/Dialog';
 import { LabelCard } from '@/components/LabelCard';
+import { MenuItem } from '@/components/MenuItem';
 import { t } from '@/messages';
 import { LANGUAGES } from '@/messages/catalogues';
 import type { Settings } from '@/store/settings';
@@ -28,12 +28,12 @@ export function LanguageCard({ value, onChange }: Props) {
         <Dialog title={t('settings.language')} onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label={t('settings.language')}>
             {choices.map(({ code, name }) => (
-              <ChoiceRow
+              <MenuItem
                 key={name}
                 role="radio"
-                entry={{ name }}
-                title={name}
-                chosen={code === value}
+                aria-checked={code === value}
+                icon={code === value ? 'radio-button-on' : 'radio-button-off'}
+                label={name}
                 onPress={() => {
                   setOpen(false);
                   onChange(code);

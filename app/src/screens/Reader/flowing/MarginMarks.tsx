@@ -41,4 +41,5 @@ export function MarginMarks({ ayahs, runs }: { ayahs: Ayah[]; runs: Extent[] }) 
   ];
 }
 
-const styles = StyleSheet.create({ sign: { position: 'absolute', end: 2 } });
+// On the right in every interface, since the Quran's lines start there.
+const styles = StyleSheet.create({ sign: { position: 'absolute', right: 2 } });
