@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function PhraseDialog({ ayah, onLoop, onClose }: Props) {
-  const { lifted, deep } = usePalette();
+  const { lifted, deep, control } = usePalette();
   const [tapped, setTapped] = useState<number[]>([]);
   const phrase: Words | null =
     tapped.length > 0 ? [Math.min(...tapped), Math.max(...tapped)] : null;
@@ -54,7 +54,10 @@ export function PhraseDialog({ ayah, onLoop, onClose }: Props) {
               role="checkbox"
               aria-checked={chosen}
               onPress={() => setTapped(tapped.length === 1 ? [...tapped, index + 1] : [index + 1])}
-              style={[styles.word, { backgroundColor: chosen ? lifted : deep }]}
+              style={[
+                styles.word,
+                { backgroundColor: chosen ? lifted : deep, borderColor: chosen ? control : deep },
+              ]}
             >
               <QuranText scale={0.85} tone={chosen ? 'ink' : 'onColor'}>
                 {word}
@@ -70,5 +73,5 @@ export function PhraseDialog({ ayah, onLoop, onClose }: Props) {
 const styles = StyleSheet.create({
   hint: { textAlign: 'center' },
   words: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  word: { minWidth: TOUCH, alignItems: 'center', borderRadius: radius.chip },
+  word: { minWidth: TOUCH, alignItems: 'center', borderWidth: 2, borderRadius: radius.chip },
 });
