@@ -170,6 +170,15 @@ test('a newer text replaces the old one, which stays if the new one is damaged',
   expect([rig.packs, rig.installed]).toEqual([{}, {}]);
 });
 
+test('a text that keeps failing holds up no other', async () => {
+  const rig = createRig();
+  rig.broken.add('failing.json');
+  rig.manager.start(textPack(sampleEdition({ id: 'failing', textUrl: '/failing.json' })));
+  rig.manager.start(textPack(sampleEdition()));
+  await roundTrips(3);
+  expect(rig.installed).toEqual({ 'ur.sample': 1 });
+});
+
 test('audio never lies beside timings made for another take, whenever the app is killed', async () => {
   const move = fc.oneof(
     fc.record({ retake: fc.constantFrom(1, 112, 113) }),

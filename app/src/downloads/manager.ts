@@ -39,8 +39,8 @@ export type DownloadManager = ReturnType<typeof createDownloadManager>;
 
 const ALL_SURAHS = SURAHS.map(({ number }) => number);
 
-/** One pack runs in each lane, so a translation's text never waits for a whole reciter. */
-const laneOf = ({ kind }: DownloadPack) => (kind === 'translationText' ? 'text' : 'audio');
+/** One pack runs in each lane. Each text has its own, so it waits for no reciter and no failing text. */
+const laneOf = ({ kind, id }: DownloadPack) => (kind === 'translationText' ? id : 'audio');
 
 const isHurried = (pack: DownloadPack) => 'surahsFirst' in pack && pack.surahsFirst.length > 0;
 
