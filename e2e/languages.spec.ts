@@ -38,8 +38,11 @@ const READ_SCREEN = `(() => {
   const sideways = (one) => one && (getComputedStyle(one).overflowX === 'auto' || sideways(one.parentElement));
   const isCut = (one) => {
     const { left, right } = one.getBoundingClientRect();
+    const text = document.createRange();
+    text.selectNodeContents(one);
+    const tooWide = Math.max(...[...text.getClientRects()].map(({ width }) => width)) > right - left + 0.05;
     const hides = getComputedStyle(one).overflow !== 'visible';
-    return (hides && (one.scrollWidth > one.clientWidth || one.scrollHeight > one.clientHeight + 4)) ||
+    return (hides && (tooWide || one.scrollWidth > one.clientWidth || one.scrollHeight > one.clientHeight + 4)) ||
       ((left < -1 || right > innerWidth + 1) && !sideways(one));
   };
   return {

@@ -53,7 +53,14 @@ const styles = StyleSheet.create({
     gap: space.xs,
     marginHorizontal: space.xl,
   },
-  target: { flex: 1, maxWidth: 110, minHeight: TOUCH, justifyContent: 'flex-end' },
+  // A long name takes its room from the short ones.
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: 110,
+    minHeight: TOUCH,
+    justifyContent: 'flex-end',
+  },
   tab: {
     minHeight: 34,
     alignItems: 'center',
