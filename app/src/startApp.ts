@@ -41,7 +41,7 @@ export async function startApp() {
   void store.dispatch(refreshCatalog());
   network.subscribe(({ online }) => online && void store.dispatch(refreshCatalog()));
   startLibraryUpkeep(store, services.downloads);
-  startFirstTranslation(store, services.downloads);
+  startFirstTranslation(store);
   startPendingPosts(store, network, services.community);
   startStudyUpkeep(store);
   await languageShown;

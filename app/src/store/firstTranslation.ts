@@ -1,15 +1,12 @@
 // A first start shows the translation in the device's language, if the server has one.
 import { deviceLanguages } from '@/device/languages';
-import type { DownloadManager } from '@/downloads/manager';
-import { textPack } from '@/downloads/pack';
-import { logged } from '@/failures/log';
 import { baseLanguage } from '@/messages/language';
 import { BUNDLED_EDITION } from '@/quran/translations';
 import type { AppStore } from '.';
 import { onChange } from './listen';
 import { firstEditionAwaited, firstEditionsChosen } from './translations';
 
-export function startFirstTranslation(store: AppStore, downloads: () => Promise<DownloadManager>) {
+export function startFirstTranslation(store: AppStore): void {
   const show = (...ids: string[]) => void store.dispatch(firstEditionsChosen(ids));
 
   function choose(): void {
@@ -26,10 +23,8 @@ export function startFirstTranslation(store: AppStore, downloads: () => Promise<
       if (!edition) continue;
       if (translations.installed.some(({ id }) => id === edition.id)) return show(edition.id);
       if (translations.shownIds.includes(edition.id)) return;
-      store.dispatch(firstEditionAwaited(edition.id));
-      return void downloads()
-        .then((manager) => manager.start(textPack(edition)))
-        .catch(logged('fetching the first translation'));
+      // The library's upkeep fetches whatever is shown but absent, once Home is up.
+      return void store.dispatch(firstEditionAwaited(edition.id));
     }
     show(BUNDLED_EDITION.id);
   }
