@@ -5,7 +5,7 @@ const TEAL = '#009193';
 const config: ExpoConfig = {
   name: 'Quran Audio',
   slug: 'quran-audio',
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icon.png',
   scheme: 'quranaudio',
   userInterfaceStyle: 'automatic',

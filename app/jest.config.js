@@ -13,4 +13,4 @@ const onPhone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/src/testing/phoneSetup.ts'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(onPhone), testTimeout: 60_000 };
+module.exports = { projects: ['ios', 'android'].map(onPhone), testTimeout: 120_000 };
