@@ -27,7 +27,7 @@ const starting = startApp();
 const ref = { surah: 2, ayah: 2 };
 let store, playback, source;
 
-const dispatch = (action) => act(() => void store.dispatch(action));
+const dispatch = (action) => act(async () => void store.dispatch(action));
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 const drawn = (word) => within(screen.getByTestId('ayah-2-2')).getByText(word);
 const paragraphs = () =>
@@ -52,10 +52,10 @@ function breakLines() {
 
 async function openAtWord(readerLayout, word) {
   scaleFonts(1);
-  dispatch(settingsChanged({ readerLayout }));
-  dispatch(listeningChanged({ hideText: false }));
+  await dispatch(settingsChanged({ readerLayout }));
+  await dispatch(listeningChanged({ hideText: false }));
   const step = { kind: 'recitation', ref, play: 1, pass: 1, stage: 0 };
-  dispatch(playbackChanged({ phase: { is: 'paused' }, step, word: [word, word] }));
+  await dispatch(playbackChanged({ phase: { is: 'paused' }, step, word: [word, word] }));
   render(<App starting={starting} />);
   fireEvent.changeText(await screen.findByTestId('quick-jump'), '2:2');
   fireEvent(screen.getByTestId('quick-jump'), 'submitEditing');
@@ -98,7 +98,7 @@ describe.each(['cards', 'flowing'])('%s', (layout) => {
 
   test('hidden words are not read out, until a tap peeks', async () => {
     await openAtWord(layout, 3);
-    dispatch(listeningChanged({ hideText: true }));
+    await dispatch(listeningChanged({ hideText: true }));
     const words = source.split(' ');
     expect(screen.queryByLabelText(source)).toBeNull();
     expect(screen.getByLabelText(`${words[0]} ${words[1]} Hidden text`)).toBeTruthy();
