@@ -30,6 +30,6 @@ export function describeHearing({ silent, readings, strayMs, durationMs }: Heari
   if (silent) return 'it is silent';
   if (readings.some(({ line }) => line === BASMALA_LINE)) return 'only the basmala is heard in it';
   return strayMs > durationMs / 10
-    ? 'it sounds like speech or singing, and no recitation of the Quran is heard in it'
-    : 'it sounds like music or noise, and no recitation of the Quran is heard in it';
+    ? 'it sounds like speech or singing, and no ayah can be made out in it'
+    : 'it sounds like music or noise, and no ayah can be made out in it';
 }

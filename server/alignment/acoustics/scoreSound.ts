@@ -19,7 +19,8 @@ export function scoreSound(samples: Float32Array, { sampleRate, origin, frames }
   const hop = (sampleRate * FRAME_MS) / 1000;
   const before = Math.floor(origin / hop);
   const rows = Math.max(before + frames, before + Math.floor((samples.length - origin) / hop));
-  const powers = melPowers(samples, sampleRate, origin - before * hop, rows);
+  // Each frame is judged at its end, so that a sound which begins inside it is never placed late.
+  const powers = melPowers(samples, sampleRate, origin - (before - 0.5) * hop, rows);
   const own = rowPowers(powers).subarray(before, before + frames);
   return {
     costs: network.costsOf(cepstraOf(powers), before, frames),

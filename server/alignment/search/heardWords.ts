@@ -21,7 +21,7 @@ export interface HeardWord {
 }
 
 /** About as long as a consonant that is not doubled. */
-const OWN_SHARE_FRAMES = 140 / FRAME_MS;
+const OWN_SHARE_FRAMES = 80 / FRAME_MS;
 
 /**
  * In "mim-ma" one word's last letter merges into the next word's first, and the sound is held. Both
@@ -36,13 +36,17 @@ function shareMergedSound(before: HeardWord, begun: HeardWord): void {
 /** Below this cost for silence, a frame is more an echo or a breath than a voice. */
 const FAINT = 4 * COST_PER_NAT;
 
+const ONSET_FRAMES = 40 / FRAME_MS;
+
 /** The breath before a word is easily taken for its first consonant. */
-function dropBreath(begun: HeardWord, costs: Costs): void {
+function startAfterPause(begun: HeardWord, earliest: number, costs: Costs): void {
   let [gain, best] = [0, 0];
   for (let frame = begun.startFrame; frame < begun.endFrame - 3; frame++) {
     gain += FAINT - costs[frame * STATE_COUNT + SILENCE]!;
     if (gain > best) [best, begun.startFrame] = [gain, frame + 1];
   }
+  // A start that is late clips the word, and one that is a little early costs nothing.
+  begun.startFrame = Math.max(earliest, begun.startFrame - ONSET_FRAMES);
 }
 
 export function heardWords(steps: Step[], costs: Costs): HeardWord[] {
@@ -71,7 +75,7 @@ export function heardWords(steps: Step[], costs: Costs): HeardWord[] {
     if (heard.states === STATES_PER_PHONE) {
       const before = words.at(-2);
       if (before?.endFrame === heard.startFrame) shareMergedSound(before, heard);
-      else dropBreath(heard, costs);
+      else startAfterPause(heard, before ? before.endFrame + 1 : 0, costs);
     }
     heard.misfit += total / (endFrame - frame) / COST_PER_NAT;
     heard.finished = node.endsInPause || node.endsJoined;
