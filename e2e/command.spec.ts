@@ -24,6 +24,10 @@ test('an import beside a running server shows at once, and a refusal fails the c
   const { code, stderr } = await server.cli('import', library, '--only=b', '--surahs=1');
   expect([code, stderr]).toEqual([1, expect.stringContaining('b: 001007.mp3: it is not MP3')]);
   expect(await held(server)).toEqual(['a 1,7 6226,6236', 'b 1,6']);
+
+  const { stdout } = await server.cli('remove', 'a', '--surahs', '113-114');
+  expect(stdout).toMatch(/^Removed 11 audio files.\nHolds 7 of .*\nLacks 2:1–114:6.\n$/);
+  expect(await held(server)).toEqual(['a 1,7', 'b 1,6']);
   await server.stop();
 });
 

@@ -13,6 +13,6 @@ export const removeCommand: Command = {
     const id = soleArgument(positionals, 'id');
     if (!id) throw new OperatorError('Name the id of the reciter or translation to remove.');
     const surahs = values.surahs && parseSurahs(values.surahs);
-    await removeMedia(id, { dataDir, surahs, report: { say: console.log } });
+    await removeMedia(id, { dataDir, surahs, report: { say: (line) => console.log(line) } });
   },
 };

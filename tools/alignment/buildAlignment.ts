@@ -1,5 +1,5 @@
 // What the aligner's threads read: their code, the model, and the Quran's words and phones.
-import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { splitWords } from '@core/words';
 import { pronounce } from '../../server/alignment/text/pronounce';
 import { bundleForNode } from '../buildServer';
@@ -11,6 +11,7 @@ const phonesOf = (words: string[]) =>
   words.map((word, at) => pronounce(word, words[at - 1], words[at + 1])).join(' ');
 
 export async function buildAlignment(): Promise<void> {
+  rmSync(OUT, { recursive: true, force: true });
   mkdirSync(OUT, { recursive: true });
   const ayahs = readSourceAyahs().map(({ text }) => text);
   writeFileSync(`${OUT}/quran.txt`, ayahs.join('\n'));
