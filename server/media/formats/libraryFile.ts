@@ -1,4 +1,5 @@
 // The library file: what to import, and from where.
+import { stripVTControlCharacters } from 'node:util';
 import { z } from 'zod';
 import { OperatorError } from '../../OperatorError';
 import { ID_PATTERN, TRANSLATION_SET_PREFIX } from '../ids';
@@ -10,6 +11,11 @@ const id = z
   .max(64)
   .regex(ID_PATTERN, 'use letters and digits, joined by single dots, dashes or underscores');
 const line = z.string().trim().min(1, 'it is empty').max(2000);
+/** Shown on one line in the app, whatever was pasted along with it. */
+const label = z
+  .string()
+  .transform((typed) => stripVTControlCharacters(typed).replace(/[\p{Cc}\s]+/gu, ' '))
+  .pipe(line);
 /** A field left empty is a field left out. */
 const optional = <T>(schema: z.ZodType<T>) =>
   z.preprocess((value) => (value === null || value === '' ? undefined : value), schema.optional());
@@ -31,8 +37,8 @@ export const recordingEntry = z.object({
     (value) => !value.toLowerCase().startsWith(TRANSLATION_SET_PREFIX),
     `"${TRANSLATION_SET_PREFIX}" is kept for translation audio`,
   ),
-  name: line,
-  style: line,
+  name: label,
+  style: label,
   audio: line,
   basmalaIncluded: optional(z.boolean()),
   verify: optional(z.boolean()),
@@ -50,7 +56,7 @@ export const translationEntry = z.object({
   languageEnglish: optional(line),
   languageNative: optional(line),
   direction: optional(z.enum(['ltr', 'rtl'])),
-  name: line,
+  name: label,
   /** May be left out when the server has the text already. */
   text: optional(line),
   audio: optional(line),

@@ -31,11 +31,11 @@ describe('a folder of ayah files', () => {
     for (const stray of ['001000.mp3', '03404.mp3', '001008.mp3'])
       fs.writeFileSync(t.file(stray), 'x');
     fs.renameSync(t.file('001002.mp3'), t.file('001002.MP3'));
-    const { refused, said } = await t.run({ terms: 'Free.' });
+    const { refused, said } = await t.run({ terms: 'Free.', name: ' Our\timam\0\n' });
     expect(refused).toEqual([]);
     expect(said).toEqual(expect.arrayContaining(['Terms: Free.', 'Lacks 2:1–111:5.']));
     const set = await t.reciter('a');
-    expect(set).toMatchObject({ available: true, layout: 'per-ayah', bitrateKbps: 32 });
+    expect(set).toMatchObject({ name: 'Our imam', available: true, layout: 'per-ayah', bitrateKbps: 32 });
     expect(await t.coverage()).toBe('1-7,6222-6236');
     expect(await t.expectWhole(set)).toHaveLength(22 + 4);
     const [first] = (await t.index('001')).ayahs;

@@ -39,7 +39,7 @@ function idFor(name: string, held: Reciter[]): string {
 export const importPath = (path: string, naming: Naming, options: ImportOptions) =>
   runImport(options, process.cwd(), async (context) => {
     const { reciters } = await context.store.readHoldings();
-    const name = naming.name.trim();
+    const { name } = checked(recordingEntry.pick({ name: true }), naming);
     const id = naming.id ?? idFor(name, reciters);
     const style = naming.style ?? reciters.find((held) => held.id === id)?.style ?? 'murattal';
     const entry = checked(recordingEntry, { id, name, style, audio: path });
