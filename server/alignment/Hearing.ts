@@ -10,7 +10,7 @@ export interface Expectation {
   last: number;
 }
 
-export interface TimedWord {
+interface TimedWord {
   /** One-based, in the Uthmani text of its ayah. */
   word: number;
   startMs: number;

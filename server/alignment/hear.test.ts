@@ -6,7 +6,7 @@ import { hear } from './hear';
 import { BASMALA_LINE } from './Hearing';
 import { passagesOf } from './passages';
 import { recite, wordsOf } from './testing/recite';
-import { AYAH_TEXTS } from './text/script';
+import { AYAH_TEXTS, WORDS } from './text/script';
 
 const ISTIADHAH_LINE = BASMALA_LINE + 1;
 const RUNS = { numRuns: 10 };
@@ -31,8 +31,11 @@ function expectTimes({ readings }, spoken) {
   const heard = readings.flatMap(({ line, words }) => words.map((word) => ({ line, ...word })));
   const named = (words) => words.map(({ line, word }) => `${line}.${word}`);
   expect(named(heard)).toEqual(named(spoken));
-  heard.forEach(({ startMs }, at) => {
-    expect(Math.abs(startMs - spoken[at].startMs)).toBeLessThanOrEqual(80);
+  heard.forEach(({ line, word, startMs }, at) => {
+    // A word that opens on a shadda shares that sound, up to 200 ms here, with the word before.
+    const isShared = WORDS[wordsOf(line)[word - 1]][1] === '\u0651';
+    expect(startMs - spoken[at].startMs).toBeGreaterThanOrEqual(-80);
+    expect(startMs - spoken[at].startMs).toBeLessThanOrEqual(isShared ? 160 : 40);
   });
 }
 
@@ -105,6 +108,16 @@ describe('the search', () => {
     const check = ([before, line], seed) => {
       const hearing = hear(recite([wordsOf(line)], { seed }).frames, expecting([before]));
       expect(textsOf(heardLines(hearing))).toEqual(textsOf([line]));
+    };
+    fc.assert(fc.property(threeAyahs, seed, check), RUNS);
+  });
+
+  test('does not take an ayah for whole when its last word is missing', () => {
+    const check = ([, line], seed) => {
+      const { frames } = recite([wordsOf(line).slice(0, -1)], { seed });
+      expect(hear(frames, expecting([line])).readings).toMatchObject([
+        { line, sure: false, lacksEnding: true },
+      ]);
     };
     fc.assert(fc.property(threeAyahs, seed, check), RUNS);
   });

@@ -45,7 +45,7 @@ export const USUAL_PRICES = {
   jumpBeam: 30,
 };
 
-export type Prices = typeof USUAL_PRICES;
+type Prices = typeof USUAL_PRICES;
 
 /** Where everything fits about equally, as in noise, the beam narrows to keep this many paths. */
 const CROWD = 2000;

@@ -24,6 +24,13 @@ export function isPlausible({ words }: Take): boolean {
   return misfitOf(words) < (frameCost < CHANTED_FRAME_COST ? HOPELESS_IF_CHANTED : HOPELESS);
 }
 
+/** A search that may not stop early rushes through the words that a recording lacks. */
+export const isCutOff = ({ words }: Take) =>
+  [words[0]!, words.at(-1)!].some(
+    (word) =>
+      word.endFrame - word.startFrame < 1.5 * word.states && misfitOf([word]) > HOPELESS_IF_CHANTED,
+  );
+
 const evidenceOf = (takes: Take[]) =>
   takes
     .flatMap(({ words }) => words)

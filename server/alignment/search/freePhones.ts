@@ -2,7 +2,7 @@
 import { COST_PER_NAT, type Costs } from '../acoustics/costs';
 import { PHONES, SILENCE, STATE_COUNT } from '../text/phones';
 
-export interface FreePhone {
+interface FreePhone {
   phone: string;
   frame: number;
 }

@@ -8,7 +8,7 @@ import type { Expectation } from '../Hearing';
 import { STATE_COUNT } from '../text/phones';
 import { firstWordOf, isFormula, lineOf } from '../text/script';
 import { bestPath, USUAL_PRICES } from './bestPath';
-import { isPlausible, isSure } from './confidence';
+import { isCutOff, isPlausible, isSure } from './confidence';
 import { utterancesIn } from './cuts';
 import { Graph } from './Graph';
 import { heardWords, misfitOf } from './heardWords';
@@ -86,6 +86,25 @@ function holdsAll(takes: Take[], { first, last }: Expectation): boolean {
   );
 }
 
+/** The ayahs, if the stretch holds them all when it is made to. */
+function tryLines(frames: Frames, from: number, to: number, lines: Expectation): Take[] {
+  const takes = insist(frames, from, to, lines);
+  const ayahs = takes.filter(isAyahTake);
+  if (!holdsAll(ayahs, lines) || !ayahs.every(isPlausible) || ayahs.some(isCutOff)) return [];
+  return takes.filter((take) => isWhole(take) && isPlausible(take));
+}
+
+const misfitIn = (takes: Take[]) =>
+  misfitOf(takes.filter(isAyahTake).flatMap(({ words }) => words));
+
+/** A file of one ayah has no neighbours to vouch for it, so it must fit about as well as they do. */
+function tryAmongNeighbours(frames: Frames, from: number, to: number, line: number): Take[] {
+  return [line, line - 1, line + 1]
+    .filter((one) => one >= 1 && one <= TOTAL_AYAHS)
+    .map((one) => tryLines(frames, from, to, { first: one, last: one }))
+    .reduce((best, rival) => (misfitIn(rival) + CLEARLY_BETTER < misfitIn(best) ? rival : best));
+}
+
 function mendGap(
   frames: Frames,
   found: Take[],
@@ -100,26 +119,11 @@ function mendGap(
   const hasVoice = found.length > 0 || utterancesIn(frames, from, to).length > 0;
   const isTooLong = to - from > (lines.last - lines.first + 1) * LONGEST_AYAH_FRAMES;
   if (holdsAll(found, lines) || !hasVoice || isTooLong) return found;
-  const tryLines = (some: Expectation) => {
-    const takes = insist(frames, from, to, some).filter(
-      (take) => isAyahTake(take) || (isWhole(take) && isPlausible(take)),
-    );
-    return holdsAll(takes, some) ? takes : undefined;
-  };
-  let forced = tryLines(lines);
-  if (lines.first === expected?.last && lines.first === expected.first) {
-    // A file of one ayah has no neighbours to vouch for it, so it must fit better than they do.
-    const misfitIn = (takes?: Take[]) =>
-      misfitOf(takes?.filter(isAyahTake).flatMap(({ words }) => words) ?? []);
-    for (const line of [lines.first - 1, lines.first + 1].filter(
-      (one) => one >= 1 && one <= TOTAL_AYAHS,
-    )) {
-      const rival = tryLines({ first: line, last: line });
-      if (misfitIn(rival) + CLEARLY_BETTER < misfitIn(forced) && rival!.every(isPlausible))
-        forced = rival;
-    }
-  }
-  return forced?.every(isPlausible) ? forced : found;
+  const isAlone = !before && !after && lines.first === lines.last;
+  const forced = isAlone
+    ? tryAmongNeighbours(frames, from, to, lines.first)
+    : tryLines(frames, from, to, lines);
+  return forced.length > 0 ? forced : found;
 }
 
 export function mended(takes: Take[], frames: Frames, expected?: Expectation): Take[] {

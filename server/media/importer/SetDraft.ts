@@ -18,7 +18,7 @@ import { ayahNumber } from '@core/reference';
 import { SURAHS } from '@core/surahs';
 import { unlessMissing, type HoldingsChange, type MediaStore } from '../MediaStore';
 
-export type SetFacts = Pick<AudioSet, 'id' | 'layout' | 'basmalaIncluded'>;
+type SetFacts = Pick<AudioSet, 'id' | 'layout' | 'basmalaIncluded'>;
 
 export const md5 = (content: Uint8Array | string) =>
   createHash('md5').update(content).digest('hex');

@@ -24,7 +24,7 @@ const SURAH_WORD = /(?<![a-z])s(u|oo|ou)ra|سور[ةه]/i;
 
 const isSurah = (number: number) => number >= 1 && number <= SURAHS.length;
 
-export const expectAyah = (ref: AyahRef): Expectation => ({
+const expectAyah = (ref: AyahRef): Expectation => ({
   first: ayahNumber(ref),
   last: ayahNumber(ref),
 });

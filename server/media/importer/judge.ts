@@ -1,6 +1,6 @@
 // Whether a file holds what its name says. A file is refused on evidence, never on doubt.
 import { ayahNumber, refOfNumber, type AyahRef } from '@core/reference';
-import { JUZS } from '@core/surahs';
+import { JUZS, TOTAL_AYAHS } from '@core/surahs';
 import { describeAyahs, describeHearing, isAyah } from '../../alignment/describe';
 import type { Hearing, Reading } from '../../alignment/Hearing';
 import { passagesOf, type Passage } from '../../alignment/passages';
@@ -9,6 +9,8 @@ import type { Claim } from './claims';
 
 /** Room for an isti'adhah and a basmala that were not made out. */
 const OPENING_MS = 10_000;
+/** Reciters move a juz's edge to where the sense allows. */
+const JUZ_SLACK_AYAHS = 10;
 const MOST_AYAHS_IN_A_BREATH = 4;
 /** The shortest surahs have this many. */
 const AYAHS_THAT_PROVE_A_SURAH = 3;
@@ -73,13 +75,19 @@ function holdsSurah(passages: Passage[], surah: number): boolean {
   return own >= Math.min(countIn(passages) / 2, AYAHS_THAT_PROVE_A_SURAH);
 }
 
-function isNumberedOtherwise(passages: Passage[], number: number | undefined): boolean {
+/** Whether the ayahs start about where the juz does, and make up most of it. */
+function isJuz(lines: number[], juz: number): boolean {
+  const [start, end = TOTAL_AYAHS] = JUZS.slice(juz - 1, juz + 1).map(({ startSurah, startAyah }) =>
+    ayahNumber({ surah: startSurah, ayah: startAyah }),
+  );
+  if (start === undefined) return false;
+  return Math.abs(lines[0]! - start) <= JUZ_SLACK_AYAHS && lines.length > (end - start) / 2;
+}
+
+function isNumberedOtherwise(passages: Passage[], number: number): boolean {
   const lines = passages.flatMap(({ ayahs }) => ayahs.map(({ line }) => line));
-  const juz = JUZS[(number ?? 0) - 1];
-  if (juz && lines.length > 1) {
-    return lines.includes(ayahNumber({ surah: juz.startSurah, ayah: juz.startAyah }));
-  }
-  return lines.length === 1 && [lines[0], refOfNumber(lines[0]!).ayah].includes(number);
+  if (lines.length > 1) return isJuz(lines, number);
+  return [lines[0], refOfNumber(lines[0]!).ayah].includes(number);
 }
 
 /** For a file that is not named for one ayah. Returns what it holds. */
@@ -88,6 +96,6 @@ export function judgeLongFile(hearing: Hearing, claim: Claim, durationMs: number
   if (passages.length === 0) throw new OperatorError(describeHearing(hearing));
   const { surahs, number } = claim;
   const agrees = surahs.length === 0 || surahs.some((surah) => holdsSurah(passages, surah));
-  if (agrees || isNumberedOtherwise(passages, number)) return passages;
+  if (agrees || (number && isNumberedOtherwise(passages, number))) return passages;
   throw new OperatorError(`${describeHearing(hearing)}, and not like surah ${surahs[0]}`);
 }
