@@ -21,36 +21,43 @@ export const listenerVersion = () =>
     .slice(0, 12);
 
 export const THREADS = availableParallelism();
+/** Each thread holds about 120 MB, and one file gains little from more, since its search takes one. */
+const BLOCKS_AT_ONCE = 4;
+const IDLE_MS = 3000;
 
 export class Listener {
   private pool?: Piscina;
-  /** One block at work on each thread and one waiting, so that a long file is never all copied. */
-  private readonly inHand = pLimit(2 * THREADS);
 
   /** Threads start as work arrives: an import that listens to nothing starts none. */
-  private run<Result>(name: 'score' | 'search', task: object): Promise<Result> {
+  private run<Result>(
+    name: 'score' | 'search',
+    task: object,
+    handedOver: Uint8Array,
+  ): Promise<Result> {
     this.pool ??= new Piscina({
       filename: WORKER,
       minThreads: 0,
       maxThreads: THREADS,
-      idleTimeout: 60_000,
+      idleTimeout: IDLE_MS,
     });
-    return this.pool.run(task, { name });
+    return this.pool.run(task, { name, transferList: [handedOver.buffer as ArrayBuffer] });
   }
 
   /** `onProgress` is given the share of the recording that has been listened to. */
   async hear(mp3: Mp3, expected?: Expectation, onProgress?: (share: number) => void) {
     const blocks = blocksOf(mp3);
+    const inHand = pLimit(BLOCKS_AT_ONCE);
     let done = 0;
-    const scoring = blocks.map((block) =>
-      this.inHand(async () => {
-        const frames = await this.run<Frames>('score', block());
+    const scoring = blocks.map((takeBlock) =>
+      inHand(async () => {
+        const block = takeBlock();
+        const frames = await this.run<Frames>('score', block, block.bytes);
         onProgress?.(++done / blocks.length);
         return frames;
       }),
     );
     const frames = joinFrames(await Promise.all(scoring.splice(0)));
-    return this.run<Hearing>('search', { frames, expected });
+    return this.run<Hearing>('search', { frames, expected }, frames.costs);
   }
 
   async close(): Promise<void> {

@@ -162,6 +162,11 @@ describe('passages', () => {
     expect(passages.map(({ basmala }) => Boolean(basmala))).toEqual([false, true, false, false]);
   });
 
+  test('a surah is not taken for the expected one that opens with the same letters', () => {
+    const lines = surahLines(2).slice(0, 5);
+    expect(passagesIn(withPauses(lines), expecting(surahLines(3))).map(ayahsOf)).toEqual([lines]);
+  });
+
   test('an ayah that is skipped is not invented, and one that is broken off is not held', () => {
     const [a, b, , d, e, f] = surahLines(67);
     const plan = [...withPauses([a, b, d, e]), wordsOf(f).slice(0, 3)];

@@ -12,6 +12,7 @@ import { firstWordOf, QURAN_WORD_COUNT, wordCountOf } from './text/script';
 
 /** How much better other text must fit than the expected text, in nats, to be heard instead. */
 const PRICE_OF_SURPRISE = 45;
+const PRICE_OF_DOUBTED_NAME = 35;
 const SILENT_DECIBELS = 60;
 const SHORTEST_AYAH_MS = 1000;
 const SHORTEST_SURAH_MS = 4000;
@@ -67,5 +68,8 @@ export function hear(frames: Frames, expected?: Expectation): Hearing {
     if (explainsAll(takes, frames, expected)) return hearingOf(takes);
   }
   const anywhere = locate(costs).map((entry) => ({ ...entry, price: PRICE_OF_SURPRISE }));
-  return hearingOf(mended(search([...own, ...anywhere]), frames, expected));
+  // Surahs that open alike are told apart by what follows, unless the name decides it too early.
+  const isOneAyah = expected?.first === expected?.last;
+  const named = isOneAyah ? own : own.map((entry) => ({ ...entry, price: PRICE_OF_DOUBTED_NAME }));
+  return hearingOf(mended(search([...named, ...anywhere]), frames, expected));
 }

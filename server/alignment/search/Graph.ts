@@ -6,18 +6,32 @@ import { NO_STEP } from './Trail';
 
 export const NO_WORD = -1;
 
-export interface Node {
-  readonly id: number;
+/** What a path's history keeps of a node, which fits in one number. */
+export interface Place {
   readonly state: number;
   /** A pause has the state `SILENCE`, and the word that is due after it. */
   readonly word: number;
-  /** A word forks at most once, where its two endings part. */
-  next: Node | undefined;
-  fork: Node | undefined;
   opensWord: boolean;
   /** On a word's last node: the next word may follow at once, or after a pause. */
   endsJoined: boolean;
   endsInPause: boolean;
+}
+
+export const packPlace = ({ word, state, opensWord, endsJoined, endsInPause }: Place) =>
+  (word << 10) | (state << 3) | (+opensWord << 2) | (+endsJoined << 1) | +endsInPause;
+
+export const unpackPlace = (packed: number): Place => ({
+  word: packed >> 10,
+  state: (packed >> 3) & 127,
+  opensWord: (packed & 4) > 0,
+  endsJoined: (packed & 2) > 0,
+  endsInPause: (packed & 1) > 0,
+});
+
+export interface Node extends Place {
+  /** A word forks at most once, where its two endings part. */
+  next: Node | undefined;
+  fork: Node | undefined;
 
   // The best path that is here now, and the best that will be at the next frame.
   cost: number;
@@ -27,13 +41,20 @@ export interface Node {
   offeredBy: number;
 }
 
+const WORDS_REMEMBERED = 2000;
+
 function remembered<T>(build: (word: number) => T): (word: number) => T {
   const built = new Map<number, T>();
-  return (word) => built.get(word) ?? built.set(word, build(word)).get(word)!;
+  return (word) => {
+    const known = built.get(word);
+    if (known) return known;
+    // Paths keep the nodes that they are in, and the rest are built again if they are reached.
+    if (built.size >= WORDS_REMEMBERED) built.clear();
+    return built.set(word, build(word)).get(word)!;
+  };
 }
 
 export class Graph {
-  readonly nodes: Node[] = [];
   /** Whatever is not the script: speech, noise, or the silence around it. */
   readonly outside = this.add(SILENCE, NO_WORD);
   readonly pauseBefore = remembered((word) => this.add(SILENCE, word));
@@ -45,13 +66,11 @@ export class Graph {
 
   private add(state: number, word: number): Node {
     // prettier-ignore
-    const node: Node = {
-      id: this.nodes.length, state, word, next: undefined, fork: undefined,
+    return {
+      state, word, next: undefined, fork: undefined,
       opensWord: false, endsJoined: false, endsInPause: false,
       cost: 0, step: NO_STEP, offeredAt: -1, offeredCost: 0, offeredBy: NO_STEP,
     };
-    this.nodes.push(node);
-    return node;
   }
 
   /** Returns the last node of the chain, which is `from` when there are no phones. */

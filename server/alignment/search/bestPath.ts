@@ -9,12 +9,12 @@ import {
   opensLine,
   opensPassage,
 } from '../text/script';
-import { Graph, NO_WORD, type Node } from './Graph';
+import { Graph, NO_WORD, packPlace, unpackPlace, type Node, type Place } from './Graph';
 import { NO_STEP, Trail } from './Trail';
 
 /** A path enters a node at a frame. */
 export interface Step {
-  node: Node;
+  node: Place;
   frame: number;
 }
 
@@ -85,7 +85,7 @@ class Search {
   }
 
   run(): Step[] {
-    const { trail, graph, costs } = this;
+    const { trail, costs } = this;
     for (; this.row < costs.length; this.frame++, this.row += STATE_COUNT) {
       for (let at = 0; at < this.active.length; at++) this.leave(this.active[at]!);
       this.advance();
@@ -96,7 +96,7 @@ class Search {
     const last = this.active.reduce((a, b) => (finalCost(b) < finalCost(a) ? b : a));
     const steps: Step[] = [];
     for (let { step } = last; step !== NO_STEP; step = trail.before(step)) {
-      steps.push({ node: graph.nodes[trail.nodeOf(step)]!, frame: trail.frameOf(step) });
+      steps.push({ node: unpackPlace(trail.nodeOf(step)), frame: trail.frameOf(step) });
     }
     return steps.reverse();
   }
@@ -211,10 +211,11 @@ class Search {
     const { active, trail, frame } = this;
     for (let at = 0; at < active.length; at++) {
       const node = active[at]!;
-      const { id, step, state, word } = node;
-      if (step !== NO_STEP && trail.nodeOf(step) === id) continue;
+      const { step, state, word } = node;
+      const place = packPlace(node);
+      if (step !== NO_STEP && trail.nodeOf(step) === place) continue;
       const isQuran = state !== SILENCE && !isFormula(word);
-      node.step = trail.add(id, frame, step, isQuran ? word + 1 : this.dueAfter(step));
+      node.step = trail.add(place, frame, step, isQuran ? word + 1 : this.dueAfter(step));
     }
   }
 

@@ -21,6 +21,8 @@ const WINDOWS = [
   { phones: 50, places: 3 },
   { phones: 160, places: 2 },
 ];
+/** A place with less than this share of the winner's votes is no rival to it. */
+const RIVAL_SHARE = 0.6;
 const LEAD_FRAMES = 8000 / FRAME_MS;
 const LEAD_PHONES = 40;
 
@@ -73,12 +75,20 @@ function likeliestPlaces(runs: Int32Array, wanted: number): number[] {
       votes[slot + 1]! += weight;
     }
   });
-  return Array.from({ length: wanted }, () => {
-    let best = 0;
-    for (let slot = 1; slot < votes.length; slot++) if (votes[slot]! > votes[best]!) best = slot;
+  const places: number[] = [];
+  for (let enough = 0; places.length < wanted;) {
+    let [best, most] = [0, 0];
+    for (let slot = 0; slot < votes.length; slot++) {
+      if (votes[slot]! <= most) continue;
+      most = votes[slot]!;
+      best = slot;
+    }
+    if (most <= enough) break;
+    enough ||= most * RIVAL_SHARE;
     votes.fill(0, Math.max(0, best - 3), best + 4);
-    return best * PLACE_WIDTH - runs.length;
-  });
+    places.push(best * PLACE_WIDTH - runs.length);
+  }
+  return places;
 }
 
 export function locate(costs: Costs): Omit<Entry, 'price'>[] {
