@@ -3,27 +3,11 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { zipSync } from 'fflate';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { toneMp3, writeToneLibrary } from '../../../tools/testing/tones';
+import { toneMp3 } from '../../../tools/testing/tones';
 import { MediaStore } from '../MediaStore';
 import { readMp3 } from '../mp3/readMp3';
 import { startArchive } from '../testing/archive';
-import { mediaServer } from '../testing/mediaServer';
-
-/** A server beside a set of tones in the folder "a", not yet imported. */
-async function withTones(set = {}) {
-  const server = await mediaServer();
-  const path = await writeToneLibrary(server.folder, { sets: [{ id: 'a', ...set }] });
-  const [entry] = JSON.parse(fs.readFileSync(path)).recordings;
-  return {
-    ...server,
-    entry,
-    file: (name) => join(server.folder, 'a', name),
-    run: (changes, options) =>
-      server.importing({ recordings: [{ ...entry, ...changes }] }, options),
-    coverage: async () => (await server.reciter('a'))?.coverage.map((run) => run.join('-')).join(),
-    index: (name) => server.json(`/media/audio/a/${name}.json`),
-  };
-}
+import { withTones } from '../testing/withTones';
 
 describe('a folder of ayah files', () => {
   test('is published with its lengths, silences and words, and strays are ignored', async () => {
@@ -35,7 +19,12 @@ describe('a folder of ayah files', () => {
     expect(refused).toEqual([]);
     expect(said).toEqual(expect.arrayContaining(['Terms: Free.', 'Lacks 2:1–111:5.']));
     const set = await t.reciter('a');
-    expect(set).toMatchObject({ name: 'Our imam', available: true, layout: 'per-ayah', bitrateKbps: 32 });
+    expect(set).toMatchObject({
+      name: 'Our imam',
+      available: true,
+      layout: 'per-ayah',
+      bitrateKbps: 32,
+    });
     expect(await t.coverage()).toBe('1-7,6222-6236');
     expect(await t.expectWhole(set)).toHaveLength(22 + 4);
     const [first] = (await t.index('001')).ayahs;

@@ -4,24 +4,12 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { mediaFileUrl } from '@core/media';
-import { toneMp3, writeToneLibrary } from '../../../tools/testing/tones';
-import { mediaServer } from '../testing/mediaServer';
+import { toneMp3 } from '../../../tools/testing/tones';
 import { asNumbered, sampleAyahs } from '../testing/translation';
+import { withTones } from '../testing/withTones';
 
-async function withTones(set = {}) {
-  const server = await mediaServer();
-  const write = (changes) =>
-    writeToneLibrary(server.folder, { sets: [{ id: 'a', ...set, ...changes }] });
-  const library = JSON.parse(fs.readFileSync(await write()));
-  const index = (name) => server.json(`/media/audio/a/${name}.json`);
-  return {
-    ...server,
-    write,
-    index,
-    run: (options) => server.importing(library, options),
-    addresses: async (name) => (await index(name)).files.map((file) => mediaFileUrl('', file)),
-  };
-}
+const addresses = async (t, name) =>
+  (await t.index(name)).files.map((file) => mediaFileUrl('', file));
 
 describe.each([
   ['per-ayah', '/112001.mp3'],
@@ -33,18 +21,18 @@ describe.each([
     const t = await withTones(set);
     await t.run();
     const [before, index] = [await t.reciter('a'), await t.index('112')];
-    expect((await t.addresses('112'))[0]).toBe(address);
+    expect((await addresses(t, '112'))[0]).toBe(address);
 
     await t.write({ ayahs: '112', durationMs: 2400 });
     expect((await t.run()).refused[0]).toMatch(/it differs from the published audio.*--replace/);
     expect([await t.reciter('a'), await t.index('112')]).toEqual([before, index]);
 
-    expect((await t.run({ replace: true })).refused).toEqual([]);
+    expect((await t.run({}, { replace: true })).refused).toEqual([]);
     const after = await t.reciter('a');
     expect(after.revision).not.toBe(before.revision);
     expect((await t.index('112')).ayahs[0].endMs).toBe(2400);
-    expect((await t.addresses('112'))[0]).toMatch(/\.mp3\?v=\w{32}$/);
-    expect((await t.addresses('113'))[0]).not.toContain('?');
+    expect((await addresses(t, '112'))[0]).toMatch(/\.mp3\?v=\w{32}$/);
+    expect((await addresses(t, '113'))[0]).not.toContain('?');
     await t.expectWhole(after);
     await t.run();
     expect(await t.reciter('a')).toEqual(after);
@@ -73,8 +61,8 @@ describe.each([
     ]);
     await t.write({ ayahs: '112', durationMs: 2400 });
     expect((await t.run()).refused).toEqual([]);
-    expect((await t.addresses('112'))[0]).toContain('?v=');
-    expect((await t.addresses('113'))[0]).not.toContain('?');
+    expect((await addresses(t, '112'))[0]).toContain('?v=');
+    expect((await addresses(t, '113'))[0]).not.toContain('?');
   });
 });
 
@@ -93,7 +81,7 @@ test.skipIf(spawnSync('ffmpeg').error)(
     await offer(1200);
     expect((await t.run()).refused).toEqual([expect.stringContaining('it differs')]);
     expect(await t.index('112')).toEqual(index);
-    await t.run({ replace: true });
+    await t.run({}, { replace: true });
     expect((await t.index('112')).ayahs.at(-1)).toMatchObject({ startMs: 3600, endMs: 4800 });
   },
 );
