@@ -31,7 +31,7 @@ export const isCutOff = ({ words }: Take) =>
       word.endFrame - word.startFrame < 1.5 * word.states && misfitOf([word]) > HOPELESS_IF_CHANTED,
   );
 
-const evidenceOf = (takes: Take[]) =>
+export const evidenceOf = (takes: Take[]) =>
   takes
     .flatMap(({ words }) => words)
     .reduce((sum, { states, misfit }) => sum + states * CHANCE - misfit, 0);

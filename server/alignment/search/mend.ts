@@ -8,7 +8,7 @@ import type { Expectation } from '../Hearing';
 import { STATE_COUNT } from '../text/phones';
 import { firstWordOf, isFormula, lineOf } from '../text/script';
 import { bestPath, USUAL_PRICES } from './bestPath';
-import { isCutOff, isPlausible, isSure } from './confidence';
+import { evidenceOf, isCutOff, isPlausible, isSure } from './confidence';
 import { utterancesIn } from './cuts';
 import { Graph } from './Graph';
 import { heardWords, misfitOf } from './heardWords';
@@ -123,7 +123,10 @@ function mendGap(
   const forced = isAlone
     ? tryAmongNeighbours(frames, from, to, lines.first)
     : tryLines(frames, from, to, lines);
-  return forced.length > 0 ? forced : found;
+  // Part of the right ayah, clearly heard, outweighs the whole of another that barely fits.
+  const isOutweighed =
+    !holdsAll(forced, lines) && found.length > 0 && evidenceOf(found) >= evidenceOf(forced);
+  return forced.length > 0 && !isOutweighed ? forced : found;
 }
 
 export function mended(takes: Take[], frames: Frames, expected?: Expectation): Take[] {

@@ -182,6 +182,15 @@ describe.skipIf(!hasSharedData)('ayah files', () => {
     for (const name of names) expect([...said, ...refused].join()).toContain(name);
   });
 
+  test('that lack their first word are not taken for a neighbour that sounds alike', async () => {
+    const t = await withFolder({
+      '112001.mp3': shared('audio/Yasser_Salama_Hadr_64kbps/112001.mp3'),
+    });
+    const { said, refused } = await t.run();
+    expect([refused, await t.holds()]).toEqual([[], '112:1']);
+    expect(said).toContain('  112001.mp3 starts after its ayah does.');
+  });
+
   test("get our word marks in place of another reciter's", async () => {
     const t = await withFolder(named(namesOf(111, 1, 5)));
     await t.runEntry();
