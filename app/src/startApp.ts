@@ -1,6 +1,7 @@
 // Creates the store and starts each service with what it needs. It needs no screen.
 import { showToast } from '@/components/Toasts';
 import { network } from '@/device/network';
+import { watchForUpgrade } from '@/device/offlineShell';
 import { onDemand } from '@/device/onDemand';
 import { keyValues } from '@/device/storage';
 import { onUncaught } from '@/device/uncaught';
@@ -20,6 +21,7 @@ import { startStudyUpkeep } from '@/store/studyUpkeep';
 export async function startApp() {
   keepLogIn(keyValues);
   onUncaught(logged('uncaught'));
+  watchForUpgrade();
   const store = await createStore({
     storage: keyValues,
     onWriteFailed: () => showToast(t('failures.storageFull')),

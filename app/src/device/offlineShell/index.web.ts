@@ -21,10 +21,13 @@ export function reloadIfUpgraded(): void {
     .catch(logged('looking for a new build'));
 }
 
-/** Lets the page reload offline, through the worker that the web build generates. */
-export function keepAppOffline(): void {
+export function watchForUpgrade(): void {
   const onError = ({ target }: Event) => target instanceof HTMLScriptElement && reloadIfUpgraded();
   addEventListener('error', onError, { capture: true });
+}
+
+/** Lets the page reload offline, through the worker that the web build generates. */
+export function keepAppOffline(): void {
   // Browsers allow workers only on HTTPS and loopback; elsewhere the app still works online.
   if (!__DEV__)
     navigator.serviceWorker
