@@ -18,7 +18,9 @@ const STALL_MS = 8000;
 /** A cut aims this early, so that the command's own delay lets none of the next ayah through. */
 const CUT_LEAD_MS = 20;
 /** The highlight aims this early, since it shows only with the next frame. */
-const FRAME_LEAD_MS = 12;
+const FRAME_LEAD_MS = 16;
+/** Another ayah takes this much longer to draw than another word. */
+const AYAH_LEAD_MS = 8;
 /** How often to look whether a file that was told to play has begun to sound. */
 const START_CHECK_MS = 10;
 /** A stream that stops this far short of its end has been cut off. */
@@ -203,7 +205,9 @@ export class Run {
   }
 
   private moment({ segments, lastIndex }: Queued) {
-    return locate(segments, lastIndex, this.position.ms + FRAME_LEAD_MS * this.host.config().speed);
+    const { speed } = this.host.config();
+    const shownMs = this.position.ms + FRAME_LEAD_MS * speed;
+    return locate(segments, lastIndex, shownMs, AYAH_LEAD_MS * speed);
   }
 
   /** By the clock on the wall, until the highlight must move to show this position in time. */
@@ -214,7 +218,7 @@ export class Run {
   /** Only a seamless player's next track can be foreseen; the others announce theirs. */
   private untilJoinMs({ durationMs }: PlayerStatus): number {
     const foreseen = this.host.deck.player.seamless && this.queue.upcoming && durationMs > 0;
-    return foreseen ? this.untilShownMs(durationMs) : Infinity;
+    return foreseen ? this.untilShownMs(durationMs) - AYAH_LEAD_MS : Infinity;
   }
 
   /** Tops up the queue, and aims a timer at the next word, ayah or cut. */

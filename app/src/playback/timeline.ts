@@ -20,13 +20,26 @@ export interface Moment {
   nextChangeMs: number;
 }
 
-/** A position before the first segment or after `lastIndex` is held at that segment. */
-export function locate(segments: Segment[], lastIndex: number, positionMs: number): Moment {
+/**
+ * A position before the first segment or after `lastIndex` is held at that segment. One segment gives
+ * way to the next `earlyMs` before its end.
+ */
+export function locate(
+  segments: Segment[],
+  lastIndex: number,
+  positionMs: number,
+  earlyMs = 0,
+): Moment {
   let index = 0;
-  while (index < lastIndex && segments[index]!.endMs <= positionMs) index++;
+  while (index < lastIndex && segments[index]!.endMs - earlyMs <= positionMs) index++;
   const { words = [], endMs } = segments[index]!;
   const begun = words.filter(([startMs]) => startMs <= positionMs).length;
-  return { index, word: words[begun - 1] ?? null, nextChangeMs: words[begun]?.[0] ?? endMs };
+  const leftAtMs = index < lastIndex ? endMs - earlyMs : endMs;
+  return {
+    index,
+    word: words[begun - 1] ?? null,
+    nextChangeMs: Math.min(words[begun]?.[0] ?? endMs, leftAtMs),
+  };
 }
 
 const marks = (word: number) => (mark: WordMark) => mark[1] <= word && word <= mark[2];
